@@ -1,0 +1,5 @@
+export type HapticEvent = 'snap' | 'connection' | 'refusal';
+
+export interface HapticsService {
+  playHaptic(event: HapticEvent): void;
+}

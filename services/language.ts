@@ -1,0 +1,7 @@
+export interface LanguageService {
+  /** BCP 47 tags of the user's system languages, most preferred first. */
+  getSystemLanguages(): Promise<readonly string[]>;
+  /** The language chosen for this app, in the system settings where they offer that. Null means "follow the system". */
+  getAppLanguage(): Promise<string | null>;
+  setAppLanguage(language: string | null): Promise<void>;
+}
