@@ -1,0 +1,8 @@
+import type { ClipboardService } from '../clipboard';
+
+export function createWebviewClipboard(): ClipboardService {
+  return {
+    readText: () => navigator.clipboard.readText(),
+    writeText: (text) => navigator.clipboard.writeText(text),
+  };
+}
