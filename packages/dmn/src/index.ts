@@ -1,0 +1,3 @@
+export type * from './diagram/types';
+export type * from './model/types';
+export { isConnectionAllowed } from './rules/connectionRules';
