@@ -17,8 +17,11 @@ export * from './haptics';
 export * from './keyboard';
 export * from './language';
 export * from './mouse';
+export * from './recentFiles';
 export * from './shell';
 export * from './storage';
+export * from './storedJson';
+export * from './storedLanguage';
 export * from './unsubscribe';
 
 /** Everything that the interface needs from a device. An optional service is absent where the device lacks it. */

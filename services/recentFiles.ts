@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import type { FileReference, FileService, RecentFile } from './files';
+import type { KeyValueService } from './storage';
+import { parseStoredJson } from './storedJson';
+
+const STORAGE_KEY = 'recentFiles';
+const FORMAT_VERSION = 1;
+const MAX_RECENT_FILE_COUNT = 20;
+
+export const fileReferenceSchema = z.object({ uri: z.string(), name: z.string(), location: z.string() });
+
+const recentFilesSchema = z.object({
+  version: z.literal(FORMAT_VERSION),
+  recentFiles: z.array(
+    z.object({
+      file: fileReferenceSchema,
+      modelName: z.string(),
+      modifiedAtMs: z.number().nullable(),
+      openedAtMs: z.number(),
+      thumbnail: z.string(),
+    }),
+  ),
+});
+
+export type RecentFileStore = Pick<FileService, 'listRecentFiles' | 'addRecentFile' | 'removeRecentFile'>;
+
+/**
+ * Keeps the recent files in `keyValues`. A damaged value or another format version reads as an empty list.
+ * `releaseFile` is called for each file that leaves the list, so that an adapter can give up its access.
+ */
+export function createRecentFileStore(
+  keyValues: KeyValueService,
+  releaseFile?: (file: FileReference) => Promise<void>,
+): RecentFileStore {
+  // Updates are read-modify-write, so they run one at a time.
+  let lastUpdate: Promise<unknown> = Promise.resolve();
+
+  async function readRecentFiles(): Promise<readonly RecentFile[]> {
+    return parseStoredJson(await keyValues.getItem(STORAGE_KEY), recentFilesSchema)?.recentFiles ?? [];
+  }
+
+  function replaceEntry(file: FileReference, replacements: readonly RecentFile[]): Promise<void> {
+    const update = lastUpdate.then(async () => {
+      const previousFiles = await readRecentFiles();
+      const otherFiles = previousFiles.filter((recentFile) => recentFile.file.uri !== file.uri);
+      const recentFiles = [...replacements, ...otherFiles].slice(0, MAX_RECENT_FILE_COUNT);
+      await keyValues.setItem(STORAGE_KEY, JSON.stringify({ version: FORMAT_VERSION, recentFiles }));
+
+      const keptUris = new Set(recentFiles.map((recentFile) => recentFile.file.uri));
+      const droppedFiles = previousFiles.filter((recentFile) => !keptUris.has(recentFile.file.uri));
+      await Promise.all(droppedFiles.map((recentFile) => releaseFile?.(recentFile.file)));
+    });
+    lastUpdate = Promise.allSettled([update]);
+    return update;
+  }
+
+  return {
+    listRecentFiles: () => lastUpdate.then(readRecentFiles),
+    addRecentFile: (recentFile) => replaceEntry(recentFile.file, [recentFile]),
+    removeRecentFile: (file) => replaceEntry(file, []),
+  };
+}
