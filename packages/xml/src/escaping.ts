@@ -1,0 +1,58 @@
+import { decodeXML } from 'entities/decode';
+
+const CHARACTER_REFERENCES: Readonly<Record<string, string>> = {
+  '&': '&amp;',
+  '<': '&lt;',
+  '>': '&gt;',
+  '"': '&quot;',
+  "'": '&apos;',
+  '\t': '&#9;',
+  '\n': '&#10;',
+  '\r': '&#13;',
+};
+
+/** The complement of the `Char` production of XML 1.0: control characters, lone surrogates, U+FFFE and U+FFFF. */
+const ILLEGAL_CHARACTER_PATTERN = /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
+
+/** Replaces each character that XML 1.0 cannot hold, even as a character reference, with U+FFFD. */
+export function replaceIllegalCharacters(text: string): string {
+  return text.replace(ILLEGAL_CHARACTER_PATTERN, '\ufffd');
+}
+
+function getCharacterReference(character: string): string {
+  return CHARACTER_REFERENCES[character] ?? character;
+}
+
+// The encoders of `entities` do not fit: they write `&nbsp;`, or leave the line breaks that a reader would normalize.
+export function escapeAttributeValue(value: string, quote: string): string {
+  const pattern = quote === '"' ? /[&<>"\t\n\r]/g : /[&<>'\t\n\r]/g;
+  return replaceIllegalCharacters(value).replace(pattern, getCharacterReference);
+}
+
+export function escapeText(text: string, lineEnding: string): string {
+  return replaceIllegalCharacters(text)
+    .replace(/[&<>\r]/g, getCharacterReference)
+    .replace(/\n/g, lineEnding);
+}
+
+export function wrapInCdata(text: string, lineEnding: string): string {
+  const content = replaceIllegalCharacters(text)
+    .replace(/]]>/g, ']]]]><![CDATA[>')
+    .replace(/\r/g, ']]>&#13;<![CDATA[')
+    .replace(/\n/g, lineEnding);
+  return `<![CDATA[${content}]]>`;
+}
+
+export function decodeAttributeValue(markup: string): string {
+  return /[&\t\n\r]/.test(markup) ? decodeXML(markup.replace(/\r\n|[\t\n\r]/g, ' ')) : markup;
+}
+
+/** Matches a CDATA section (group 1 is its content), a comment, a processing instruction, or character data (group 2). */
+export const CONTENT_TOKEN_PATTERN = /<!\[CDATA\[([^]*?)]]>|<!--[^]*?-->|<\?[^]*?\?>|([^<]+)/g;
+
+export function decodeText(markup: string): string {
+  if (!/[&<\r]/.test(markup)) return markup;
+  return markup
+    .replace(/\r\n?/g, '\n')
+    .replace(CONTENT_TOKEN_PATTERN, (_token, cdata?: string, data?: string) => cdata ?? decodeXML(data ?? ''));
+}

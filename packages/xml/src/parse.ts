@@ -1,0 +1,111 @@
+import { XMLParser } from 'fast-xml-parser';
+
+import { decodeBytes } from './encoding';
+import { extendScope, ROOT_SCOPE } from './namespaces';
+import {
+  createNodeKey,
+  NO_CHILDREN,
+  type NamespaceScope,
+  type NodeKey,
+  type XmlDocument,
+  type XmlElement,
+} from './tree';
+import { createSyntaxError, validateSyntax } from './validate';
+import { detectFormat } from './whitespace';
+import { MAX_FILE_SIZE_BYTES, MAX_FILE_SIZE_MB, MAX_NESTING_DEPTH, XmlParseError } from './XmlParseError';
+
+/** A node of fast-xml-parser's ordered output. Text nodes have neither field. */
+interface ParsedNode {
+  readonly element?: readonly ParsedNode[];
+  readonly [metadata: symbol]: { readonly startIndex: number; readonly endIndex: number } | undefined;
+}
+
+const METADATA = XMLParser.getMetaDataSymbol().valueOf();
+
+// The parser supplies the structure and the offsets. Names and values are read from the source, which keeps them exact.
+const parser = new XMLParser({
+  preserveOrder: true,
+  captureMetaData: true,
+  ignoreAttributes: true,
+  ignoreDeclaration: true,
+  ignorePiTags: true,
+  processEntities: false,
+  parseTagValue: false,
+  jPath: false,
+  maxNestedTags: Infinity,
+  // One name for all elements, because the parser refuses some valid ones such as `constructor`.
+  transformTagName: (name) => (name.endsWith('/') ? 'element/' : 'element'),
+});
+
+/** Groups: prefix, local name. */
+const START_TAG_PATTERN = /<(?:([^\s/>:]+):)?([^\s/>]+)[^"'>]*(?:(?:"[^"]*"|'[^']*')[^"'>]*)*>/y;
+
+function buildDocument(source: string, nodes: readonly ParsedNode[]): XmlDocument {
+  const format = detectFormat(source);
+  const parsedParentKeys: NodeKey[] = [];
+
+  function buildElements(
+    siblings: readonly ParsedNode[],
+    contentStart: number,
+    parentKey: NodeKey,
+    parentScope: NamespaceScope,
+    depth: number,
+  ): readonly XmlElement[] {
+    let elements: XmlElement[] | undefined;
+    let previousEnd = contentStart;
+    for (const node of siblings) {
+      const range = node[METADATA];
+      if (!node.element || !range) continue;
+      if (depth > MAX_NESTING_DEPTH) throw new XmlParseError({ code: 'tooDeep', maxDepth: MAX_NESTING_DEPTH });
+      const { startIndex, endIndex } = range;
+      START_TAG_PATTERN.lastIndex = startIndex;
+      const match = START_TAG_PATTERN.exec(source);
+      if (!match) throw createSyntaxError(source, startIndex);
+      const startTag = match[0];
+      const prefix = match[1] ?? '';
+      const key = createNodeKey();
+      parsedParentKeys.push(parentKey);
+      const scope = extendScope(parentScope, startTag);
+      const startTagEnd = startIndex + startTag.length;
+      const children = buildElements(node.element, startTagEnd, key, scope, depth + 1);
+      const endTagStart = startTagEnd === endIndex ? endIndex : source.lastIndexOf('<', endIndex - 1);
+      const trailingStart = children.length === 0 ? startTagEnd : children[children.length - 1]?.sourceEnd;
+      (elements ??= []).push({
+        key,
+        prefix,
+        localName: match[2] ?? '',
+        namespace: scope.get(prefix) ?? '',
+        scope,
+        format,
+        leadingMarkup: source.slice(previousEnd, startIndex),
+        startTag,
+        children,
+        trailingMarkup: source.slice(trailingStart, endTagStart),
+        endTag: source.slice(endTagStart, endIndex),
+        source,
+        sourceStart: startIndex,
+        sourceEnd: endIndex,
+      });
+      previousEnd = endIndex;
+    }
+    return elements ?? NO_CHILDREN;
+  }
+
+  const [root] = buildElements(nodes, 0, 0, ROOT_SCOPE, 1);
+  if (!root) throw createSyntaxError(source, source.length);
+  const parentIndex = { rootKey: root.key, parsedParentKeys, insertedParentKeys: new Map() };
+  return { root, epilog: source.slice(root.sourceEnd), parentIndex, origin: undefined };
+}
+
+/** @throws XmlParseError */
+export function parseXmlText(source: string): XmlDocument {
+  validateSyntax(source);
+  return buildDocument(source, parser.parse(source));
+}
+
+/** @throws XmlParseError */
+export function parseXml(bytes: Uint8Array): XmlDocument {
+  if (bytes.length > MAX_FILE_SIZE_BYTES) throw new XmlParseError({ code: 'tooLarge', maxMegabytes: MAX_FILE_SIZE_MB });
+  const document = parseXmlText(decodeBytes(bytes));
+  return { ...document, origin: { root: document.root, bytes: new Uint8Array(bytes) } };
+}
