@@ -1,3 +1,4 @@
 export type * from './diagram/types';
 export type * from './model/types';
 export { isConnectionAllowed } from './rules/connectionRules';
+export * from './document';

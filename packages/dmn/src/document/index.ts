@@ -1,0 +1,8 @@
+export { MAX_FILE_SIZE_BYTES, MAX_FILE_SIZE_MB } from '@terrace/xml';
+
+export { createDocument } from './createDocument';
+export type { DmnDocument } from './DmnDocument';
+export { DmnParseError, type DmnParseErrorCode, type DmnParseFailure } from './DmnParseError';
+export { parseDocument, parseDocumentText } from './parseDocument';
+export { serializeDocument, serializeToText } from './serializeDocument';
+export { getFirstVersion, hasFeature, type DmnFeature, type DmnVersion } from './versions';
