@@ -1,0 +1,31 @@
+import { invoke } from '@tauri-apps/api/core';
+import { readText, writeText } from '@tauri-apps/plugin-clipboard-manager';
+import type { Services } from '../index';
+import { createStoredAppLanguage } from '../storedLanguage';
+import { createWebviewKeyboard } from '../webview/keyboard';
+import { createWebviewMouse } from '../webview/mouse';
+import { createDesktopAppearance } from './appearance';
+import { createDesktopExport } from './export';
+import { createDesktopFiles } from './files';
+import { createDesktopShell } from './shell';
+import { createDesktopKeyValues, createDesktopPrivateFiles } from './storage';
+
+export function createDesktopServices(): Services {
+  const keyValues = createDesktopKeyValues();
+  return {
+    keyValues,
+    files: createDesktopFiles(keyValues),
+    privateFiles: createDesktopPrivateFiles(),
+    // The web engine's clipboard needs a user gesture in the page, which a native menu selection is not.
+    clipboard: { readText, writeText },
+    language: {
+      ...createStoredAppLanguage(keyValues),
+      getSystemLanguages: () => invoke<string[]>('get_system_languages'),
+    },
+    export: createDesktopExport(),
+    appearance: createDesktopAppearance(),
+    keyboard: createWebviewKeyboard(),
+    mouse: createWebviewMouse(),
+    shell: createDesktopShell(),
+  };
+}
