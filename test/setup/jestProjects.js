@@ -10,7 +10,6 @@ const TRANSPILED_DEPENDENCIES = [
   'standard-navigation',
   'expo',
   '@expo',
-  '@gorhom',
   '@shopify/flash-list',
   '@exodus/bytes',
   '@bpmn-io',

@@ -1,0 +1,43 @@
+import type { ReactNode, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { createThemedStyles, TEXT_STYLES, useTheme } from '../theme';
+
+export interface BaseTextInputProps extends TextInputProps {
+  /** The accessible name. */
+  readonly label: string;
+  /** For FEEL, types and IDs: monospaced, and never corrected by the keyboard. */
+  readonly isCode?: boolean;
+  readonly ref?: Ref<TextInput>;
+}
+
+const UNCORRECTED_INPUT: TextInputProps = {
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  autoCorrect: false,
+  spellCheck: false,
+  smartInsertDelete: false,
+};
+
+/** A text input in the theme's type and colours, with no frame: its parent shows the focus. */
+export function BaseTextInput({ label, isCode, style, ...inputProps }: BaseTextInputProps): ReactNode {
+  const { colors, isDark } = useTheme();
+  const styles = useStyles();
+  return (
+    <TextInput
+      aria-label={label}
+      placeholderTextColor={colors.textSecondary}
+      cursorColor={colors.selection}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      disableFullscreenUI
+      {...(isCode && UNCORRECTED_INPUT)}
+      {...inputProps}
+      style={[isCode ? styles.code : styles.body, styles.input, style]}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  body: TEXT_STYLES.body,
+  code: TEXT_STYLES.code,
+  input: { color: colors.text, outlineStyle: 'solid', outlineWidth: 0 },
+}));

@@ -1,0 +1,62 @@
+import { Fragment, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { hideMenu, useOverlayStore } from '../../store/overlayStore';
+import { SPACING } from '../../theme';
+import { Divider } from '../Divider';
+import { AnchoredView } from './AnchoredView';
+import { FloatingCard } from './FloatingCard';
+import { MenuRow } from './MenuRow';
+import { ModalLayer } from './ModalLayer';
+import { Sheet } from './Sheet';
+
+/** Shows the requested menu: a sheet on a phone, a popover at its anchor in a wide window. */
+export function MenuHost(): ReactNode {
+  const menu = useOverlayStore((state) => state.menu);
+  const isWide = useIsWideLayout();
+  if (menu === null) {
+    return null;
+  }
+  const sections = menu.sections.filter((items) => items.length > 0);
+  const list = (
+    <ScrollView
+      role="menu"
+      aria-label={menu.title}
+      contentContainerStyle={styles.list}
+      keyboardShouldPersistTaps="handled"
+    >
+      {sections.map((items, sectionIndex) => (
+        <Fragment key={sectionIndex}>
+          {sectionIndex > 0 && (
+            <View style={styles.divider}>
+              <Divider />
+            </View>
+          )}
+          {items.map((item, itemIndex) => (
+            <MenuRow key={itemIndex} item={item} showsShortcut={isWide} />
+          ))}
+        </Fragment>
+      ))}
+    </ScrollView>
+  );
+  if (!isWide || menu.anchor === undefined) {
+    return (
+      <Sheet title={menu.title} onClose={hideMenu}>
+        {list}
+      </Sheet>
+    );
+  }
+  return (
+    <ModalLayer label={menu.title} hasScrim={false} onClose={hideMenu}>
+      <AnchoredView anchor={menu.anchor}>
+        <FloatingCard style={styles.popover}>{list}</FloatingCard>
+      </AnchoredView>
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: SPACING.sm },
+  divider: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
+  popover: { minWidth: 240, maxWidth: 420, flexShrink: 1 },
+});

@@ -1,0 +1,22 @@
+import { CommonActions, createNavigationContainerRef } from '@react-navigation/native';
+import { createStore } from '../store/createStore';
+import { commitPendingInput } from '../store/documentStore';
+import type { RouteName, RouteParameters } from './routes';
+
+export const navigationRef = createNavigationContainerRef<RouteParameters>();
+
+/** Mirrors the focused route, for commands and whatever else lives outside the navigator. */
+export const useRouteStore = createStore<{ readonly routeName: RouteName }>({ routeName: 'Start' });
+
+/** Shows the route, going back to it if it is already on the stack. */
+export function navigateTo<Name extends RouteName>(name: Name, parameters?: RouteParameters[Name]): void {
+  commitPendingInput();
+  navigationRef.dispatch(CommonActions.navigate(name, parameters, { pop: true }));
+}
+
+export function navigateBack(): void {
+  commitPendingInput();
+  if (navigationRef.canGoBack()) {
+    navigationRef.goBack();
+  }
+}
