@@ -1,5 +1,5 @@
 import type { Bounds } from '@terrace/layout';
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import type { ButtonVariant } from '../components/Button';
 import type { IconName } from '../components/Icon';
 import { createStore } from './createStore';
@@ -31,7 +31,7 @@ export interface DialogRequest extends DialogContent {
 export interface MenuItem {
   readonly label: string;
   /** An icon name, or a drawing of about 24 pt. */
-  readonly icon: IconName | Exclude<ReactNode, string>;
+  readonly icon: IconName | ReactElement;
   readonly description?: string;
   readonly shortcut?: string;
   readonly isEnabled?: boolean;
