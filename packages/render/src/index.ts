@@ -1,0 +1,10 @@
+export { createScene } from './scene/createScene';
+export { createEdgePaths } from './scene/edgePaths';
+export { CONNECTION_GLYPHS, ELEMENT_GLYPHS, GLYPH_SIZE } from './scene/glyphs';
+export { getLabelBounds } from './scene/labelBounds';
+export { createOverview } from './scene/overview';
+export { createEdgeItem, createShapeItem } from './scene/sceneItems';
+export { parseThumbnail, serializeThumbnail } from './scene/thumbnail';
+export type * from './scene/types';
+export { PICTURE_MARGIN_PT, renderSvg, type SvgFonts, type SvgOptions } from './svg/renderSvg';
+export type { FontRole } from './text/measureText';
