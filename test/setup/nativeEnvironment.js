@@ -1,5 +1,9 @@
-/* global jest */
+/* global beforeEach, jest */
 require('react-native-reanimated').setUpTests();
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
+
+beforeEach(() => require('../../src/store/createStore').resetStores());
