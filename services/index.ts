@@ -10,6 +10,7 @@ import type { ShellService } from './shell';
 import type { KeyValueService, PrivateFileService } from './storage';
 
 export * from './appearance';
+export * from './bytes';
 export * from './clipboard';
 export * from './export';
 export * from './files';
