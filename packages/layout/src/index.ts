@@ -7,3 +7,6 @@ export { createOutlinePathData, findOutlineIntersection, type Outline, type Outl
 export * from './geometry/point';
 export * from './geometry/segment';
 export * from './geometry/snapping';
+export { computeLayeredLayout } from './layered/computeLayeredLayout';
+export type { Graph, GraphEdge, GraphLayout, GraphNode } from './layered/graph';
+export { getItem, getRequired } from './lookup';

@@ -1,0 +1,99 @@
+import { getItem } from '../lookup';
+import { createBlocks, type Block, type Neighbor } from './blocks';
+import type { Layer } from './layeredGraph';
+
+const RELAXATION_STEP_COUNT = 24;
+/** The share of the distance to its neighbors that a block covers in one step. Below 1, so that it cannot oscillate. */
+const RELAXATION_RATE = 0.7;
+const CENTERING_PASS_COUNT = 3;
+
+/** Sets the `y` of every vertex: in the order of its layer, without overlaps, and close to its neighbors. */
+export function assignRows(layers: readonly Layer[]): void {
+  const blocks = createBlocks(layers);
+  const reversedBlocks = [...blocks].reverse();
+  const borders = blocks.filter((block) => !isMovable(block));
+  const movableBlocks = blocks.filter((block) => isMovable(block) && block.neighbors.length > 0);
+
+  separateBlocks(blocks, reversedBlocks);
+  for (let step = 0; step < RELAXATION_STEP_COUNT && movableBlocks.length > 0; step++) {
+    for (const block of movableBlocks) block.targetY = getMeanY(block.neighbors);
+    for (const block of movableBlocks) block.y += (block.targetY - block.y) * RELAXATION_RATE;
+    fitBorders(borders);
+    separateBlocks(blocks, reversedBlocks);
+  }
+
+  // All separations are integers, so rounding cannot violate one. The bias keeps exact halves from rounding apart.
+  for (const block of blocks) block.y = Math.round(block.y + 1e-6);
+  const reversedMovableBlocks = [...movableBlocks].reverse();
+  for (let pass = 0; pass < CENTERING_PASS_COUNT; pass++) {
+    movableBlocks.forEach(centerBlock);
+    reversedMovableBlocks.forEach(centerBlock);
+  }
+  fitBorders(borders);
+  for (const { vertices, y } of blocks) {
+    for (const vertex of vertices) vertex.y = y;
+  }
+}
+
+function isMovable({ kind }: Block): boolean {
+  return kind === 'node' || kind === 'passage';
+}
+
+function getMeanY(neighbors: readonly Neighbor[]): number {
+  let weightedSum = 0;
+  let totalWeight = 0;
+  for (const { block, weight } of neighbors) {
+    weightedSum += block.y * weight;
+    totalWeight += weight;
+  }
+  return weightedSum / totalWeight;
+}
+
+/** Resolves overlaps once by pushing down and once by pushing up. The mean of two valid solutions is valid too. */
+function separateBlocks(blocks: readonly Block[], reversedBlocks: readonly Block[]): void {
+  for (const block of blocks) {
+    block.targetY = block.y;
+    block.y = Math.max(block.y, getMinimumY(block));
+  }
+  for (const block of reversedBlocks) {
+    const loweredY = block.y;
+    block.y = Math.min(block.targetY, getMaximumY(block));
+    block.targetY = loweredY;
+  }
+  for (const block of blocks) block.y = (block.y + block.targetY) / 2;
+}
+
+/** Moves the borders of each cluster as close to its contents as the margins allow. */
+function fitBorders(borders: readonly Block[]): void {
+  for (const block of borders) {
+    if (block.kind !== 'topBorder') block.y = getMinimumY(block);
+  }
+  for (const block of [...borders].reverse()) {
+    if (block.kind !== 'bottomBorder') block.y = getMaximumY(block);
+  }
+}
+
+/** Centers the block on its neighbors on the side with the greater weight, as far as there is space. */
+function centerBlock(block: Block): void {
+  const balance = block.neighbors.reduce((sum, { side, weight }) => sum + (side === 'left' ? weight : -weight), 0);
+  const mainSide = balance >= 0 ? 'left' : 'right';
+  const coordinates = block.neighbors
+    .filter(({ side }) => side === mainSide)
+    .map((neighbor) => neighbor.block.y)
+    .sort((first, second) => first - second);
+  const middle = (coordinates.length - 1) / 2;
+  const median = (getItem(coordinates, Math.floor(middle)) + getItem(coordinates, Math.ceil(middle))) / 2;
+  block.y = Math.min(getMaximumY(block), Math.max(getMinimumY(block), Math.round(median)));
+}
+
+function getMinimumY({ above }: Block): number {
+  let minimumY = -Infinity;
+  for (const { block, distance } of above) minimumY = Math.max(minimumY, block.y + distance);
+  return minimumY;
+}
+
+function getMaximumY({ below }: Block): number {
+  let maximumY = Infinity;
+  for (const { block, distance } of below) maximumY = Math.min(maximumY, block.y - distance);
+  return maximumY;
+}

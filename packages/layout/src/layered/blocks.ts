@@ -1,0 +1,114 @@
+import { getItem } from '../lookup';
+import { isBorder, type Layer, type Vertex, type VertexKind } from './layeredGraph';
+import { VERTEX_MARGINS_PT } from './spacing';
+
+/** A chain of vertices in consecutive layers that share one y coordinate. */
+export interface Block {
+  readonly kind: VertexKind;
+  readonly vertices: Vertex[];
+  /** The blocks directly above and below, with the minimum difference in y. */
+  readonly above: Separation[];
+  readonly below: Separation[];
+  /** The blocks at the other end of this block's edges. */
+  readonly neighbors: Neighbor[];
+  y: number;
+  targetY: number;
+  unsortedAboveCount: number;
+}
+
+interface Separation {
+  readonly block: Block;
+  readonly distance: number;
+}
+
+export interface Neighbor {
+  readonly block: Block;
+  readonly side: 'left' | 'right';
+  /** 1 if the neighbor has no other edge towards this layer, and less the more it has. */
+  readonly weight: number;
+}
+
+/**
+ * Joins the borders of each cluster, and every chain without branches, into blocks that do not cross each other.
+ * Returns them so that each block follows all blocks above it.
+ */
+export function createBlocks(layers: readonly Layer[]): Block[] {
+  const blocks: Block[] = [];
+  let previousBlocks: Block[] = [];
+  for (const layer of layers) {
+    const layerBlocks = findAlignedPredecessors(layer).map((predecessor, position) => {
+      const vertex = getItem(layer.vertices, position);
+      const block = predecessor ? getItem(previousBlocks, predecessor.position) : createBlock(vertex.kind);
+      if (!predecessor) blocks.push(block);
+      block.vertices.push(vertex);
+      addNeighbors(vertex, block, previousBlocks);
+      return block;
+    });
+    addSeparations(layer.vertices, layerBlocks);
+    previousBlocks = layerBlocks;
+  }
+  return sortFromTop(blocks);
+}
+
+function createBlock(kind: VertexKind): Block {
+  return { kind, vertices: [], above: [], below: [], neighbors: [], y: 0, targetY: 0, unsortedAboveCount: 0 };
+}
+
+/** Returns, for each vertex of the layer, the predecessor whose block it continues. */
+function findAlignedPredecessors({ vertices }: Layer): (Vertex | undefined)[] {
+  const candidates = vertices.map(findChainPredecessor);
+  // Borders must be straight, so other chains end where they would cross one.
+  let borderPosition = Infinity;
+  for (let position = vertices.length - 1; position >= 0; position--) {
+    const candidate = candidates[position];
+    if (!candidate) continue;
+    if (isBorder(candidate)) borderPosition = candidate.position;
+    else if (candidate.position > borderPosition) candidates[position] = undefined;
+  }
+  let lastPosition = -1;
+  return candidates.map((candidate) => {
+    if (!candidate || candidate.position < lastPosition) return undefined;
+    lastPosition = candidate.position;
+    return candidate;
+  });
+}
+
+function findChainPredecessor(vertex: Vertex): Vertex | undefined {
+  if (isBorder(vertex)) return vertex.previousBorder;
+  const predecessor = vertex.predecessors[0];
+  if (!predecessor || isBorder(predecessor)) return undefined;
+  return vertex.predecessors.length === 1 && predecessor.successors.length === 1 ? predecessor : undefined;
+}
+
+function addNeighbors(vertex: Vertex, block: Block, previousBlocks: readonly Block[]): void {
+  for (const predecessor of vertex.predecessors) {
+    const leftBlock = getItem(previousBlocks, predecessor.position);
+    if (leftBlock === block) continue;
+    block.neighbors.push({ block: leftBlock, side: 'left', weight: 1 / predecessor.successors.length });
+    leftBlock.neighbors.push({ block, side: 'right', weight: 1 / vertex.predecessors.length });
+  }
+}
+
+function addSeparations(vertices: readonly Vertex[], blocks: readonly Block[]): void {
+  for (let position = 1; position < vertices.length; position++) {
+    const upper = getItem(vertices, position - 1);
+    const lower = getItem(vertices, position);
+    const upperBlock = getItem(blocks, position - 1);
+    const lowerBlock = getItem(blocks, position);
+    const gap = VERTEX_MARGINS_PT[upper.kind] + VERTEX_MARGINS_PT[lower.kind];
+    const distance = upper.extentBelow + gap + lower.extentAbove;
+    upperBlock.below.push({ block: lowerBlock, distance });
+    lowerBlock.above.push({ block: upperBlock, distance });
+    lowerBlock.unsortedAboveCount++;
+  }
+}
+
+function sortFromTop(blocks: readonly Block[]): Block[] {
+  const sortedBlocks = blocks.filter((block) => block.above.length === 0);
+  for (const { below } of sortedBlocks) {
+    for (const { block } of below) {
+      if (--block.unsortedAboveCount === 0) sortedBlocks.push(block);
+    }
+  }
+  return sortedBlocks;
+}

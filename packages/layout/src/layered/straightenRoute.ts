@@ -1,0 +1,95 @@
+import type { Point } from '../geometry/point';
+import { getItem } from '../lookup';
+import { isBorder, type Route, type Vertex } from './layeredGraph';
+
+/** The vertical distance that a straightened edge keeps from another edge, and from anything else. */
+const EDGE_CLEARANCE_PT = 5;
+const NODE_CLEARANCE_PT = 10;
+
+/** A waypoint, with the index in the route's vertices of the vertex in whose layer it lies. */
+export interface RoutePoint extends Point {
+  readonly vertexIndex: number;
+}
+
+/**
+ * Removes the bends that a straight line can replace. The line must pass every layer between the same two vertices
+ * as before, so it neither hits a node nor adds a crossing.
+ */
+export function straightenRoute(route: Route, points: readonly RoutePoint[]): readonly RoutePoint[] {
+  if (points.length === 2) return points;
+  const vertices = [route.start, ...route.passages, route.end];
+  const first = getItem(points, 0);
+  const last = getItem(points, points.length - 1);
+  if (tryShortcut(vertices, first, last)) return [first, last];
+
+  const keptPoints = [first];
+  for (let index = 1; index < points.length - 1; index++) {
+    const previous = getItem(keptPoints, keptPoints.length - 1);
+    if (!tryShortcut(vertices, previous, getItem(points, index + 1))) keptPoints.push(getItem(points, index));
+  }
+  keptPoints.push(last);
+  return keptPoints;
+}
+
+interface Line {
+  readonly start: Point;
+  readonly end: Point;
+  readonly slope: number;
+}
+
+/** If the line from `start` to `end` is free, moves the passages between them onto it and returns true. */
+function tryShortcut(vertices: readonly Vertex[], start: RoutePoint, end: RoutePoint): boolean {
+  const line = { start, end, slope: (end.y - start.y) / (end.x - start.x) };
+  const passedVertices: Vertex[] = [];
+  for (let index = start.vertexIndex; index <= end.vertexIndex; index++) {
+    const vertex = getItem(vertices, index);
+    if (vertex.layer.right <= start.x || vertex.layer.left >= end.x) continue;
+    if (!isClear(vertex, line, -1) || !isClear(vertex, line, 1)) return false;
+    if (vertex.kind === 'passage') passedVertices.push(vertex);
+  }
+  for (const passage of passedVertices) {
+    passage.y = getLineY(line, getCenterX(passage));
+    passage.slope = line.slope;
+  }
+  return true;
+}
+
+/** Tests whether the line stays clear of the vertices above (`step` -1) or below (`step` 1) `vertex`. */
+function isClear(vertex: Vertex, line: Line, step: number): boolean {
+  const { layer } = vertex;
+  const left = Math.max(layer.left, line.start.x);
+  const right = Math.min(layer.right, line.end.x);
+  for (let position = vertex.position + step; position >= 0 && position < layer.vertices.length; position += step) {
+    const other = getItem(layer.vertices, position);
+    // An edge may leave the cluster of its end through the top or the bottom.
+    if (isBorder(other) && vertex.kind !== 'passage') continue;
+    if (keepsClearance(other, line, step, left, right)) return true;
+    if (other.kind !== 'node') return false;
+    // A node may be narrower than its layer; then the line can pass its corner, and the next vertex matters too.
+    const nodeLeft = Math.max(left, getCenterX(other) - other.width / 2 - 1);
+    const nodeRight = Math.min(right, getCenterX(other) + other.width / 2 + 1);
+    if (nodeRight - nodeLeft > 2 && !keepsClearance(other, line, step, nodeLeft, nodeRight)) return false;
+  }
+  return true;
+}
+
+function keepsClearance(other: Vertex, line: Line, step: number, left: number, right: number): boolean {
+  const extent = step < 0 ? other.extentBelow : other.extentAbove;
+  const clearance = extent + (other.kind === 'passage' ? EDGE_CLEARANCE_PT : NODE_CLEARANCE_PT);
+  return (
+    step * (getVertexY(other, left) - getLineY(line, left)) >= clearance &&
+    step * (getVertexY(other, right) - getLineY(line, right)) >= clearance
+  );
+}
+
+function getLineY({ start, slope }: Line, x: number): number {
+  return start.y + slope * (x - start.x);
+}
+
+function getVertexY(vertex: Vertex, x: number): number {
+  return vertex.y + vertex.slope * (x - getCenterX(vertex));
+}
+
+function getCenterX({ layer }: Vertex): number {
+  return (layer.left + layer.right) / 2;
+}
