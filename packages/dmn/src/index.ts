@@ -5,3 +5,4 @@ export * from './document';
 export * from './logic';
 export * from './checks';
 export * from './search';
+export { DEFAULT_SIZES, getOutline, getOutlineKind, isContainerShape, MINIMUM_SIZES } from './diagram/shapeGeometry';
