@@ -1,3 +1,4 @@
+export { findPartitionIndex } from './findPartitionIndex';
 export { getAlignmentOffsets, getDistributionOffsets, type Alignment, type Axis } from './geometry/alignment';
 export { anchorPolyline, connectOutlines } from './geometry/anchoring';
 export * from './geometry/bounds';

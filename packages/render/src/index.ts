@@ -6,5 +6,7 @@ export { createOverview } from './scene/overview';
 export { createEdgeItem, createShapeItem } from './scene/sceneItems';
 export { parseThumbnail, serializeThumbnail } from './scene/thumbnail';
 export type * from './scene/types';
-export { PICTURE_MARGIN_PT, renderSvg, type SvgFonts, type SvgOptions } from './svg/renderSvg';
+export { getPictureBounds, renderSvg, type SvgFonts, type SvgOptions } from './svg/renderSvg';
 export type { FontRole } from './text/measureText';
+export { COLUMN_WIDTH_EM, listSourceRows, type SourceRow } from './source/sourceRows';
+export { createXmlHighlighter, type XmlHighlighter, type XmlTokenKind } from './source/xmlHighlighter';

@@ -4,8 +4,7 @@ import { roundCoordinate } from '../scene/pathData';
 import type { Scene, ScenePalette, ScenePath, SceneTextLine } from '../scene/types';
 import type { FontRole } from '../text/measureText';
 
-/** Free space around a diagram in a picture. */
-export const PICTURE_MARGIN_PT = 24;
+const PICTURE_MARGIN_PT = 24;
 
 /** A CSS `font-family` and `font-weight` for each role. */
 export type SvgFonts = Readonly<Record<FontRole, { readonly family: string; readonly weight: number }>>;
@@ -15,8 +14,11 @@ export interface SvgOptions {
   readonly fonts: SvgFonts;
   /** Transparent when absent. */
   readonly backgroundColor?: string;
-  /** The part of the diagram to show. By default all of it, with a margin. */
-  readonly viewBox?: Bounds;
+}
+
+/** Returns the area that a picture of the whole diagram shows, its margin included. */
+export function getPictureBounds(scene: Pick<Scene, 'bounds'>): Bounds {
+  return expandBounds(scene.bounds, PICTURE_MARGIN_PT);
 }
 
 function renderPath({ data, style }: ScenePath, palette: ScenePalette): string {
@@ -35,7 +37,7 @@ function renderTextLine(line: SceneTextLine, { palette, fonts }: SvgOptions): st
 
 /** Returns a standalone SVG document, at one user unit per diagram point. */
 export function renderSvg(scene: Scene, options: SvgOptions): string {
-  const viewBox = options.viewBox ?? expandBounds(scene.bounds, PICTURE_MARGIN_PT);
+  const viewBox = getPictureBounds(scene);
   const [x, y, width, height] = [viewBox.x, viewBox.y, viewBox.width, viewBox.height].map(roundCoordinate);
   const size = `width="${width}" height="${height}"`;
   const parts = [

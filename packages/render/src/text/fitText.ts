@@ -21,6 +21,14 @@ export interface FittedText {
   readonly isTruncated: boolean;
 }
 
+/** Files indent the lines of a text like the XML around it. */
+function collapseSpaces(text: string): string {
+  return text
+    .replace(/[ \t]+/g, ' ')
+    .replace(/^ /gm, '')
+    .trim();
+}
+
 function getMaxLineCount(height: number, fontSize: number): number {
   return Math.max(1, Math.floor(height / (fontSize * LINE_HEIGHT_RATIO)));
 }
@@ -30,8 +38,8 @@ function getMaxLineCount(height: number, fontSize: number): number {
  * resort it truncates at the smallest size.
  */
 export function fitText(text: string, { font, fontSizes, width, height }: FitTextParameters): FittedText {
-  const measuredText = text.slice(0, MAX_TEXT_LENGTH).replace(/[\ud800-\udbff]$/, '');
-  const isComplete = measuredText.length === text.length;
+  const measuredText = collapseSpaces(text.slice(0, MAX_TEXT_LENGTH).replace(/[\ud800-\udbff]$/, ''));
+  const isComplete = text.length <= MAX_TEXT_LENGTH;
   let best: { fittedText: FittedText; breakLevel: BreakLevel } | undefined;
   let smallest: FittedText = { lines: [], fontSize: fontSizes[0], isTruncated: false };
 

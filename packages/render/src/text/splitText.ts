@@ -39,7 +39,9 @@ function splitBetweenCharacters(text: string, canBreak: (previous: string, next:
 
 function isWordBoundary(previous: string, next: string): boolean {
   if (next === ' ') return false;
-  if (previous === ' ' || previous === '-' || previous === '/') return true;
+  if (previous === ' ') return true;
+  // A minus sign stays with its number, and a date stays whole.
+  if (previous === '-' || previous === '/') return next < '0' || next > '9';
   const hasFullWidthSide = isFullWidth(previous.codePointAt(0) ?? 0) || isFullWidth(next.codePointAt(0) ?? 0);
   return hasFullWidthSide && !NO_BREAK_BEFORE.includes(next) && !NO_BREAK_AFTER.includes(previous);
 }

@@ -12,7 +12,7 @@ export interface WrappedText {
 export const BreakLevel = { word: 0, identifierPart: 1, character: 2 } as const;
 export type BreakLevel = (typeof BreakLevel)[keyof typeof BreakLevel];
 
-/** Wraps `text` into lines of at most `maxWidthEm`. Line breaks stay, and other white space collapses. */
+/** Wraps `text` into lines of at most `maxWidthEm`. Line breaks and spaces stay, except spaces at the end of a line. */
 export function wrapText(text: string, font: FontRole, maxWidthEm: number): WrappedText {
   const lines: string[] = [];
   let breakLevel: BreakLevel = BreakLevel.word;
@@ -39,12 +39,11 @@ export function wrapText(text: string, font: FontRole, maxWidthEm: number): Wrap
     lineWidthEm += segment.endsWith(' ') ? measureText(segment, font) : visibleWidthEm;
   }
 
-  for (const paragraph of text.trim().split(/\r\n|[\r\n]/)) {
-    const collapsedParagraph = paragraph.replace(/[ \t]+/g, ' ').trim();
-    if (measureText(collapsedParagraph, font) <= maxWidthEm) {
-      line = collapsedParagraph;
+  for (const paragraph of text.split(/\r\n|[\r\n]/)) {
+    if (measureText(paragraph, font) <= maxWidthEm) {
+      line = paragraph;
     } else {
-      for (const word of splitWords(collapsedParagraph)) appendSegment(word, BreakLevel.word);
+      for (const word of splitWords(paragraph)) appendSegment(word, BreakLevel.word);
     }
     endLine();
   }
