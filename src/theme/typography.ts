@@ -1,8 +1,9 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
 import type { TextStyle } from 'react-native';
+// Written by scripts/buildCodeFont.mjs when the dependencies are installed.
+import JetBrainsMono_400Regular from './generated/JetBrainsMonoNoLigatures.ttf';
 
 export const FONT_ASSETS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, JetBrainsMono_400Regular };
 
@@ -13,9 +14,6 @@ export const FONT_FAMILIES = {
   monospace: 'JetBrainsMono_400Regular',
 } as const satisfies Record<string, keyof typeof FONT_ASSETS>;
 
-// JetBrains Mono joins `>=` and `..` through contextual alternates, which would misrepresent FEEL.
-const monospace: TextStyle = { fontFamily: FONT_FAMILIES.monospace, fontVariant: ['no-contextual'] };
-
 export const TEXT_STYLES = {
   display: { fontFamily: FONT_FAMILIES.bold, fontSize: 32, lineHeight: 40, letterSpacing: -0.6 },
   title: { fontFamily: FONT_FAMILIES.bold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
@@ -25,9 +23,9 @@ export const TEXT_STYLES = {
   caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: FONT_FAMILIES.semibold, fontSize: 13, lineHeight: 18 },
   label: { fontFamily: FONT_FAMILIES.semibold, fontSize: 11, lineHeight: 14 },
-  code: { ...monospace, fontSize: 15, lineHeight: 21 },
-  codeSmall: { ...monospace, fontSize: 13, lineHeight: 18 },
-  codeTiny: { ...monospace, fontSize: 11, lineHeight: 15 },
+  code: { fontFamily: FONT_FAMILIES.monospace, fontSize: 15, lineHeight: 21 },
+  codeSmall: { fontFamily: FONT_FAMILIES.monospace, fontSize: 13, lineHeight: 18 },
+  codeTiny: { fontFamily: FONT_FAMILIES.monospace, fontSize: 11, lineHeight: 15 },
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;

@@ -1,0 +1,5 @@
+declare module '*.ttf' {
+  /** Metro's asset identifier. */
+  const assetId: number;
+  export default assetId;
+}
