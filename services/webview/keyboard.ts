@@ -23,6 +23,12 @@ function hasSystemModifier(event: KeyboardEvent): boolean {
   return getKeyboardConvention() === 'apple' ? event.ctrlKey : event.metaKey;
 }
 
+/** Windows reports AltGr, which types characters such as `@`, as Control with Alt. */
+function isCharacterComposition(event: KeyboardEvent): boolean {
+  const hasAltGraph = event.ctrlKey && event.getModifierState('AltGraph');
+  return event.isComposing || event.keyCode === COMPOSITION_KEY_CODE || hasAltGraph;
+}
+
 export function createWebviewKeyboard(): KeyboardService {
   let listeners: readonly ((keyPress: KeyPress) => boolean)[] = [];
   let modifiers = NO_MODIFIERS;
@@ -32,7 +38,7 @@ export function createWebviewKeyboard(): KeyboardService {
   }
 
   function dispatchKeyPress(event: KeyboardEvent): void {
-    if (event.isComposing || event.keyCode === COMPOSITION_KEY_CODE || hasSystemModifier(event)) {
+    if (isCharacterComposition(event) || hasSystemModifier(event)) {
       return;
     }
     const keyPress = { ...readModifiers(event), key: event.key, code: event.code, focusTarget: getFocusTarget(event) };

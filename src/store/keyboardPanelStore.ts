@@ -1,0 +1,13 @@
+import { createStore } from './createStore';
+
+export type KeyboardPanel = 'palette' | 'shortcuts';
+
+export const useKeyboardPanelStore = createStore<{ readonly panel: KeyboardPanel | null }>({ panel: null });
+
+export function showKeyboardPanel(panel: KeyboardPanel): void {
+  useKeyboardPanelStore.setState({ panel });
+}
+
+export function hideKeyboardPanel(): void {
+  useKeyboardPanelStore.setState({ panel: null });
+}
