@@ -1,3 +1,61 @@
+import { navigateTo } from '../navigation/navigation';
+import { DOCUMENT_ROUTES } from '../navigation/routes';
 import type { Command } from './command';
 
-export const REVIEW_COMMANDS: readonly Command[] = [];
+export const findCommand: Command = {
+  id: 'edit.find',
+  labelKey: 'review.find.title',
+  icon: 'magnify',
+  group: 'edit',
+  routes: DOCUMENT_ROUTES,
+  shortcut: 'Mod+F',
+  executeCommand: () => navigateTo('Find'),
+};
+
+export const showProblemsCommand: Command = {
+  id: 'view.problems',
+  labelKey: 'review.problems.title',
+  icon: 'alert-outline',
+  group: 'view',
+  routes: DOCUMENT_ROUTES,
+  shortcut: 'Mod+Shift+M',
+  executeCommand: () => navigateTo('Problems'),
+};
+
+export const showXmlCommand: Command = {
+  id: 'view.xml',
+  labelKey: 'review.xml.title',
+  icon: 'xml',
+  group: 'view',
+  routes: DOCUMENT_ROUTES,
+  shortcut: 'Mod+U',
+  executeCommand: () => navigateTo('Xml'),
+};
+
+export const exportCommand: Command = {
+  id: 'file.export',
+  labelKey: 'export.title',
+  icon: 'export-variant',
+  group: 'file',
+  routes: DOCUMENT_ROUTES,
+  shortcut: 'Mod+E',
+  executeCommand: () => navigateTo('Export'),
+};
+
+export const printCommand: Command = {
+  id: 'file.print',
+  labelKey: 'export.formats.print.name',
+  icon: 'printer-outline',
+  group: 'file',
+  routes: DOCUMENT_ROUTES,
+  shortcut: 'Mod+P',
+  executeCommand: () => navigateTo('Export'),
+};
+
+export const REVIEW_COMMANDS: readonly Command[] = [
+  exportCommand,
+  printCommand,
+  findCommand,
+  showProblemsCommand,
+  showXmlCommand,
+];

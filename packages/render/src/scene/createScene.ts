@@ -1,6 +1,5 @@
-import type { Diagram, DmnDocument } from '@terrace/dmn';
+import { isContainerShape, type Diagram, type DmnDocument } from '@terrace/dmn';
 import { getBoundingBox } from '@terrace/layout';
-import { isContainer } from './labelBounds';
 import { createEdgeItem, createShapeItem } from './sceneItems';
 import type { Scene, SceneItem } from './types';
 
@@ -9,7 +8,7 @@ export function createScene(document: DmnDocument, diagram: Diagram): Scene {
   const containerItems: SceneItem[] = [];
   const shapeItems: SceneItem[] = [];
   for (const shape of diagram.shapes) {
-    (isContainer(shape) ? containerItems : shapeItems).push(createShapeItem(document, shape));
+    (isContainerShape(shape) ? containerItems : shapeItems).push(createShapeItem(document, shape));
   }
   const items = containerItems.concat(diagram.edges.map(createEdgeItem), shapeItems);
   return { items, bounds: getBoundingBox(items.map((item) => item.bounds)) };

@@ -1,8 +1,8 @@
-import type { Shape } from '@terrace/dmn';
+import { isContainerShape, type Shape } from '@terrace/dmn';
 import { expandBounds, intersectsBounds, type Bounds } from '@terrace/layout';
 import { fitText, LINE_HEIGHT_RATIO, type FitTextParameters } from '../text/fitText';
 import { measureText } from '../text/measureText';
-import { getLabelBounds, isContainer } from './labelBounds';
+import { getLabelBounds } from './labelBounds';
 import { getLogicMarkerBounds } from './markers';
 import { roundCoordinate } from './pathData';
 import type { ShapeContent } from './shapeContent';
@@ -42,7 +42,7 @@ function layOutLabel(shape: Shape, content: ShapeContent, area: Bounds): Label {
     nameHeight + TYPE_LINE_HEIGHT_PT + TYPE_CLEARANCE_PT <= area.height &&
     measureText(typeText, 'monospace') * TYPE_FONT_SIZE <= area.width;
 
-  const anchor = isNote || isContainer(shape) ? 'start' : 'middle';
+  const anchor = isNote || isContainerShape(shape) ? 'start' : 'middle';
   const x = roundCoordinate(anchor === 'start' ? area.x : area.x + area.width / 2);
   const top = area.y + (area.height - nameHeight - (showsType ? TYPE_LINE_HEIGHT_PT : 0)) / 2;
   const color = shape.kind === 'group' ? 'textSecondary' : 'text';

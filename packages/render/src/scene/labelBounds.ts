@@ -1,15 +1,10 @@
-import type { Shape } from '@terrace/dmn';
+import { isContainerShape, type Shape } from '@terrace/dmn';
 import type { Bounds } from '@terrace/layout';
 import { COLLAPSED_MARKER_SIZE_PT } from './markers';
 
 const PADDING_PT = 6;
 const VERTICAL_PADDING_PT = 3;
 const TITLE_HEIGHT_PT = 20;
-
-/** True for a group and an expanded decision service, which lie under other shapes and have their name at the top. */
-export function isContainer(shape: Shape): boolean {
-  return shape.kind === 'group' || shape.dividerY !== undefined;
-}
 
 function insetBounds({ x, y, width, height }: Bounds, horizontal: number, top: number, bottom = top): Bounds {
   return {
@@ -23,7 +18,7 @@ function insetBounds({ x, y, width, height }: Bounds, horizontal: number, top: n
 /** Returns the area of `shape` that its label may fill. */
 export function getLabelBounds(shape: Shape): Bounds {
   const { bounds } = shape;
-  if (isContainer(shape)) return { ...insetBounds(bounds, 14, 5), height: TITLE_HEIGHT_PT };
+  if (isContainerShape(shape)) return { ...insetBounds(bounds, 14, 5), height: TITLE_HEIGHT_PT };
   switch (shape.kind) {
     case 'inputData':
       return insetBounds(bounds, Math.max(PADDING_PT, Math.min(bounds.width, bounds.height) / 5), VERTICAL_PADDING_PT);

@@ -1,6 +1,5 @@
-import type { Diagram, Edge, Shape } from '@terrace/dmn';
+import { isContainerShape, type Diagram, type Edge, type Shape } from '@terrace/dmn';
 import { getBoundingBox } from '@terrace/layout';
-import { isContainer } from './labelBounds';
 import { createPolylineData } from './pathData';
 import { createBorderData } from './shapePaths';
 import { EDGE_STYLES, SHAPE_STYLES } from './styles';
@@ -33,7 +32,7 @@ function mergePaths(geometries: readonly (Shape | Edge)[]): ScenePath[] {
 
 /** Draws a whole diagram with a dozen paths at most, whatever its size. */
 export function createOverview({ shapes, edges }: Pick<Diagram, 'shapes' | 'edges'>): Overview {
-  const paintingLayers = [shapes.filter(isContainer), edges, shapes.filter((shape) => !isContainer(shape))];
+  const paintingLayers = [shapes.filter(isContainerShape), edges, shapes.filter((shape) => !isContainerShape(shape))];
   return {
     paths: paintingLayers.flatMap(mergePaths),
     bounds: getBoundingBox([...shapes.map((shape) => shape.bounds), ...edges.flatMap((edge) => edge.waypoints)]),

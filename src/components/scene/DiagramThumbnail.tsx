@@ -1,0 +1,26 @@
+import { parseThumbnail } from '@terrace/render';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../Icon';
+import { OverviewView } from './OverviewView';
+
+interface DiagramThumbnailProps {
+  /** From `serializeThumbnail`. An icon stands in for an empty diagram and for text that cannot be read. */
+  readonly thumbnail: string;
+  readonly width: number;
+  readonly height: number;
+}
+
+export function DiagramThumbnail({ thumbnail, width, height }: DiagramThumbnailProps): ReactNode {
+  const overview = useMemo(() => parseThumbnail(thumbnail), [thumbnail]);
+  if (overview === undefined || overview.paths.length === 0) {
+    return (
+      <View style={[styles.placeholder, { width, height }]}>
+        <Icon name="sitemap-outline" color="outline" />
+      </View>
+    );
+  }
+  return <OverviewView overview={overview} width={width} height={height} />;
+}
+
+const styles = StyleSheet.create({ placeholder: { alignItems: 'center', justifyContent: 'center' } });
