@@ -1,27 +1,14 @@
 import type { NodeKey } from '@terrace/xml';
 
 export type ElementKind =
-  | 'decision'
-  | 'inputData'
-  | 'bkm'
-  | 'knowledgeSource'
-  | 'decisionService'
-  | 'textAnnotation'
-  | 'group';
+  'decision' | 'inputData' | 'bkm' | 'knowledgeSource' | 'decisionService' | 'textAnnotation' | 'group';
 
 export type RequirementKind = 'information' | 'knowledge' | 'authority';
 
 export type ConnectionKind = RequirementKind | 'association';
 
 export type LogicKind =
-  | 'decisionTable'
-  | 'literal'
-  | 'context'
-  | 'invocation'
-  | 'function'
-  | 'relation'
-  | 'list'
-  | 'other';
+  'decisionTable' | 'literal' | 'context' | 'invocation' | 'function' | 'relation' | 'list' | 'other';
 
 /** The resolved references of a decision service, each list in document order. */
 export interface ServiceMembers {

@@ -1,0 +1,77 @@
+import { getAttribute } from '@terrace/xml';
+
+import type { DmnDocument } from '../document/DmnDocument';
+import { hasFeature } from '../document/versions';
+import { reuseList } from '../model/equality';
+import { getModelIndex, type ModelIndex } from '../model/modelIndex';
+import { memoizeByRevision, type PreviousRevision } from '../model/revisionCache';
+import { listDiagramNodes, listEmbeddedDiagramNodes } from './diagramNodes';
+import { hasVisibleShape, type DiagramSource } from './diagramSource';
+import { getGeneratedSource } from './generatedSource';
+import { projectEdges } from './projectEdges';
+import { projectShapes, sortInPaintingOrder } from './projectShapes';
+import { readBiodi } from './readBiodi';
+import { readDmndi } from './readDmndi';
+import type { Diagram } from './types';
+
+/** A diagram and the XML nodes that it was read from. */
+export interface DiagramEntry {
+  readonly diagram: Diagram;
+  readonly source: DiagramSource;
+}
+
+export interface DiagramIndex {
+  readonly entries: readonly DiagramEntry[];
+  readonly diagrams: readonly Diagram[];
+}
+
+function readStoredSources(document: DmnDocument, index: ModelIndex): DiagramSource[] {
+  if (!hasFeature(document, 'diagramInterchange')) return [readBiodi(document.root, index)];
+  return listDiagramNodes(document.root).map((node) => readDmndi(node, index, 'dmndi'));
+}
+
+/** When no stored diagram shows a shape, the first one is replaced by an embedded diagram or a generated layout. */
+function readSources(document: DmnDocument, index: ModelIndex): DiagramSource[] {
+  const storedSources = readStoredSources(document, index);
+  const isEmptyModel = index.elements.length === 0 && storedSources.length > 0;
+  if (isEmptyModel || storedSources.some(hasVisibleShape)) return storedSources;
+  const foreignNodes = listEmbeddedDiagramNodes(document.root).concat(listDiagramNodes(document.root));
+  const embeddedSource = foreignNodes.map((node) => readDmndi(node, index, 'embedded')).find(hasVisibleShape);
+  const firstNode = listDiagramNodes(document.root)[0];
+  const name = (firstNode && getAttribute(firstNode, 'name')) ?? '';
+  return [embeddedSource ?? { ...getGeneratedSource(document, index), name }, ...storedSources.slice(1)];
+}
+
+function projectDiagram(source: DiagramSource, index: ModelIndex, previous: DiagramEntry | undefined): DiagramEntry {
+  const previousProjection = previous && { ...previous.diagram, source: previous.source };
+  const shapesByKey = projectShapes(source, index, previousProjection);
+  const edgesByKey = projectEdges(source, index, shapesByKey, previousProjection);
+  const shapes = reuseList(sortInPaintingOrder(Array.from(shapesByKey.values())), previous?.diagram.shapes);
+  const edges = reuseList(Array.from(edgesByKey.values()), previous?.diagram.edges);
+  const isGenerated = source.format === 'generated';
+  const isUnchanged =
+    previous?.diagram.shapes === shapes &&
+    previous.diagram.edges === edges &&
+    previous.diagram.name === source.name &&
+    previous.diagram.isGenerated === isGenerated;
+  const diagram = { name: source.name, isGenerated, shapes, edges, shapesByKey, edgesByKey };
+  return { source, diagram: isUnchanged ? previous.diagram : diagram };
+}
+
+function buildDiagramIndex(document: DmnDocument, previous: PreviousRevision<DiagramIndex>): DiagramIndex {
+  const index = getModelIndex(document);
+  const entries = readSources(document, index).map((source, diagramIndex) =>
+    projectDiagram(source, index, previous?.result.entries[diagramIndex]),
+  );
+  const diagrams = entries.map(({ diagram }) => diagram);
+  return { entries, diagrams: reuseList(diagrams, previous?.result.diagrams) };
+}
+
+export const getDiagramIndex = memoizeByRevision(buildDiagramIndex);
+
+export function getDiagramEntry(document: DmnDocument, diagramIndex: number): DiagramEntry {
+  const { entries } = getDiagramIndex(document);
+  const entry = entries[diagramIndex];
+  if (!entry) throw new RangeError(`diagramIndex ${diagramIndex} is out of range for ${entries.length} diagrams`);
+  return entry;
+}

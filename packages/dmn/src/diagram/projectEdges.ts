@@ -1,0 +1,151 @@
+import {
+  anchorPolyline,
+  containsPoint,
+  expandBounds,
+  getCenter,
+  getDistance,
+  type Outline,
+  type Point,
+} from '@terrace/layout';
+import type { NodeKey } from '@terrace/xml';
+
+import { areListsEqual } from '../model/equality';
+import type { ModelIndex } from '../model/modelIndex';
+import { appendToList } from '../model/multimap';
+import { getId } from '../model/references';
+import type { Connection } from '../model/types';
+import type { EdgeGeometry } from './diagramNodes';
+import type { DiagramSource } from './diagramSource';
+import { getOutline } from './shapeGeometry';
+import type { Edge, Shape } from './types';
+
+/** A stored end counts as anchored within this distance outside the bounds, or inside them where outlines curve. */
+const OUTER_TOLERANCE_PT = 3;
+const INNER_TOLERANCE_PT = { rectangle: 3, curved: 15 };
+
+const NO_GEOMETRY: EdgeGeometry = { waypoints: [], sourceShapeId: undefined, targetShapeId: undefined };
+
+type EdgeEnd = Shape | Edge;
+
+export interface EdgeProjection {
+  readonly source: DiagramSource;
+  readonly shapesByKey: ReadonlyMap<NodeKey, Shape>;
+  readonly edgesByKey: ReadonlyMap<NodeKey, Edge>;
+}
+
+export function areEdgesEqual(first: Edge, second: Edge): boolean {
+  return (
+    first.connectionKey === second.connectionKey &&
+    first.sourceShapeKey === second.sourceShapeKey &&
+    first.targetShapeKey === second.targetShapeKey &&
+    areListsEqual(first.waypoints, second.waypoints, (point, other) => point.x === other.x && point.y === other.y)
+  );
+}
+
+function touchesOutline({ bounds }: Outline, point: Point): boolean {
+  return containsPoint(expandBounds(bounds, OUTER_TOLERANCE_PT), point);
+}
+
+function isAnchored(outline: Outline, point: Point): boolean {
+  const innerTolerance = INNER_TOLERANCE_PT[outline.kind === 'rectangle' ? 'rectangle' : 'curved'];
+  return touchesOutline(outline, point) && !containsPoint(expandBounds(outline.bounds, -innerTolerance), point);
+}
+
+/** Some tools store the ends at the centers of the shapes, leave them behind after a move, or store them reversed. */
+function repairWaypoints(waypoints: readonly Point[], source: Outline, target: Outline): readonly Point[] {
+  const start = waypoints[0];
+  const end = waypoints.at(-1);
+  if (!start || !end || waypoints.length < 2) return anchorPolyline(waypoints, source, target);
+  if (isAnchored(source, start) && isAnchored(target, end)) return waypoints;
+  const isReversed = !touchesOutline(source, start) && touchesOutline(target, start) && touchesOutline(source, end);
+  return anchorPolyline(isReversed ? waypoints.slice().reverse() : waypoints, source, target);
+}
+
+function groupFurtherShapes(shapesByKey: ReadonlyMap<NodeKey, Shape>): Map<NodeKey, Shape[]> {
+  const shapesByElementKey = new Map<NodeKey, Shape[]>();
+  shapesByKey.forEach((shape) => {
+    if (shape.key !== shape.elementKey) appendToList(shapesByElementKey, shape.elementKey, shape);
+  });
+  return shapesByElementKey;
+}
+
+/** Selects among the shapes of one element by the stored shape ID, else by the distance to the stored end. */
+function selectShape(
+  shapes: readonly Shape[],
+  source: DiagramSource,
+  shapeId?: string,
+  end?: Point,
+): Shape | undefined {
+  const referencedShape = shapes.find(({ key }) => {
+    const node = source.shapes.get(key)?.node;
+    return node && shapeId !== undefined && getId(node) === shapeId;
+  });
+  if (referencedShape || !end) return referencedShape ?? shapes[0];
+  const getEndDistance = (shape: Shape): number =>
+    touchesOutline(getOutline(shape), end) ? 0 : getDistance(getCenter(shape.bounds), end);
+  return shapes.reduce((nearest, shape) => (getEndDistance(shape) < getEndDistance(nearest) ? shape : nearest));
+}
+
+/** Returns the edges by key: one per stored edge, and one for every other connection whose ends are visible. */
+export function projectEdges(
+  source: DiagramSource,
+  index: ModelIndex,
+  shapesByKey: ReadonlyMap<NodeKey, Shape>,
+  previous: EdgeProjection | undefined,
+): Map<NodeKey, Edge> {
+  const edgesByKey = new Map<NodeKey, Edge>();
+  const furtherShapes = groupFurtherShapes(shapesByKey);
+
+  function findEnd(endKey: NodeKey | undefined, shapeId?: string, end?: Point): EdgeEnd | undefined {
+    if (endKey === undefined) return undefined;
+    const firstShape = shapesByKey.get(endKey);
+    const otherShapes = furtherShapes.size === 0 ? undefined : furtherShapes.get(endKey);
+    if (!otherShapes) return firstShape ?? edgesByKey.get(endKey);
+    return selectShape(firstShape ? [firstShape, ...otherShapes] : otherShapes, source, shapeId, end);
+  }
+
+  function addEdge(key: NodeKey, connection: Connection, geometry: EdgeGeometry): void {
+    const { waypoints: storedWaypoints } = geometry;
+    const sourceEnd = findEnd(connection.sourceKey, geometry.sourceShapeId, storedWaypoints[0]);
+    const targetEnd = findEnd(
+      connection.targetKey,
+      geometry.targetShapeId,
+      storedWaypoints[storedWaypoints.length - 1],
+    );
+    if (!sourceEnd || !targetEnd) return;
+    const previousEdge = previous?.edgesByKey.get(key);
+    const isUnchanged =
+      previousEdge?.connectionKey === connection.key &&
+      previous?.shapesByKey.get(previousEdge.sourceShapeKey) === sourceEnd &&
+      previous.shapesByKey.get(previousEdge.targetShapeKey) === targetEnd &&
+      (previous.source.edges.get(key)?.geometry ?? NO_GEOMETRY) === geometry;
+    if (isUnchanged) {
+      edgesByKey.set(key, previousEdge);
+      return;
+    }
+    const edge: Edge = {
+      key,
+      connectionKey: connection.key,
+      kind: connection.kind,
+      sourceShapeKey: sourceEnd.key,
+      targetShapeKey: targetEnd.key,
+      waypoints: repairWaypoints(storedWaypoints, getOutline(sourceEnd), getOutline(targetEnd)),
+    };
+    edgesByKey.set(key, previousEdge && areEdgesEqual(edge, previousEdge) ? previousEdge : edge);
+  }
+
+  const addFirstEdge = (connection: Connection): void =>
+    addEdge(connection.key, connection, source.edges.get(connection.key)?.geometry ?? NO_GEOMETRY);
+  // Associations come second, because they can end on the edge of a requirement.
+  const associations: Connection[] = [];
+  index.connections.forEach((connection) => {
+    if (connection.kind === 'association') associations.push(connection);
+    else addFirstEdge(connection);
+  });
+  associations.forEach(addFirstEdge);
+  source.edges.forEach(({ connectionKey, geometry }, key) => {
+    const connection = key === connectionKey ? undefined : index.connectionsByKey.get(connectionKey);
+    if (connection) addEdge(key, connection, geometry);
+  });
+  return edgesByKey;
+}

@@ -1,0 +1,42 @@
+import { getAttribute, type NodeKey, type XmlElement } from '@terrace/xml';
+
+import type { ModelIndex } from '../model/modelIndex';
+import { readEdgeNode, readShapeNode } from './diagramNodes';
+import type { DiagramSource, EdgeSource, ShapeSource } from './diagramSource';
+
+/** Reads a `DMNDiagram`. Shapes and edges whose `dmnElementRef` is dangling are left out. */
+export function readDmndi(
+  diagramNode: XmlElement,
+  { resolver }: ModelIndex,
+  format: 'dmndi' | 'embedded',
+): DiagramSource {
+  const shapes = new Map<NodeKey, ShapeSource>();
+  const edges = new Map<NodeKey, EdgeSource>();
+
+  function addShape(node: XmlElement): void {
+    const geometry = readShapeNode(node);
+    const { reference } = geometry;
+    const localKey = resolver.elementIds.findUnusedKey(reference.id, shapes);
+    const elementKey =
+      reference.prefix === undefined && localKey !== undefined
+        ? localKey
+        : (resolver.findPlaceholderKey(resolver.findQualifiedTarget(reference)) ?? localKey);
+    if (elementKey === undefined) return;
+    shapes.set(shapes.has(elementKey) ? node.key : elementKey, { elementKey, node, geometry });
+  }
+
+  function addEdge(node: XmlElement): void {
+    const geometry = readEdgeNode(node);
+    const { reference } = geometry;
+    if (reference.prefix !== undefined && resolver.findQualifiedTarget(reference)) return;
+    const connectionKey = resolver.connectionIds.findUnusedKey(reference.id, edges);
+    if (connectionKey === undefined) return;
+    edges.set(edges.has(connectionKey) ? node.key : connectionKey, { connectionKey, node, geometry });
+  }
+
+  diagramNode.children.forEach((node) => {
+    if (node.localName === 'DMNShape') addShape(node);
+    else if (node.localName === 'DMNEdge') addEdge(node);
+  });
+  return { format, name: getAttribute(diagramNode, 'name') ?? '', shapes, edges };
+}

@@ -1,0 +1,100 @@
+import { getAttribute, type NodeKey, type XmlElement } from '@terrace/xml';
+
+import type { DmnDocument } from '../document/DmnDocument';
+import { appendToList } from './multimap';
+import {
+  formatHref,
+  getPlaceholder,
+  indexEmbeddedServices,
+  listImports,
+  type ExternalTarget,
+  type ModelImport,
+} from './placeholders';
+import type { Reference } from './references';
+import type { DmnElement, ElementKind } from './types';
+
+/** The keys that have each ID. A duplicated ID resolves to its first key. */
+export class IdIndex {
+  readonly firstKeys = new Map<string, NodeKey>();
+  private readonly laterKeys = new Map<string, NodeKey[]>();
+
+  add(id: string | undefined, key: NodeKey): void {
+    if (id === undefined) return;
+    if (this.firstKeys.has(id)) appendToList(this.laterKeys, id, key);
+    else this.firstKeys.set(id, key);
+  }
+
+  /** Returns the first key of `id` that `usedKeys` lacks, so that each duplicate gets its own diagram node. */
+  findUnusedKey(id: string, usedKeys: ReadonlyMap<NodeKey, unknown>): NodeKey | undefined {
+    const firstKey = this.firstKeys.get(id);
+    if (firstKey === undefined || !usedKeys.has(firstKey)) return firstKey;
+    return this.laterKeys.get(id)?.find((key) => !usedKeys.has(key)) ?? firstKey;
+  }
+}
+
+/** A `dmnElementRef`, split into its prefix and its ID. */
+export interface QualifiedReference {
+  readonly node: XmlElement;
+  readonly prefix: string | undefined;
+  readonly id: string;
+}
+
+/** Resolves the references of one revision of a model. */
+export class ReferenceResolver {
+  readonly elementIds = new IdIndex();
+  readonly connectionIds = new IdIndex();
+  readonly placeholders = new Map<string, DmnElement>();
+  readonly targetsByPlaceholderKey = new Map<NodeKey, ExternalTarget>();
+  readonly imports: readonly ModelImport[];
+  readonly modelNamespace: string;
+  private readonly document: DmnDocument;
+  private readonly embeddedServices: ReadonlyMap<string, ExternalTarget>;
+
+  constructor(document: DmnDocument) {
+    this.document = document;
+    this.imports = listImports(document.root);
+    this.modelNamespace = getAttribute(document.root, 'namespace')?.trim() ?? '';
+    this.embeddedServices = indexEmbeddedServices(document.root);
+  }
+
+  /** Returns the key of the element, the placeholder or the connection that an `href` refers to. */
+  resolveReference(reference: Reference): NodeKey | undefined {
+    const isLocal = reference.namespace === '' || reference.namespace === this.modelNamespace;
+    const localKey = isLocal
+      ? (this.elementIds.firstKeys.get(reference.id) ?? this.connectionIds.firstKeys.get(reference.id))
+      : undefined;
+    return localKey ?? this.findPlaceholderKey(this.findReferenceTarget(reference));
+  }
+
+  findPlaceholderKey(target: ExternalTarget | undefined): NodeKey | undefined {
+    return target && this.placeholders.get(formatHref(target))?.key;
+  }
+
+  findReferenceTarget({ namespace, id }: Reference): ExternalTarget | undefined {
+    if (namespace === '') return this.embeddedServices.get(id);
+    const modelImport = this.imports.find((other) => other.namespace === namespace || other.location === namespace);
+    if (modelImport) return createImportedTarget(modelImport, id);
+    return namespace === this.modelNamespace ? this.embeddedServices.get(id) : undefined;
+  }
+
+  /** Tools write either a namespace prefix or the name of the import before the ID. */
+  findQualifiedTarget({ node, prefix, id }: QualifiedReference): ExternalTarget | undefined {
+    if (prefix === undefined) return this.embeddedServices.get(id);
+    const namespace = node.scope.get(prefix);
+    const modelImport =
+      this.imports.find((other) => other.namespace === namespace) ?? this.imports.find(({ name }) => name === prefix);
+    return modelImport && createImportedTarget(modelImport, id);
+  }
+
+  /** Adds the placeholder of `target` to this revision, and returns its key. */
+  addPlaceholder(target: ExternalTarget, inferredKind: ElementKind): NodeKey {
+    const placeholder = getPlaceholder(this.document, target, target.kind ?? inferredKind);
+    this.placeholders.set(formatHref(target), placeholder);
+    this.targetsByPlaceholderKey.set(placeholder.key, target);
+    return placeholder.key;
+  }
+}
+
+function createImportedTarget({ name, namespace }: ModelImport, id: string): ExternalTarget {
+  return { namespace, id, name: id, importName: name, kind: undefined };
+}

@@ -1,0 +1,16 @@
+export {
+  findConnection,
+  findElement,
+  findRequiredFeature,
+  getModelProperties,
+  hasVariable,
+  isElementKindSupported,
+  listConnections,
+  listElementConnections,
+  listElements,
+  listImportedElements,
+} from './queries';
+export { getTypeName, listTypeChoices, type TypeChoice } from './typeChoices';
+export type * from './types';
+export { createUniqueName } from './uniqueNames';
+export { ELEMENT_KINDS } from './vocabulary';

@@ -1,0 +1,158 @@
+import type { NodeKey, XmlElement } from '@terrace/xml';
+
+import { listDiagramNodes, readShapeNode } from '../diagram/diagramNodes';
+import type { DmnDocument } from '../document/DmnDocument';
+import { areListsEqual, reuseList } from './equality';
+import { readRootChild, type ConnectionRecord, type RootChildRecord } from './records';
+import { ReferenceResolver } from './ReferenceResolver';
+import type { Reference } from './references';
+import { memoizeByRevision, type PreviousRevision } from './revisionCache';
+import type { Connection, DmnElement, ServiceMembers } from './types';
+import { REFERENCED_KINDS } from './vocabulary';
+
+/** The elements and connections of one revision, with all references resolved. Lists are in document order. */
+export interface ModelIndex {
+  /** The elements of this model, without placeholders. */
+  readonly elements: readonly DmnElement[];
+  readonly importedElements: readonly DmnElement[];
+  readonly services: readonly DmnElement[];
+  readonly connections: readonly Connection[];
+  /** Includes the placeholders. */
+  readonly elementsByKey: ReadonlyMap<NodeKey, DmnElement>;
+  readonly connectionsByKey: ReadonlyMap<NodeKey, Connection>;
+  readonly resolver: ReferenceResolver;
+}
+
+/** A shape with a divider, or a collapsed one, shows that an imported element is a decision service. */
+function addDiagramPlaceholders(document: DmnDocument, resolver: ReferenceResolver, areServices: boolean): void {
+  if (resolver.imports.length === 0) return;
+  for (const diagramNode of listDiagramNodes(document.root)) {
+    for (const node of diagramNode.children) {
+      if (node.localName !== 'DMNShape') continue;
+      const { reference, dividerY, isCollapsed } = readShapeNode(node);
+      const target = reference.prefix === undefined ? undefined : resolver.findQualifiedTarget(reference);
+      const isService = dividerY !== undefined || isCollapsed;
+      if (target && isService === areServices)
+        resolver.addPlaceholder(target, isService ? 'decisionService' : 'decision');
+    }
+  }
+}
+
+function resolveEnd(resolver: ReferenceResolver, reference: Reference | undefined): NodeKey | undefined {
+  if (!reference) return undefined;
+  const key = resolver.resolveReference(reference);
+  if (key !== undefined) return key;
+  const target = resolver.findReferenceTarget(reference);
+  return target && resolver.addPlaceholder(target, REFERENCED_KINDS.get(reference.node.localName) ?? 'decision');
+}
+
+function resolveConnection(
+  record: ConnectionRecord,
+  { resolver, elementsByKey }: Pick<ModelIndex, 'resolver' | 'elementsByKey'>,
+  previous: Connection | undefined,
+): Connection {
+  const { key, id, kind, source, target } = record;
+  const referencedKey = resolveEnd(resolver, source);
+  const isValidSource =
+    kind === 'association' ||
+    (referencedKey !== undefined &&
+      (elementsByKey.has(referencedKey) || resolver.targetsByPlaceholderKey.has(referencedKey)));
+  const sourceKey = isValidSource ? referencedKey : undefined;
+  const targetKey = record.ownerKey ?? resolveEnd(resolver, target);
+  let danglingHref: string | undefined;
+  if (sourceKey === undefined) danglingHref = source?.href ?? '';
+  else if (targetKey === undefined) danglingHref = target?.href ?? '';
+  const isUnchanged =
+    previous !== undefined &&
+    previous.id === id &&
+    previous.sourceKey === sourceKey &&
+    previous.targetKey === targetKey &&
+    previous.danglingHref === danglingHref;
+  return isUnchanged ? previous : { key, id, kind, sourceKey, targetKey, danglingHref };
+}
+
+const resolvedServices = new WeakMap<DmnElement, DmnElement>();
+
+function resolveService(
+  service: DmnElement,
+  references: readonly Reference[],
+  resolver: ReferenceResolver,
+): DmnElement {
+  const listKeys = (localName: string): NodeKey[] =>
+    references.flatMap((reference) =>
+      reference.node.localName === localName ? (resolveEnd(resolver, reference) ?? []) : [],
+    );
+  const members: ServiceMembers = {
+    outputDecisionKeys: listKeys('outputDecision'),
+    encapsulatedDecisionKeys: listKeys('encapsulatedDecision'),
+    inputDecisionKeys: listKeys('inputDecision'),
+    inputDataKeys: listKeys('inputData'),
+  };
+  const previous = resolvedServices.get(service);
+  if (previous && JSON.stringify(previous.members) === JSON.stringify(members)) return previous;
+  const resolvedService = { ...service, members };
+  resolvedServices.set(service, resolvedService);
+  return resolvedService;
+}
+
+function buildModelIndex(document: DmnDocument, previous: ModelIndex | undefined): ModelIndex {
+  const resolver = new ReferenceResolver(document);
+  const elementsByKey = new Map<NodeKey, DmnElement>();
+  const connectionRecords: ConnectionRecord[] = [];
+  const serviceRecords: RootChildRecord[] = [];
+  document.root.children.forEach((node) => {
+    if (node.namespace !== document.root.namespace) return;
+    const record = readRootChild(node);
+    if (record.element) {
+      elementsByKey.set(node.key, record.element);
+      resolver.elementIds.add(record.element.id, node.key);
+      if (record.element.kind === 'decisionService') serviceRecords.push(record);
+    }
+    record.connections.forEach((connectionRecord) => {
+      connectionRecords.push(connectionRecord);
+      resolver.connectionIds.add(connectionRecord.id, connectionRecord.key);
+    });
+  });
+
+  addDiagramPlaceholders(document, resolver, true);
+  const services = serviceRecords.flatMap(({ element, serviceReferences }) =>
+    element ? resolveService(element, serviceReferences, resolver) : [],
+  );
+  for (const service of services) elementsByKey.set(service.key, service);
+  const connectionsByKey = new Map<NodeKey, Connection>();
+  const partialIndex = { resolver, elementsByKey };
+  connectionRecords.forEach((record) => {
+    const connection = resolveConnection(record, partialIndex, previous?.connectionsByKey.get(record.key));
+    connectionsByKey.set(record.key, connection);
+  });
+  addDiagramPlaceholders(document, resolver, false);
+
+  const elements = Array.from(elementsByKey.values());
+  const importedElements = Array.from(resolver.placeholders.values());
+  for (const placeholder of importedElements) elementsByKey.set(placeholder.key, placeholder);
+  return {
+    elements: reuseList(elements, previous?.elements),
+    importedElements: reuseList(importedElements, previous?.importedElements),
+    services,
+    connections: reuseList(Array.from(connectionsByKey.values()), previous?.connections),
+    elementsByKey,
+    connectionsByKey,
+    resolver,
+  };
+}
+
+function areBothDiagramRoots(first: XmlElement, second: XmlElement): boolean {
+  return first.localName === 'DMNDI' && second.localName === 'DMNDI';
+}
+
+function updateModelIndex(document: DmnDocument, previous: PreviousRevision<ModelIndex>): ModelIndex {
+  // With imports, a diagram can add placeholders.
+  const isUnchanged =
+    previous?.result.resolver.imports.length === 0 &&
+    previous.root.startTag === document.root.startTag &&
+    areListsEqual(previous.root.children, document.root.children, areBothDiagramRoots);
+  return isUnchanged ? previous.result : buildModelIndex(document, previous?.result);
+}
+
+/** Elements and connections that an edit leaves unchanged keep their object identity. */
+export const getModelIndex = memoizeByRevision(updateModelIndex);
