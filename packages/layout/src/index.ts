@@ -9,5 +9,5 @@ export * from './geometry/point';
 export * from './geometry/segment';
 export * from './geometry/snapping';
 export { computeLayeredLayout } from './layered/computeLayeredLayout';
-export type { Graph, GraphEdge, GraphLayout, GraphNode } from './layered/graph';
+export type { Graph, GraphEdge, GraphLayout, GraphNode, NodeLayout } from './layered/graph';
 export { getItem, getRequired } from './lookup';

@@ -1,0 +1,96 @@
+import {
+  computeLayeredLayout,
+  getDistance,
+  getItem,
+  getRequired,
+  interpolatePoints,
+  roundPoint,
+  type GraphEdge,
+  type GraphNode,
+  type NodeLayout,
+  type Point,
+  type Size,
+} from '@terrace/layout';
+import type { NodeKey } from '@terrace/xml';
+
+import { COLLAPSED_SERVICE_SIZE, DEFAULT_SIZES, getOutlineKind } from '../diagram/shapeGeometry';
+import type { GeometryChange, Shape } from '../diagram/types';
+import { fitSizeToName, getTitleWidth } from './fitSizeToName';
+import { nestShapes, type Nesting } from './nestShapes';
+import type { DiagramLayoutParameters, LayoutEdge, LayoutShape } from './types';
+
+/** Other editors show the diagram from its origin, so the layout leaves a margin there. */
+const DIAGRAM_ORIGIN: Point = { x: 80, y: 80 };
+/** An association with a requirement ends this far before the requirement's arrowhead. */
+const ASSOCIATION_END_DISTANCE_PT = 40;
+
+/** Lays out a diagram from left to right by requirement depth. Returns all shapes and edges, in the given order. */
+export function computeDiagramLayout({ shapes, edges }: DiagramLayoutParameters): GeometryChange {
+  const nesting = nestShapes(shapes);
+  const nodesByKey = createGraphNodes(shapes, nesting);
+  const nestedShapes = new Set([...nesting.values()].flat(2));
+  const edgesByKey = new Map(edges.map((edge) => [edge.key, edge]));
+  // An association with a requirement is laid out as one with the requirement's owner.
+  const getNode = (key: NodeKey): GraphNode => getRequired(nodesByKey, edgesByKey.get(key)?.targetShapeKey ?? key);
+  const graphEdges = new Map<NodeKey, GraphEdge>(
+    edges.map(({ key, kind, sourceShapeKey, targetShapeKey }) => [
+      key,
+      { source: getNode(sourceShapeKey), target: getNode(targetShapeKey), isDirected: kind !== 'association' },
+    ]),
+  );
+
+  const rootNodes = shapes.filter((shape) => !nestedShapes.has(shape)).map(({ key }) => getNode(key));
+  const layout = computeLayeredLayout({ nodes: rootNodes, edges: [...graphEdges.values()] }, DIAGRAM_ORIGIN);
+
+  const getWaypoints = (key: NodeKey): Point[] => getRequired(layout.edges, getRequired(graphEdges, key));
+  const routeEdge = ({ key, sourceShapeKey, targetShapeKey }: LayoutEdge): Point[] => {
+    const waypoints = getWaypoints(key);
+    if (edgesByKey.has(sourceShapeKey)) waypoints[0] = getAssociationEnd(getWaypoints(sourceShapeKey));
+    if (edgesByKey.has(targetShapeKey)) waypoints.splice(-1, 1, getAssociationEnd(getWaypoints(targetShapeKey)));
+    return waypoints;
+  };
+  return {
+    shapes: shapes.map((shape) => createShape(shape, getRequired(layout.nodes, getNode(shape.key)))),
+    edges: edges.map((edge) => ({ ...edge, waypoints: routeEdge(edge) })),
+  };
+}
+
+function createGraphNodes(shapes: readonly LayoutShape[], nesting: Nesting): Map<NodeKey, GraphNode> {
+  const nodesByKey = new Map<NodeKey, GraphNode>();
+  for (const shape of shapes) {
+    if (nesting.has(shape)) continue;
+    const isNote = shape.element.kind === 'textAnnotation';
+    nodesByKey.set(shape.key, { size: getLeafSize(shape), outlineKind: getOutlineKind(shape.element), isNote });
+  }
+  for (const [{ key, element }, compartments] of nesting) {
+    nodesByKey.set(key, {
+      size: { width: getTitleWidth(element.name), height: 0 },
+      outlineKind: getOutlineKind(element),
+      compartments: compartments.map((children) => children.map((child) => getRequired(nodesByKey, child.key))),
+    });
+  }
+  return nodesByKey;
+}
+
+function getLeafSize({ element, current }: LayoutShape): Size {
+  if (current) return current.bounds;
+  if (element.kind === 'group')
+    return { ...COLLAPSED_SERVICE_SIZE, width: Math.max(COLLAPSED_SERVICE_SIZE.width, getTitleWidth(element.name)) };
+  const minimumSize = element.kind === 'decisionService' ? COLLAPSED_SERVICE_SIZE : DEFAULT_SIZES[element.kind];
+  return fitSizeToName(minimumSize, element.name);
+}
+
+function createShape({ key, element, current }: LayoutShape, { bounds, dividers }: NodeLayout): Shape {
+  // An expanded service without decisions keeps its divider; a new one that holds none is collapsed.
+  const currentDividerY = current?.dividerY === undefined ? undefined : current.dividerY - current.bounds.y + bounds.y;
+  const dividerY = dividers[0] ?? currentDividerY;
+  const isCollapsed = current?.isCollapsed ?? (element.kind === 'decisionService' && dividerY === undefined);
+  return { key, elementKey: element.key, kind: element.kind, bounds, dividerY, isCollapsed };
+}
+
+function getAssociationEnd(requirementWaypoints: readonly Point[]): Point {
+  const end = getItem(requirementWaypoints, requirementWaypoints.length - 1);
+  const previous = getItem(requirementWaypoints, requirementWaypoints.length - 2);
+  const ratio = Math.min(0.5, ASSOCIATION_END_DISTANCE_PT / getDistance(previous, end));
+  return roundPoint(interpolatePoints(end, previous, ratio));
+}
