@@ -1,7 +1,7 @@
 // Writes the advance widths that label wrapping measures with. Run `npx tsx scripts/generateFontMetrics.ts` after an
 // update of the Inter package.
-import { writeFileSync } from 'node:fs';
-import { openSync } from 'fontkit';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { create } from 'fontkit';
 import { format, resolveConfig } from 'prettier';
 
 const OUTPUT_PATH = 'packages/render/src/text/interAdvanceWidths.json';
@@ -15,7 +15,7 @@ const CODE_POINT_RANGES = [
 
 function readAdvanceWidths(fontName: string): { firstCodePoint: number; widths: number[] }[] {
   const fontPath = `node_modules/@expo-google-fonts/inter/${fontName}/Inter_${fontName}.ttf`;
-  const font = openSync(fontPath);
+  const font = create(readFileSync(fontPath));
   if (!('glyphForCodePoint' in font)) {
     throw new Error(`${fontPath} is a font collection, expected a single font`);
   }
