@@ -1,7 +1,7 @@
 import type { NodeKey, XmlElement } from '@terrace/xml';
 
 import type { DmnDocument } from '../document/DmnDocument';
-import { computeDiagramLayout } from './gridLayout';
+import { computeDiagramLayout } from '../layout/computeDiagramLayout';
 import type { ModelIndex } from '../model/modelIndex';
 import { listMemberKeys } from '../model/queries';
 import type { DiagramSource } from './diagramSource';
