@@ -17,6 +17,7 @@ export {
 } from './children';
 export { cloneElement, replaceNamespaces } from './cloneElement';
 export type { ElementTemplate } from './createElement';
+export { diffDescendants } from './diffElements';
 export { replaceIllegalCharacters } from './escaping';
 export { declareNamespace, findPrefix } from './namespaces';
 export { parseXml, parseXmlText } from './parse';

@@ -1,3 +1,4 @@
+import { diffDescendants } from './diffElements';
 import type { NodeKey, XmlElement } from './tree';
 
 /**
@@ -33,18 +34,11 @@ export function findChildByKey({ children }: XmlElement, key: NodeKey): XmlEleme
   return childMap.get(key);
 }
 
-/** Records the parents of the descendants of `element`, skipping the subtrees that it shares with `previous`. */
-export function indexDescendants(index: ParentIndex, element: XmlElement, previous: XmlElement | undefined): void {
-  if (element.children === previous?.children) return;
-  element.children.forEach((child, childIndex) => {
-    const counterpart = previous?.children[childIndex];
-    if (child === counterpart) return;
-    const previousChild =
-      counterpart?.key === child.key ? counterpart : previous && findChildByKey(previous, child.key);
-    if (!previousChild) {
-      const parentKeys = listParentCandidates(index, child.key);
-      if (!parentKeys.includes(element.key)) index.insertedParentKeys.set(child.key, [...parentKeys, element.key]);
-    }
-    indexDescendants(index, child, previousChild);
+/** Records the parents of the descendants that `element` has gained since `previous`. */
+export function indexDescendants(index: ParentIndex, element: XmlElement, previous: XmlElement): void {
+  diffDescendants(previous, element, (previousChild, child, parent) => {
+    if (previousChild || !child) return;
+    const parentKeys = listParentCandidates(index, child.key);
+    if (!parentKeys.includes(parent.key)) index.insertedParentKeys.set(child.key, parentKeys.concat(parent.key));
   });
 }

@@ -10,9 +10,9 @@ import {
   type XmlDocument,
   type XmlElement,
 } from './tree';
-import { createSyntaxError, validateSyntax } from './validate';
+import { validateSyntax } from './validate';
 import { detectFormat } from './whitespace';
-import { MAX_FILE_SIZE_BYTES, MAX_FILE_SIZE_MB, MAX_NESTING_DEPTH, XmlParseError } from './XmlParseError';
+import { MAX_FILE_SIZE_BYTES, MAX_FILE_SIZE_MB, XmlParseError } from './XmlParseError';
 
 /** A node of fast-xml-parser's ordered output. Text nodes have neither field. */
 interface ParsedNode {
@@ -49,25 +49,23 @@ function buildDocument(source: string, nodes: readonly ParsedNode[]): XmlDocumen
     contentStart: number,
     parentKey: NodeKey,
     parentScope: NamespaceScope,
-    depth: number,
   ): readonly XmlElement[] {
     let elements: XmlElement[] | undefined;
     let previousEnd = contentStart;
     for (const node of siblings) {
       const range = node[METADATA];
       if (!node.element || !range) continue;
-      if (depth > MAX_NESTING_DEPTH) throw new XmlParseError({ code: 'tooDeep', maxDepth: MAX_NESTING_DEPTH });
       const { startIndex, endIndex } = range;
       START_TAG_PATTERN.lastIndex = startIndex;
       const match = START_TAG_PATTERN.exec(source);
-      if (!match) throw createSyntaxError(source, startIndex);
+      if (!match) throw new Error(`The parser reported a start tag at offset ${startIndex}, which has none`);
       const startTag = match[0];
       const prefix = match[1] ?? '';
       const key = createNodeKey();
       parsedParentKeys.push(parentKey);
       const scope = extendScope(parentScope, startTag);
       const startTagEnd = startIndex + startTag.length;
-      const children = buildElements(node.element, startTagEnd, key, scope, depth + 1);
+      const children = buildElements(node.element, startTagEnd, key, scope);
       const endTagStart = startTagEnd === endIndex ? endIndex : source.lastIndexOf('<', endIndex - 1);
       const trailingStart = children.length === 0 ? startTagEnd : children[children.length - 1]?.sourceEnd;
       (elements ??= []).push({
@@ -91,8 +89,8 @@ function buildDocument(source: string, nodes: readonly ParsedNode[]): XmlDocumen
     return elements ?? NO_CHILDREN;
   }
 
-  const [root] = buildElements(nodes, 0, 0, ROOT_SCOPE, 1);
-  if (!root) throw createSyntaxError(source, source.length);
+  const [root] = buildElements(nodes, 0, 0, ROOT_SCOPE);
+  if (!root) throw new Error('The parser reported no root element in well-formed XML');
   const parentIndex = { rootKey: root.key, parsedParentKeys, insertedParentKeys: new Map() };
   return { root, epilog: source.slice(root.sourceEnd), parentIndex, origin: undefined };
 }

@@ -1,1 +1,2 @@
+export { checkDocument } from './checkDocument';
 export type * from './types';

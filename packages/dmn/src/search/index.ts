@@ -1,1 +1,2 @@
+export { searchDocument } from './searchDocument';
 export type * from './types';

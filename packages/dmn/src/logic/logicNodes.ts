@@ -1,0 +1,52 @@
+import { findChild, type XmlElement } from '@terrace/xml';
+
+import { EXPRESSION_NAMES } from '../document/schemaOrder';
+
+const SIGNAVIO_LOGIC_NAME = 'MultiInstanceDecisionLogic';
+
+/** The children of the standard that stand beside an expression. Any other is an expression of a later version. */
+const NON_EXPRESSION_NAMES = new Set([
+  'description',
+  'extensionElements',
+  'question',
+  'allowedAnswers',
+  'variable',
+  'informationRequirement',
+  'knowledgeRequirement',
+  'authorityRequirement',
+  'supportedObjective',
+  'impactedPerformanceIndicator',
+  'decisionMaker',
+  'decisionOwner',
+  'usingProcess',
+  'usingTask',
+  'formalParameter',
+  'parameter',
+  'binding',
+]);
+
+export function listExpressionNodes(parent: XmlElement): XmlElement[] {
+  return parent.children.filter(
+    (child) => child.namespace === parent.namespace && !NON_EXPRESSION_NAMES.has(child.localName),
+  );
+}
+
+/** Returns the expression directly inside `parent`, preferring a known kind. */
+export function findExpressionNode(parent: XmlElement): XmlElement | undefined {
+  const nodes = listExpressionNodes(parent);
+  return nodes.find((node) => EXPRESSION_NAMES.includes(node.localName)) ?? nodes[0];
+}
+
+export function canHaveLogic(node: XmlElement): boolean {
+  return node.localName === 'decision' || node.localName === 'businessKnowledgeModel';
+}
+
+/** Returns the expression of a decision, the body of a BKM, or Signavio's logic in an extension. */
+export function findLogicNode(elementNode: XmlElement): XmlElement | undefined {
+  if (!canHaveLogic(elementNode)) return undefined;
+  const parent = elementNode.localName === 'decision' ? elementNode : findChild(elementNode, 'encapsulatedLogic');
+  return (
+    (parent && findExpressionNode(parent)) ??
+    findChild(elementNode, 'extensionElements')?.children.find((child) => child.localName === SIGNAVIO_LOGIC_NAME)
+  );
+}

@@ -1,0 +1,57 @@
+import { listChildren, type ElementTemplate, type XmlElement } from '@terrace/xml';
+
+import type { DmnDocument } from '../../document/DmnDocument';
+import { createId } from '../../document/ids';
+import { insertInSchemaOrder } from '../../document/schemaOrder';
+import { COLUMN_KINDS } from '../tableCells';
+import type { CellKind, ColumnKind, DecisionTable } from '../types';
+
+/** A column's own node is named like its kind. */
+export const ENTRY_NAMES: Readonly<Record<ColumnKind, string>> = {
+  input: 'inputEntry',
+  output: 'outputEntry',
+  annotation: 'annotationEntry',
+};
+
+/** An input cell that holds `-` matches any value. */
+export function getBlankText(kind: CellKind): string {
+  return kind === 'input' ? '-' : '';
+}
+
+export function createEntryTemplate(kind: ColumnKind): ElementTemplate {
+  const localName = ENTRY_NAMES[kind];
+  const attributes = kind === 'annotation' ? undefined : { id: createId(localName) };
+  return { localName, attributes, children: [{ localName: 'text', text: getBlankText(kind) }] };
+}
+
+export function createRuleTemplate(columnCounts: Readonly<Record<ColumnKind, number>>): ElementTemplate {
+  const children = COLUMN_KINDS.flatMap((kind) =>
+    Array.from({ length: columnCounts[kind] }, () => createEntryTemplate(kind)),
+  );
+  return { localName: 'rule', attributes: { id: createId('rule') }, children };
+}
+
+export function createBlankRules(table: DecisionTable, ruleCount: number): ElementTemplate[] {
+  const columnCounts = {
+    input: table.inputs.length,
+    output: table.outputs.length,
+    annotation: table.annotations.length,
+  };
+  return Array.from({ length: ruleCount }, () => createRuleTemplate(columnCounts));
+}
+
+/** Appends blank entries until the rule has at least `entryCount` of `kind`. */
+export function padEntries(
+  document: DmnDocument,
+  ruleNode: XmlElement,
+  kind: ColumnKind,
+  entryCount: number,
+): XmlElement {
+  const missingCount = entryCount - listChildren(ruleNode, ENTRY_NAMES[kind]).length;
+  if (missingCount <= 0) return ruleNode;
+  return insertInSchemaOrder(
+    document,
+    ruleNode,
+    Array.from({ length: missingCount }, () => createEntryTemplate(kind)),
+  );
+}
