@@ -1,0 +1,92 @@
+import { useEffect, useMemo } from 'react';
+import { Easing, useAnimatedReaction, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { MOTION_DURATION_MS } from '../../../../theme';
+import { coversView, isSameViewport, type Viewport } from './viewport';
+import { useViewportStore } from './viewportStore';
+
+/** The view counts as at rest after this long without a change. */
+const SETTLE_DELAY_MS = 80;
+
+const TRANSITION_TIMING = { duration: MOTION_DURATION_MS, easing: Easing.out(Easing.cubic) };
+
+/** The viewport on screen. Gestures change it on the UI thread, without a React render. */
+export type LiveViewport = Readonly<Record<keyof Viewport, SharedValue<number>>>;
+
+export function readLiveViewport(live: LiveViewport): Viewport {
+  'worklet';
+  return { x: live.x.get(), y: live.y.get(), zoom: live.zoom.get() };
+}
+
+export function writeLiveViewport(live: LiveViewport, viewport: Viewport): void {
+  'worklet';
+  live.x.set(viewport.x);
+  live.y.set(viewport.y);
+  live.zoom.set(viewport.zoom);
+}
+
+function startMotion(): void {
+  useViewportStore.setState((state) => (state.motion === 'none' ? { motion: 'gesture' } : state));
+}
+
+function endMotion(viewport: Viewport): void {
+  useViewportStore.setState((state) => ({
+    motion: 'none',
+    viewport: isSameViewport(state.viewport, viewport) ? state.viewport : viewport,
+  }));
+}
+
+/** Makes the live viewport follow the store's transitions, and the store follow the live viewport's gestures. */
+export function useLiveViewport(): LiveViewport {
+  const initialState = useViewportStore.getState();
+  const x = useSharedValue(initialState.viewport.x);
+  const y = useSharedValue(initialState.viewport.y);
+  const zoom = useSharedValue(initialState.viewport.zoom);
+  const live = useMemo(() => ({ x, y, zoom }), [x, y, zoom]);
+  const painted = useSharedValue({ viewport: initialState.viewport, frame: initialState.frame });
+  const isRepaintPending = useSharedValue(false);
+  const settleTimer = useSharedValue<ReturnType<typeof setTimeout> | null>(null);
+
+  useEffect(
+    () =>
+      useViewportStore.subscribe(({ viewport, frame, transition }, previousState) => {
+        painted.set({ viewport, frame });
+        if (transition === previousState.transition) return;
+        for (const property of ['x', 'y', 'zoom'] as const) {
+          const value = viewport[property];
+          live[property].set(transition.isAnimated ? withTiming(value, TRANSITION_TIMING) : value);
+        }
+      }),
+    [live, painted],
+  );
+
+  // One request at a time, so that a slow render never has a queue of outdated ones behind it.
+  function repaintScene(viewport: Viewport): void {
+    useViewportStore.setState((state) => (state.motion === 'gesture' ? { viewport } : state));
+    requestAnimationFrame(() => isRepaintPending.set(false));
+  }
+
+  useAnimatedReaction(
+    () => ({ x: x.get(), y: y.get(), zoom: zoom.get() }),
+    (viewport, previousViewport) => {
+      if (previousViewport === null) return;
+      const timer = settleTimer.get();
+      if (timer !== null) clearTimeout(timer);
+      const { viewport: paintedViewport, frame } = painted.get();
+      if (timer === null && !isSameViewport(viewport, paintedViewport)) scheduleOnRN(startMotion);
+      if (!isRepaintPending.get() && !coversView(paintedViewport, viewport, frame.width, frame.height)) {
+        isRepaintPending.set(true);
+        scheduleOnRN(repaintScene, viewport);
+      }
+      settleTimer.set(
+        setTimeout(() => {
+          settleTimer.set(null);
+          scheduleOnRN(endMotion, viewport);
+        }, SETTLE_DELAY_MS),
+      );
+    },
+    [],
+  );
+
+  return live;
+}
