@@ -1,0 +1,173 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import fuzzysort from 'fuzzysort';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsWideLayout } from '../hooks/useIsWideLayout';
+import { useKeyPresses } from '../hooks/useKeyPresses';
+import { createThemedStyles, RADIUS, SPACING, TOUCH_TARGET_PT } from '../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Sheet } from './overlays/Sheet';
+import { SearchField } from './SearchField';
+import { SectionHeader } from './SectionHeader';
+import { Touchable } from './Touchable';
+
+/** On fuzzysort's scale from 0 to 1. Drops matches of scattered letters. */
+const MINIMUM_MATCH_SCORE = 0.3;
+const INDEX_STEPS: Readonly<Record<string, number>> = { ArrowDown: 1, ArrowUp: -1 };
+
+export interface PickerOption {
+  readonly label: string;
+  readonly description?: string;
+  readonly glyph?: ReactNode;
+  /** Consecutive options with one section title are listed beneath it. */
+  readonly sectionTitle?: string;
+  readonly isCode?: boolean;
+  readonly isCurrent?: boolean;
+  onSelect(): void;
+}
+
+interface PickerSheetProps {
+  readonly title: string;
+  readonly searchLabel: string;
+  readonly options: readonly PickerOption[];
+  /** Shown when `options` is empty. */
+  readonly emptyMessage?: string;
+  onClose(): void;
+}
+
+interface OptionRowProps {
+  readonly option: PickerOption;
+  readonly isHighlighted: boolean;
+  onPress(): void;
+}
+
+function OptionRow({ option, isHighlighted, onPress }: OptionRowProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      label={option.label}
+      accessibilityHint={option.description}
+      accessibilityState={{ selected: option.isCurrent }}
+      onPress={onPress}
+      style={[styles.row, isHighlighted && styles.highlighted]}
+    >
+      {option.glyph}
+      <View style={styles.texts}>
+        <AppText variant={option.isCode ? 'code' : 'body'} numberOfLines={2}>
+          {option.label}
+        </AppText>
+        {option.description !== undefined && (
+          <AppText variant="caption" color="textSecondary">
+            {option.description}
+          </AppText>
+        )}
+      </View>
+      {option.isCurrent && <Icon name="check" color="primary" size={20} />}
+    </Touchable>
+  );
+}
+
+/** A searchable list to choose one option from. In the search field, the arrow keys move and Enter chooses. */
+export function PickerSheet({ title, searchLabel, options, emptyMessage, onClose }: PickerSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isWide = useIsWideLayout();
+  const listRef = useRef<FlashListRef<PickerOption>>(null);
+  const [query, setQuery] = useState('');
+  const [highlightedIndex, setHighlightedIndex] = useState(-1);
+  const searchText = query.trim();
+  const matches = useMemo(
+    () =>
+      searchText === ''
+        ? options
+        : fuzzysort
+            .go(searchText, options, { key: 'label', limit: 0, threshold: MINIMUM_MATCH_SCORE })
+            .map((result) => result.obj),
+    [options, searchText],
+  );
+
+  function selectOption(option: PickerOption | undefined): void {
+    if (option !== undefined) {
+      onClose();
+      option.onSelect();
+    }
+  }
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    setHighlightedIndex(text.trim() === '' ? -1 : 0);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  useKeyPresses(({ key, focusTarget }) => {
+    if (key === 'Enter' && focusTarget !== 'control') {
+      selectOption(matches[highlightedIndex]);
+      return true;
+    }
+    const step = INDEX_STEPS[key];
+    if (step === undefined || matches.length === 0) {
+      return false;
+    }
+    const index = Math.max(0, Math.min(highlightedIndex + step, matches.length - 1));
+    setHighlightedIndex(index);
+    void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+    return true;
+  });
+
+  return (
+    <Sheet title={title} isFullHeight onClose={onClose}>
+      <View style={styles.search}>
+        <SearchField
+          label={searchLabel}
+          value={query}
+          autoFocus={isWide}
+          onChangeText={changeQuery}
+          onSubmitEditing={() => selectOption(matches[highlightedIndex])}
+        />
+      </View>
+      <FlashList
+        ref={listRef}
+        data={matches}
+        extraData={highlightedIndex}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        renderItem={({ item, index }) => (
+          <>
+            {searchText === '' && item.sectionTitle && item.sectionTitle !== matches[index - 1]?.sectionTitle && (
+              <View style={styles.section}>
+                <SectionHeader title={item.sectionTitle} />
+              </View>
+            )}
+            <OptionRow option={item} isHighlighted={index === highlightedIndex} onPress={() => selectOption(item)} />
+          </>
+        )}
+        ListEmptyComponent={
+          <AppText role="status" color="textSecondary" style={styles.emptyMessage}>
+            {options.length === 0 ? emptyMessage : t('editor.picker.noMatch', { query: searchText })}
+          </AppText>
+        }
+      />
+    </Sheet>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  list: { padding: SPACING.sm },
+  section: { paddingHorizontal: SPACING.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: TOUCH_TARGET_PT,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 6,
+    borderRadius: RADIUS.field,
+  },
+  highlighted: { backgroundColor: colors.primaryContainer },
+  texts: { flex: 1 },
+  emptyMessage: { padding: SPACING.xl, textAlign: 'center' },
+}));
