@@ -10,3 +10,7 @@ export { getPictureBounds, renderSvg, type SvgFonts, type SvgOptions } from './s
 export type { FontRole } from './text/measureText';
 export { COLUMN_WIDTH_EM, listSourceRows, type SourceRow } from './source/sourceRows';
 export { createXmlHighlighter, type XmlHighlighter, type XmlTokenKind } from './source/xmlHighlighter';
+export { PRINT_PAGE } from './print/pageMetrics';
+export { renderPrintHtml } from './print/renderPrintHtml';
+export { getTableTitle } from './print/tableBlocks';
+export type { PrintLabels, PrintOptions, PrintPalette, ProgressTask } from './print/types';
