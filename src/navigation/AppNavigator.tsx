@@ -1,9 +1,8 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
-import { EditorScreen } from '../screens/editor/EditorScreen';
 import { ExportScreen } from '../screens/export/ExportScreen';
 import { FindScreen } from '../screens/find/FindScreen';
 import { LogicScreen } from '../screens/logic/LogicScreen';
@@ -12,8 +11,10 @@ import { LicensesScreen } from '../screens/settings/LicensesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StartScreen } from '../screens/start/StartScreen';
 import { XmlScreen } from '../screens/xml/XmlScreen';
+import { closeDocument, useDocumentStore } from '../store/documentStore';
 import { useTheme } from '../theme';
 import { createNavigationTheme } from '../theme/libraryThemes';
+import { EditorRoute } from './EditorRoute';
 import { navigationRef, useRouteStore } from './navigation';
 import { ALL_ROUTES, type RouteParameters } from './routes';
 
@@ -27,6 +28,19 @@ function mirrorFocusedRoute(): void {
   useRouteStore.setState({ routeName: ALL_ROUTES.find((name) => name === focusedName) ?? 'Start' });
 }
 
+/** A document is open for as long as the editor is on the stack. */
+function closeOpenDocument(): void {
+  if (useDocumentStore.getState().document !== null) {
+    closeDocument();
+  }
+}
+
+/** A document is already open when the navigator mounts again after a render error. */
+function createInitialState(): InitialState | undefined {
+  const isDocumentOpen = useDocumentStore.getState().document !== null;
+  return isDocumentOpen ? { routes: [{ name: 'Start' }, { name: 'Editor' }] } : undefined;
+}
+
 export function AppNavigator({ onReady }: { onReady(): void }): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
@@ -37,12 +51,16 @@ export function AppNavigator({ onReady }: { onReady(): void }): ReactNode {
       ref={navigationRef}
       theme={navigationTheme}
       documentTitle={{ formatter: () => t('common.appName') }}
-      onReady={onReady}
+      initialState={createInitialState()}
+      onReady={() => {
+        mirrorFocusedRoute();
+        onReady();
+      }}
       onStateChange={mirrorFocusedRoute}
     >
       <Stack.Navigator screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}>
-        <Stack.Screen name="Start" component={StartScreen} />
-        <Stack.Screen name="Editor" component={EditorScreen} options={NO_BACK_GESTURE} />
+        <Stack.Screen name="Start" component={StartScreen} listeners={{ focus: closeOpenDocument }} />
+        <Stack.Screen name="Editor" component={EditorRoute} options={NO_BACK_GESTURE} />
         <Stack.Screen name="Logic" component={LogicScreen} options={NO_BACK_GESTURE} />
         <Stack.Screen name="Problems" component={ProblemsScreen} />
         <Stack.Screen name="Find" component={FindScreen} />

@@ -1,10 +1,61 @@
-import type { ThemeName } from '../theme/colors';
+import { parseStoredJson, type Services } from '@terrace/services';
+import { z } from 'zod';
+import { i18n } from '../i18n';
+import { findFormatLocale, findLanguage, findSystemLanguage, type Language } from '../i18n/languages';
 import { createStore } from './createStore';
 
-export type ThemePreference = ThemeName | 'system';
+const STORAGE_KEY = 'settings';
+const FORMAT_VERSION = 1;
+
+export const THEME_PREFERENCES = ['terracotta', 'light', 'dark', 'system'] as const;
+
+export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+
+/** The language is not stored here: the system's per-app setting is its only source. */
+const storedSettingsSchema = z.object({ version: z.literal(FORMAT_VERSION), theme: z.enum(THEME_PREFERENCES) });
 
 interface SettingsState {
   readonly themePreference: ThemePreference;
+  /** Null follows the system. */
+  readonly languagePreference: Language | null;
+  /** The BCP 47 tag for dates and numbers. */
+  readonly formatLocale: string;
 }
 
-export const useSettingsStore = createStore<SettingsState>({ themePreference: 'terracotta' });
+export const useSettingsStore = createStore<SettingsState>({
+  themePreference: 'terracotta',
+  languagePreference: null,
+  formatLocale: 'en',
+});
+
+/** Damaged settings, or those of another format version, leave the default. */
+export async function loadThemePreference({ keyValues }: Services): Promise<void> {
+  const settings = parseStoredJson(await keyValues.getItem(STORAGE_KEY), storedSettingsSchema);
+  if (settings !== null) {
+    useSettingsStore.setState({ themePreference: settings.theme });
+  }
+}
+
+export function setThemePreference({ keyValues }: Services, themePreference: ThemePreference): Promise<void> {
+  useSettingsStore.setState({ themePreference });
+  return keyValues.setItem(STORAGE_KEY, JSON.stringify({ version: FORMAT_VERSION, theme: themePreference }));
+}
+
+/** Applies the system's per-app language or, without one, the user's preferred system language. */
+export async function loadLanguage(services: Services): Promise<void> {
+  const [appLanguageTag, systemLanguageTags] = await Promise.all([
+    services.language.getAppLanguage(),
+    services.language.getSystemLanguages(),
+  ]);
+  const languagePreference = findLanguage(appLanguageTag);
+  const language = languagePreference ?? findSystemLanguage(systemLanguageTags);
+  useSettingsStore.setState({ languagePreference, formatLocale: findFormatLocale(language, systemLanguageTags) });
+  if (i18n.language !== language) {
+    await i18n.changeLanguage(language);
+  }
+}
+
+export async function setLanguagePreference(services: Services, language: Language | null): Promise<void> {
+  await services.language.setAppLanguage(language);
+  await loadLanguage(services);
+}

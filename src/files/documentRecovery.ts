@@ -1,0 +1,54 @@
+import { serializeDocument } from '@terrace/dmn';
+import type { Services } from '@terrace/services';
+import { useDocumentStore } from '../store/documentStore';
+import { useFileStore } from '../store/fileStore';
+import { describeDocument } from './describeDocument';
+import { createRecoveryName, writeRecoveryCopy } from './recoveryCopies';
+
+/** Keeps writes and deletions in the order of their calls, so that a slow write cannot bring a deleted copy back. */
+let lastChange: Promise<unknown> = Promise.resolve();
+
+function queueChange(change: () => Promise<void>): Promise<void> {
+  const result = lastChange.then(change);
+  lastChange = Promise.allSettled([result]);
+  return result;
+}
+
+/** Deletes the open document's recovery copy. No new one is written until the next edit. */
+export async function discardRecoveryCopy({ privateFiles }: Services): Promise<void> {
+  const { recoveryName } = useFileStore.getState();
+  useFileStore.setState({ recoveryName: null, settledDocument: useDocumentStore.getState().document });
+  if (recoveryName !== null) {
+    await queueChange(() => privateFiles.deleteFile(recoveryName));
+  }
+}
+
+/** Writes the open document's recovery copy if the document has unsaved changes, and deletes the copy if not. */
+export async function updateRecoveryCopy(services: Services): Promise<void> {
+  const { document, savedDocument, file } = useDocumentStore.getState();
+  const { recoveryName, settledDocument, fileChecksum } = useFileStore.getState();
+  if (document === null) {
+    return;
+  }
+  if (document === savedDocument) {
+    return discardRecoveryCopy(services);
+  }
+  if (document === settledDocument) {
+    return;
+  }
+  const name = recoveryName ?? createRecoveryName();
+  const copy = { ...describeDocument(document, file), name, file, fileChecksum, editedAtMs: Date.now() };
+  useFileStore.setState({ recoveryName: name, settledDocument: document });
+  try {
+    await queueChange(() => writeRecoveryCopy(services.privateFiles, copy, serializeDocument(document)));
+  } catch (error) {
+    useFileStore.setState((state) => (state.settledDocument === document ? { settledDocument: null } : state));
+    throw error;
+  }
+}
+
+/** As `updateRecoveryCopy`, but always rewrites, and never rejects: a full device must not block a save elsewhere. */
+export async function renewRecoveryCopy(services: Services): Promise<void> {
+  useFileStore.setState({ settledDocument: null });
+  await Promise.allSettled([updateRecoveryCopy(services)]);
+}

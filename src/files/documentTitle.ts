@@ -1,0 +1,27 @@
+import { getModelProperties, type DmnDocument } from '@terrace/dmn';
+import type { FileReference } from '@terrace/services';
+import { i18n } from '../i18n';
+
+/** At four bytes each, this many characters and an extension fit the usual limit of 255 bytes. */
+const MAX_BASE_NAME_LENGTH = 60;
+const FORBIDDEN_CHARACTERS = /[\p{Cc}\p{Bidi_Control}\s<>:"/\\|?*]+/gu;
+const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
+
+export function getBaseName(file: FileReference): string {
+  return file.name.replace(/\.(dmn|xml)$/i, '');
+}
+
+export function getDocumentTitle(document: DmnDocument, file: FileReference | null): string {
+  return getModelProperties(document).name.trim() || (file && getBaseName(file)) || i18n.t('files.untitled');
+}
+
+/** Returns a name that every file system accepts, and that names no other directory and no hidden file. */
+export function createFileName(title: string, extension: string): string {
+  const characters = [...title.replace(FORBIDDEN_CHARACTERS, ' ').replace(/^[. ]+/, '')];
+  const baseName = characters
+    .slice(0, MAX_BASE_NAME_LENGTH)
+    .join('')
+    .replace(/[. ]+$/, '')
+    .replace(WINDOWS_DEVICE_NAME, '$1_');
+  return `${baseName || i18n.t('files.untitled')}.${extension}`;
+}
