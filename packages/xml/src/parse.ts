@@ -27,8 +27,6 @@ const parser = new XMLParser({
   preserveOrder: true,
   captureMetaData: true,
   ignoreAttributes: true,
-  ignoreDeclaration: true,
-  ignorePiTags: true,
   processEntities: false,
   parseTagValue: false,
   jPath: false,
@@ -39,6 +37,16 @@ const parser = new XMLParser({
 
 /** Groups: prefix, local name. */
 const START_TAG_PATTERN = /<(?:([^\s/>:]+):)?([^\s/>]+)[^"'>]*(?:(?:"[^"]*"|'[^']*')[^"'>]*)*>/y;
+
+/**
+ * Replaces the prolog and the processing instructions with as many spaces. The parser fails on valid ones: it takes an
+ * apostrophe in an instruction for an open quote, and reads only part of the DOCTYPE grammar.
+ */
+function blankDeclarations(source: string, rootOffset: number): string {
+  const markup = ' '.repeat(rootOffset) + source.slice(rootOffset);
+  if (!markup.includes('<?')) return markup;
+  return markup.replace(/<!\[CDATA\[[^]*?]]>|<!--[^]*?-->|<\?[^]*?\?>/g, (token) => (token.startsWith('<?') ? ' '.repeat(token.length) : token));
+}
 
 function buildDocument(source: string, nodes: readonly ParsedNode[]): XmlDocument {
   const format = detectFormat(source);
@@ -97,8 +105,8 @@ function buildDocument(source: string, nodes: readonly ParsedNode[]): XmlDocumen
 
 /** @throws XmlParseError */
 export function parseXmlText(source: string): XmlDocument {
-  validateSyntax(source);
-  return buildDocument(source, parser.parse(source));
+  const rootOffset = validateSyntax(source);
+  return buildDocument(source, parser.parse(blankDeclarations(source, rootOffset)));
 }
 
 /** @throws XmlParseError */
