@@ -73,6 +73,6 @@ export default defineConfig(
   restrictImports('packages/render', ['dmn', 'layout'], [PLATFORM_IMPORTS]),
   restrictImports('services', []),
   restrictImports('src', ['dmn', 'layout', 'render', 'services']),
-  restrictImports('apps', ['ui', 'dmn', 'render', 'services', 'services/.+']),
+  restrictImports('apps', ['ui', 'ui/theme/colors', 'dmn', 'render', 'services', 'services/.+']),
   restrictImports('dev', ['ui', 'services', 'services/.+']),
 );
