@@ -1,6 +1,7 @@
 import { getCurrentWindow } from '@tauri-apps/api/window';
 import pLimit from 'p-limit';
 import type { MenuEntry, MenuItemEntry, ShellService } from '../shell';
+import { createAcceleratorFilter } from './acceleratorFilter';
 import { mountMenuBar, type MenuBar } from './menuBar';
 import { createUnsubscribe } from './subscription';
 import { findFocusedTextField, performTextAction } from './textActions';
@@ -16,14 +17,15 @@ export function createDesktopShell(): ShellService {
   const appWindow = getCurrentWindow();
   const selectionListeners = new Set<(itemId: string) => void>();
   const enqueueMenuUpdate = pLimit(1);
+  const acceleratorFilter = createAcceleratorFilter();
   let latestEntries: readonly MenuEntry[] = [];
   let menuBar: MenuBar | undefined;
 
-  function selectItem({ id, textAction }: MenuItemEntry): void {
+  function selectItem({ id, accelerator, textAction }: MenuItemEntry): void {
     const textField = findFocusedTextField();
     if (textAction && textField) {
       void performTextAction(textAction, textField);
-    } else {
+    } else if (!acceleratorFilter.isKeyPressEcho(accelerator)) {
       selectionListeners.forEach((listener) => listener(id));
     }
   }
@@ -42,6 +44,7 @@ export function createDesktopShell(): ShellService {
   for (const eventType of ['focusin', 'focusout']) {
     document.addEventListener(eventType, () => void enqueueMenuUpdate(updateMenuBar));
   }
+  window.addEventListener('keydown', acceleratorFilter.recordKeyPress, { capture: true });
   // Outside a text field, the web engine's own context menu offers only Back and Reload, which would discard the model.
   document.addEventListener('contextmenu', (event) => {
     if (event.target !== findFocusedTextField()) {

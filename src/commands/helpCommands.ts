@@ -1,3 +1,4 @@
+import { confirmCloseDocument } from '../files/closeDocument';
 import { ALL_ROUTES } from '../navigation/routes';
 import { showKeyboardPanel } from '../store/keyboardPanelStore';
 import type { Command } from './command';
@@ -30,7 +31,11 @@ export const quitCommand: Command = {
   group: 'file',
   routes: ALL_ROUTES,
   shortcut: 'Mod+Q',
-  executeCommand: ({ shell }) => shell?.quitApp(),
+  async executeCommand(services) {
+    if (await confirmCloseDocument(services)) {
+      await services.shell?.quitApp();
+    }
+  },
 };
 
 export const HELP_COMMANDS: readonly Command[] = [showPaletteCommand, showShortcutsCommand, quitCommand];

@@ -1,7 +1,9 @@
-import type { KeyboardService } from '@terrace/services';
+import type { KeyboardService, ShellService } from '@terrace/services';
 import { useEffect, type ReactNode } from 'react';
+import { useMenuBar } from '../hooks/useMenuBar';
 import { useServices } from '../hooks/useServices';
 import { useShortcuts } from '../hooks/useShortcuts';
+import { useWindow } from '../hooks/useWindow';
 import { hideKeyboardPanel, useKeyboardPanelStore } from '../store/keyboardPanelStore';
 import { loadRecentCommands } from '../store/recentCommandsStore';
 import { CommandPalette } from './keyboard/CommandPalette';
@@ -20,8 +22,19 @@ function KeyboardFeatures({ keyboard }: { readonly keyboard: KeyboardService }):
   );
 }
 
+function ShellFeatures({ shell }: { readonly shell: ShellService }): ReactNode {
+  useMenuBar(shell);
+  useWindow(shell);
+  return null;
+}
+
 /** Shortcuts, the command palette and the menu bar, on devices that have a keyboard. */
 export function KeyboardLayer(): ReactNode {
-  const { keyboard } = useServices();
-  return keyboard && <KeyboardFeatures keyboard={keyboard} />;
+  const { keyboard, shell } = useServices();
+  return (
+    <>
+      {keyboard && <KeyboardFeatures keyboard={keyboard} />}
+      {shell && <ShellFeatures shell={shell} />}
+    </>
+  );
 }

@@ -1,0 +1,97 @@
+import type { FileReference, MenuEntry, MenuItemEntry, Services, TextAction } from '@terrace/services';
+import { openRecentFile } from '../files/openDocuments';
+import { i18n, type TranslationKey } from '../i18n';
+import { useFileStore } from '../store/fileStore';
+import { useOverlayStore } from '../store/overlayStore';
+import { isCommandAvailable, listDistinctCommands } from './availability';
+import { runCommand, type Command } from './command';
+import { COMMAND_GROUPS } from './commandGroups';
+import { runAsOpenCommand, settingsCommand } from './fileCommands';
+import { quitCommand } from './helpCommands';
+
+const RECENT_ITEM_PREFIX = 'recent:';
+const MAX_RECENT_ITEM_COUNT = 10;
+const OPEN_RECENT_COMMAND_ID = 'file.openRecent';
+
+/** A separator precedes each of these commands. */
+export const SECTION_START_IDS: readonly string[] = [];
+
+const TEXT_ACTIONS_BY_SHORTCUT: Record<string, TextAction> = {
+  'Mod+Z': 'undo',
+  'Mod+Shift+Z': 'redo',
+  'Mod+X': 'cut',
+  'Mod+C': 'copy',
+  'Mod+V': 'paste',
+  'Mod+A': 'selectAll',
+};
+
+/** These close the File menu. On a Mac they form the application menu instead. */
+const APPLICATION_COMMANDS = [settingsCommand, quitCommand];
+
+function isModalOpen(): boolean {
+  return useOverlayStore.getState().modalCount > 0;
+}
+
+function isMenuItemEnabled(command: Command): boolean {
+  return command === quitCommand || (!isModalOpen() && isCommandAvailable(command));
+}
+
+function listRecentFiles(): FileReference[] {
+  return (useFileStore.getState().recentFiles ?? []).slice(0, MAX_RECENT_ITEM_COUNT).map(({ file }) => file);
+}
+
+function createRecentItem({ uri, name, location }: FileReference): MenuItemEntry {
+  const label = i18n.t('desktop.recentFile', { name, location });
+  return { kind: 'item', id: RECENT_ITEM_PREFIX + uri, label, accelerator: null, isEnabled: !isModalOpen() };
+}
+
+function createCommandEntry(command: Command): MenuEntry {
+  const { id, labelKey, shortcut } = command;
+  const label = i18n.t(labelKey);
+  if (id === OPEN_RECENT_COMMAND_ID) {
+    return { kind: 'submenu', label, entries: listRecentFiles().map(createRecentItem) };
+  }
+  return {
+    kind: 'item',
+    // Commands that share a label share the item, whose ID then stays the same from screen to screen.
+    id: label,
+    label,
+    accelerator: shortcut?.replace('Mod', 'CmdOrCtrl') ?? null,
+    isEnabled: isMenuItemEnabled(command),
+    textAction: TEXT_ACTIONS_BY_SHORTCUT[shortcut ?? ''],
+  };
+}
+
+function createMenu(labelKey: TranslationKey, commands: readonly Command[]): MenuEntry {
+  const entries = commands.flatMap((command, index): MenuEntry[] =>
+    index > 0 && SECTION_START_IDS.includes(command.id)
+      ? [{ kind: 'separator' }, createCommandEntry(command)]
+      : [createCommandEntry(command)],
+  );
+  return { kind: 'submenu', label: i18n.t(labelKey), entries };
+}
+
+/** Returns the menu bar for the current language, screen and document. */
+export function createMenuBar(services: Services): MenuEntry[] {
+  const isApple = services.keyboard?.convention === 'apple';
+  const otherCommands = listDistinctCommands(services).filter((command) => !APPLICATION_COMMANDS.includes(command));
+  const commands = isApple ? otherCommands : [...otherCommands, ...APPLICATION_COMMANDS];
+  const menus = COMMAND_GROUPS.map((group) =>
+    createMenu(
+      `desktop.menus.${group}`,
+      commands.filter((command) => command.group === group),
+    ),
+  );
+  return isApple ? [createMenu('common.appName', APPLICATION_COMMANDS), ...menus] : menus;
+}
+
+/** Checks the item's availability again, because the native menu follows the stores with a delay. */
+export function runMenuItem(itemId: string, services: Services): void {
+  const command = listDistinctCommands(services).find(({ labelKey }) => i18n.t(labelKey) === itemId);
+  const recentFile = listRecentFiles().find(({ uri }) => RECENT_ITEM_PREFIX + uri === itemId);
+  if (command !== undefined && isMenuItemEnabled(command)) {
+    void runCommand(command, services);
+  } else if (recentFile !== undefined && !isModalOpen()) {
+    runAsOpenCommand(services, () => openRecentFile(services, recentFile));
+  }
+}
