@@ -1,0 +1,60 @@
+"""Reads and operates the GTK widgets of Terrace through AT-SPI, because WebDriver sees only the page.
+
+Usage: native_interface.py list-menus | list-dialogs | select-menu-item LABEL...
+"""
+
+import json
+import sys
+
+import pyatspi
+
+WINDOW_ROLES = (pyatspi.ROLE_APPLICATION, pyatspi.ROLE_FRAME, pyatspi.ROLE_FILLER)
+
+
+def list_windows():
+    applications = [child for child in pyatspi.Registry.getDesktop(0) if child and child.name == "terrace"]
+    return [window for application in applications for window in application if window]
+
+
+def find_menu_bar(widgets):
+    for widget in widgets:
+        if widget.getRole() == pyatspi.ROLE_MENU_BAR:
+            return widget
+        menu_bar = find_menu_bar(widget) if widget.getRole() in WINDOW_ROLES else None
+        if menu_bar is not None:
+            return menu_bar
+    return None
+
+
+def describe_entries(menu):
+    return [
+        {
+            "label": entry.name,
+            "isEnabled": entry.getState().contains(pyatspi.STATE_SENSITIVE),
+            "accelerator": entry.queryAction().getKeyBinding(0).split(";")[-1],
+            "entries": describe_entries(entry),
+        }
+        for entry in menu
+        if entry.getRole() != pyatspi.ROLE_SEPARATOR
+    ]
+
+
+def list_menus():
+    return describe_entries(find_menu_bar(list_windows()) or [])
+
+
+def list_dialogs():
+    return [window.name for window in list_windows() if window.getRole() != pyatspi.ROLE_FRAME]
+
+
+def select_menu_item(*labels):
+    """Returns False if the item at the path `labels` is missing or disabled."""
+    widget = find_menu_bar(list_windows())
+    for label in labels:
+        widget = next((entry for entry in widget or [] if entry.name == label), None)
+    return widget is not None and widget.queryAction().doAction(0)
+
+
+COMMANDS = {"list-menus": list_menus, "list-dialogs": list_dialogs, "select-menu-item": select_menu_item}
+
+print(json.dumps(COMMANDS[sys.argv[1]](*sys.argv[2:])))
