@@ -3,8 +3,8 @@ import { isCluster, type TreeNode } from './components';
 import type { Layer, LayeredGraph } from './layeredGraph';
 import { CLUSTER_PADDING_PT, MIN_LAYER_GAP_PT } from './spacing';
 
-/** A gap widens until no edge in it rises by more than this many points per point of width. */
-const MAX_EDGE_SLOPE = 2.5;
+/** A gap widens by this share of the greatest height difference of an edge in it, so that edges are less steep. */
+const GAP_PER_RISE_RATIO = 0.25;
 
 /** Sets the `left` and `right` of every layer. The rows must be assigned. */
 export function assignColumns({ layers, slices }: LayeredGraph): void {
@@ -23,7 +23,7 @@ export function assignColumns({ layers, slices }: LayeredGraph): void {
     layer.left = x;
     layer.right = x + roundUpToGrid(width);
     const padding = (paddingsAfter.get(layer.index) ?? 0) + (paddingsBefore.get(layer.index + 1) ?? 0);
-    x = layer.right + roundUpToGrid(Math.max(MIN_LAYER_GAP_PT + padding, getMaximumRise(layer) / MAX_EDGE_SLOPE));
+    x = layer.right + roundUpToGrid(MIN_LAYER_GAP_PT + padding + getMaximumRise(layer) * GAP_PER_RISE_RATIO);
   }
 }
 

@@ -1,17 +1,12 @@
 import { getRequired } from '../lookup';
 import { isCluster, type Component, type TreeNode } from './components';
+import { minimizeEdgeLengths, type FlowNode } from './minimizeEdgeLengths';
 
-const SHORTENING_ROUND_COUNT = 4;
-
-interface RankedNode {
+interface RankedNode extends FlowNode {
   readonly treeNode: TreeNode;
   /** The targets of directed edges, cycles included. */
   readonly targets: RankedNode[];
-  /** The neighbors once every edge has been oriented along the topological order. */
-  readonly predecessors: RankedNode[];
-  readonly successors: RankedNode[];
   orderIndex: number;
-  rank: number;
 }
 
 /**
@@ -20,8 +15,8 @@ interface RankedNode {
  */
 export function assignLayers(component: Component): void {
   const nodes = createAcyclicGraph(component);
-  for (const node of nodes) node.rank = Math.max(0, getMinimumRank(node));
-  shortenEdges(nodes);
+  minimizeEdgeLengths(nodes);
+  gatherUnlinkedLeaves(nodes);
 
   const ranks = [...new Set(nodes.map((node) => node.rank))].sort((first, second) => first - second);
   const layerIndexes = new Map(ranks.map((rank, layerIndex) => [rank, layerIndex]));
@@ -40,7 +35,16 @@ function createAcyclicGraph({ treeNodes, links }: Component): RankedNode[] {
   const leavesByTreeNode = new Map<TreeNode, RankedNode[]>(treeNodes.map((treeNode) => [treeNode, []]));
   for (const treeNode of treeNodes) {
     if (isCluster(treeNode)) continue;
-    const node: RankedNode = { treeNode, targets: [], predecessors: [], successors: [], orderIndex: 0, rank: 0 };
+    const node: RankedNode = {
+      treeNode,
+      targets: [],
+      orderIndex: 0,
+      inEdges: [],
+      outEdges: [],
+      rank: 0,
+      excess: 0,
+      searchRound: 0,
+    };
     nodes.push(node);
     for (let ancestor: TreeNode | undefined = treeNode; ancestor; ancestor = ancestor.parent) {
       getRequired(leavesByTreeNode, ancestor).push(node);
@@ -61,9 +65,10 @@ function createAcyclicGraph({ treeNodes, links }: Component): RankedNode[] {
   const sortedNodes = sortTopologically(nodes);
   sortedNodes.forEach((node, index) => (node.orderIndex = index));
   for (const { source, target } of pairs) {
-    const isForward = source.orderIndex < target.orderIndex;
-    (isForward ? source.successors : source.predecessors).push(target);
-    (isForward ? target.predecessors : target.successors).push(source);
+    const edge =
+      source.orderIndex < target.orderIndex ? { source, target, flow: 0 } : { source: target, target: source, flow: 0 };
+    edge.source.outEdges.push(edge);
+    edge.target.inEdges.push(edge);
   }
   return sortedNodes;
 }
@@ -96,26 +101,14 @@ function sortTopologically(nodes: readonly RankedNode[]): RankedNode[] {
   return postorder.reverse();
 }
 
-/**
- * Moves each node towards the side on which it has more edges. A node with equally many on both sides moves too,
- * which costs nothing and makes space for the nodes behind it.
- */
-function shortenEdges(sortedNodes: readonly RankedNode[]): void {
-  const getBalance = (node: RankedNode): number => node.successors.length - node.predecessors.length;
-  const reversedNodes = [...sortedNodes].reverse();
-  const rightMovers = reversedNodes.filter((node) => node.successors.length > 0 && getBalance(node) >= 0);
-  const leftMovers = sortedNodes.filter((node) => node.predecessors.length > 0 && getBalance(node) <= 0);
-  for (let round = 0; round < SHORTENING_ROUND_COUNT; round++) {
-    for (const node of leftMovers) node.rank = getMinimumRank(node);
-    for (const node of rightMovers) node.rank = getMaximumRank(node);
+/** Moves each leaf without edges to the first layer of its linked siblings, so that it does not widen its cluster. */
+function gatherUnlinkedLeaves(nodes: readonly RankedNode[]): void {
+  const isLinked = ({ inEdges, outEdges }: RankedNode): boolean => inEdges.length + outEdges.length > 0;
+  const firstRanks = new Map<TreeNode | undefined, number>();
+  for (const { treeNode, rank } of nodes.filter(isLinked)) {
+    firstRanks.set(treeNode.parent, Math.min(rank, firstRanks.get(treeNode.parent) ?? rank));
   }
-  for (const node of leftMovers) node.rank = getMinimumRank(node);
-}
-
-function getMinimumRank(node: RankedNode): number {
-  return node.predecessors.reduce((rank, predecessor) => Math.max(rank, predecessor.rank + 1), -Infinity);
-}
-
-function getMaximumRank(node: RankedNode): number {
-  return node.successors.reduce((rank, successor) => Math.min(rank, successor.rank - 1), Infinity);
+  for (const node of nodes) {
+    if (!isLinked(node)) node.rank = firstRanks.get(node.treeNode.parent) ?? 0;
+  }
 }

@@ -5,20 +5,24 @@ import type { Layer } from './layeredGraph';
 const RELAXATION_STEP_COUNT = 24;
 /** The share of the distance to its neighbors that a block covers in one step. Below 1, so that it cannot oscillate. */
 const RELAXATION_RATE = 0.7;
+/** The share of its distance from the middle that a block gives up in the first step. It falls to 0 over the steps. */
+const INITIAL_GRAVITY = 0.2;
 const CENTERING_PASS_COUNT = 3;
 
 /** Sets the `y` of every vertex: in the order of its layer, without overlaps, and close to its neighbors. */
 export function assignRows(layers: readonly Layer[]): void {
   const blocks = createBlocks(layers);
   const reversedBlocks = [...blocks].reverse();
-  const borders = blocks.filter((block) => !isMovable(block));
-  const movableBlocks = blocks.filter((block) => isMovable(block) && block.neighbors.length > 0);
+  // Borders and the unlinked leaves of a cluster have no position of their own: they follow the linked leaves.
+  const followers = blocks.filter((block) => !isMovable(block));
+  const movableBlocks = blocks.filter(isMovable);
 
   separateBlocks(blocks, reversedBlocks);
   for (let step = 0; step < RELAXATION_STEP_COUNT && movableBlocks.length > 0; step++) {
-    for (const block of movableBlocks) block.targetY = getMeanY(block.neighbors);
+    const gravity = INITIAL_GRAVITY * Math.max(0, 1 - (1.25 * step) / RELAXATION_STEP_COUNT);
+    for (const block of movableBlocks) block.targetY = getMeanY(block.neighbors) * (1 - gravity);
     for (const block of movableBlocks) block.y += (block.targetY - block.y) * RELAXATION_RATE;
-    fitBorders(borders);
+    fitClusters(followers);
     separateBlocks(blocks, reversedBlocks);
   }
 
@@ -29,14 +33,14 @@ export function assignRows(layers: readonly Layer[]): void {
     movableBlocks.forEach(centerBlock);
     reversedMovableBlocks.forEach(centerBlock);
   }
-  fitBorders(borders);
+  fitClusters(followers);
   for (const { vertices, y } of blocks) {
     for (const vertex of vertices) vertex.y = y;
   }
 }
 
-function isMovable({ kind }: Block): boolean {
-  return kind === 'node' || kind === 'passage';
+function isMovable({ kind, neighbors }: Block): boolean {
+  return (kind === 'node' || kind === 'passage') && neighbors.length > 0;
 }
 
 function getMeanY(neighbors: readonly Neighbor[]): number {
@@ -64,12 +68,12 @@ function separateBlocks(blocks: readonly Block[], reversedBlocks: readonly Block
 }
 
 /** Moves the borders of each cluster as close to its contents as the margins allow. */
-function fitBorders(borders: readonly Block[]): void {
-  for (const block of borders) {
-    if (block.kind !== 'topBorder') block.y = getMinimumY(block);
+function fitClusters(followers: readonly Block[]): void {
+  for (const block of followers) {
+    if (block.kind !== 'topBorder' && block.above.length > 0) block.y = getMinimumY(block);
   }
-  for (const block of [...borders].reverse()) {
-    if (block.kind !== 'bottomBorder') block.y = getMaximumY(block);
+  for (const block of [...followers].reverse()) {
+    if (block.kind !== 'bottomBorder' && block.below.length > 0) block.y = getMaximumY(block);
   }
 }
 

@@ -46,6 +46,7 @@ function addLeaf(builder: GraphBuilder, treeNode: TreeNode): void {
     Math.ceil(node.size.height / 2 + spaceAbove),
     Math.ceil(node.size.height / 2 + spaceBelow),
   );
+  if (noteAbove) vertex.noteDistance = node.size.height / 2 + NOTE_GAP_PT;
   getSiblingEntries(builder, treeNode, firstLayerIndex).push(vertex);
   builder.vertices.set(treeNode, vertex);
 }
@@ -141,6 +142,7 @@ function addVertex(layer: Layer, kind: VertexKind, width: number, extentAbove: n
     width,
     extentAbove,
     extentBelow,
+    noteDistance: Infinity,
     previousBorder: undefined,
     position: layer.vertices.length,
     barycenter: 0,

@@ -16,6 +16,8 @@ export interface Vertex {
   /** The space that the vertex takes above and below `y`. */
   readonly extentAbove: number;
   readonly extentBelow: number;
+  /** The vertical distance from `y` to the attached notes, or Infinity without any. */
+  noteDistance: number;
   /** For a border, the same line of the same cluster in the previous layer. */
   previousBorder: Vertex | undefined;
   /** The index in `layer.vertices`. */

@@ -1,29 +1,40 @@
-import type { Size } from '../geometry/bounds';
-import type { Point } from '../geometry/point';
+import { getBoundingBox, type Bounds, type Size } from '../geometry/bounds';
 
 /** Width divided by height: between a phone in portrait and a desktop window. */
 const TARGET_ASPECT_RATIO = 1.2;
+/** The row widths to try, relative to the width of a packing that wastes no space. */
+const ROW_WIDTH_FACTORS = [0.8, 1, 1.2, 1.4];
 
-/** Returns the top-left corner of each rectangle, packed in rows from the tallest to the shortest. */
-export function packRectangles(sizes: readonly Size[], gap: number): Point[] {
+/** Packs the rectangles in rows, from the tallest to the shortest. Returns their bounds in the order of `sizes`. */
+export function packRectangles(sizes: readonly Size[], gap: number): Bounds[] {
   const area = sizes.reduce((sum, { width, height }) => sum + (width + gap) * (height + gap), 0);
-  const rowWidth = sizes.reduce((max, { width }) => Math.max(max, width), Math.sqrt(area * TARGET_ASPECT_RATIO));
-  const rectangles = sizes
-    .map(({ width, height }, index) => ({ width, height, index }))
-    .sort((first, second) => second.height - first.height);
+  const widestWidth = sizes.reduce((max, { width }) => Math.max(max, width), 0);
+  const idealWidth = Math.sqrt(area * TARGET_ASPECT_RATIO);
+  return ROW_WIDTH_FACTORS.map((factor) => packRows(sizes, gap, Math.max(widestWidth, idealWidth * factor))).reduce(
+    (best, packing) => (getViewportWidth(packing) < getViewportWidth(best) ? packing : best),
+  );
+}
 
-  const corners: Point[] = sizes.map(() => ({ x: 0, y: 0 }));
+function packRows(sizes: readonly Size[], gap: number, rowWidth: number): Bounds[] {
+  const rectangles = sizes.map(({ width, height }) => ({ x: 0, y: 0, width, height }));
   let x = 0;
   let y = 0;
   let nextRowY = 0;
-  for (const { width, height, index } of rectangles) {
-    if (x + width > rowWidth) {
+  for (const rectangle of [...rectangles].sort((first, second) => second.height - first.height)) {
+    if (x + rectangle.width > rowWidth) {
       x = 0;
       y = nextRowY;
     }
-    corners[index] = { x, y };
-    x += Math.ceil(width) + gap;
-    nextRowY = Math.max(nextRowY, y + Math.ceil(height) + gap);
+    rectangle.x = x;
+    rectangle.y = y;
+    x += Math.ceil(rectangle.width) + gap;
+    nextRowY = Math.max(nextRowY, y + Math.ceil(rectangle.height) + gap);
   }
-  return corners;
+  return rectangles;
+}
+
+/** Returns the width of the smallest viewport of the target aspect ratio that shows all rectangles. */
+function getViewportWidth(rectangles: readonly Bounds[]): number {
+  const { width, height } = getBoundingBox(rectangles);
+  return Math.max(width, height * TARGET_ASPECT_RATIO);
 }

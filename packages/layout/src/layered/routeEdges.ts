@@ -1,37 +1,18 @@
-import { findAnchor } from '../geometry/anchoring';
 import { getBoundingBox } from '../geometry/bounds';
-import type { Outline } from '../geometry/outline';
-import type { Point } from '../geometry/point';
-import { getItem, getRequired } from '../lookup';
-import type { TreeNode } from './components';
+import { findOutlineIntersection } from '../geometry/outline';
+import { roundPoint, type Point } from '../geometry/point';
+import { getItem } from '../lookup';
 import type { GraphLayout } from './graph';
-import { isBorder, type LayeredGraph, type Route, type Vertex } from './layeredGraph';
+import type { LayeredGraph } from './layeredGraph';
+import { assignPorts, type Port, type PortedRoute } from './ports';
 import { straightenRoute, type RoutePoint } from './straightenRoute';
 
-const PORT_SPACING_PT = 20;
-/** The share of a node's height over which the ends of its edges spread at most. */
-const PORT_RANGE_RATIO = 0.7;
 /** Straightening one edge can free the space for its neighbor, which the next pass then uses. */
 const STRAIGHTENING_PASS_COUNT = 3;
 const BYPASS_MARGIN_PT = 24;
 const BYPASS_SPACING_PT = 8;
 /** The number of vertical tracks that the bypasses on one side of a layer share. */
 const BYPASS_TRACK_COUNT = 3;
-
-/** The point at which an edge meets the side of a node. */
-interface Port {
-  readonly outline: Outline;
-  /** The position of the edge's next vertex, by which the ports of one side are ordered. */
-  readonly rank: number;
-  readonly x: number;
-  y: number;
-}
-
-interface PortedRoute {
-  readonly route: Route;
-  readonly start: Port;
-  readonly end: Port;
-}
 
 /** Adds the waypoints of every route to `layout`, which must hold the bounds of the nodes. */
 export function routeEdges({ routes, layers }: LayeredGraph, layout: GraphLayout): void {
@@ -53,40 +34,6 @@ export function routeEdges({ routes, layers }: LayeredGraph, layout: GraphLayout
   // A longer bypass runs outside the shorter ones that it spans.
   bypasses.sort((first, second) => first.end.x - first.start.x - (second.end.x - second.start.x));
   bypasses.forEach((route, laneIndex) => addWaypoints(layout, route, listBypassBends(route, top, laneIndex)));
-}
-
-function assignPorts(routes: readonly Route[], layout: GraphLayout): PortedRoute[] {
-  const portsBySide = { left: new Map<Vertex, Port[]>(), right: new Map<Vertex, Port[]>() };
-  const addPort = ({ node }: TreeNode, vertex: Vertex, side: 'left' | 'right', rank: number): Port => {
-    const { bounds } = getRequired(layout.nodes, node);
-    const x = side === 'left' ? bounds.x : bounds.x + bounds.width;
-    const port = { outline: { kind: node.outlineKind, bounds }, rank, x, y: vertex.y };
-    const ports = portsBySide[side].get(vertex);
-    if (ports) ports.push(port);
-    else portsBySide[side].set(vertex, [port]);
-    return port;
-  };
-  const portedRoutes = routes.map((route) => {
-    const { link, isReversed, isBypass, start, passages, end } = route;
-    const startRank = isBypass ? -1 : (passages[0] ?? end).position;
-    const endRank = isBypass ? -1 : (passages.at(-1) ?? start).position;
-    return {
-      route,
-      start: addPort(isReversed ? link.target : link.source, start, 'right', startRank),
-      end: addPort(isReversed ? link.source : link.target, end, 'left', endRank),
-    };
-  });
-  portsBySide.left.forEach(spreadPorts);
-  portsBySide.right.forEach(spreadPorts);
-  return portedRoutes;
-}
-
-function spreadPorts(ports: Port[], vertex: Vertex): void {
-  if (ports.length === 1) return;
-  const height = isBorder(vertex) ? vertex.extentAbove : getItem(ports, 0).outline.bounds.height;
-  const spacing = Math.min(PORT_SPACING_PT, (height * PORT_RANGE_RATIO) / (ports.length - 1));
-  ports.sort((first, second) => first.rank - second.rank);
-  ports.forEach((port, index) => (port.y += Math.round(spacing * (index - (ports.length - 1) / 2))));
 }
 
 /** Returns the polyline that is horizontal within each layer and changes its height only in the gaps. */
@@ -129,9 +76,14 @@ function addWaypoints(layout: GraphLayout, { route, start, end }: PortedRoute, b
   layout.edges.set(route.link.edge, route.isReversed ? waypoints.reverse() : waypoints);
 }
 
-/** Ports lie on the bounds. On a curved or clipped side, the edge continues to the outline at the port's height. */
+/** A steep edge can meet a curved or clipped side before it reaches its port, and then ends there. */
 function anchorPort({ outline, x, y }: Port, neighbor: Point): Point {
-  if (outline.kind === 'rectangle') return { x, y };
-  const sidePoint = findAnchor(outline, { x, y }, { x: x + Math.sign(neighbor.x - x), y });
-  return sidePoint.x === x ? sidePoint : findAnchor(outline, sidePoint, neighbor);
+  const isOnBounds = x === outline.bounds.x || x === outline.bounds.x + outline.bounds.width;
+  if (isOnBounds || neighbor.y === y) return { x, y };
+  const intersection = findOutlineIntersection(outline, { start: neighbor, end: { x, y } });
+  return intersection && isBetween(intersection.x, x, neighbor.x) ? roundPoint(intersection) : { x, y };
+}
+
+function isBetween(value: number, firstLimit: number, secondLimit: number): boolean {
+  return (value - firstLimit) * (value - secondLimit) < 0;
 }

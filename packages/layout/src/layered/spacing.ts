@@ -9,7 +9,7 @@ export const VERTEX_MARGINS_PT: Record<VertexKind, number> = {
   bottomBorder: 14,
 };
 
-export const MIN_LAYER_GAP_PT = 80;
+export const MIN_LAYER_GAP_PT = 70;
 export const COMPONENT_GAP_PT = 48;
 export const NOTE_GAP_PT = 36;
 export const SELF_LOOP_SIZE_PT = 20;

@@ -44,7 +44,7 @@ function tryShortcut(vertices: readonly Vertex[], start: RoutePoint, end: RouteP
   for (let index = start.vertexIndex; index <= end.vertexIndex; index++) {
     const vertex = getItem(vertices, index);
     if (vertex.layer.right <= start.x || vertex.layer.left >= end.x) continue;
-    if (!isClear(vertex, line, -1) || !isClear(vertex, line, 1)) return false;
+    if (!avoidsNotes(vertex, line) || !isClear(vertex, line, -1) || !isClear(vertex, line, 1)) return false;
     if (vertex.kind === 'passage') passedVertices.push(vertex);
   }
   for (const passage of passedVertices) {
@@ -52,6 +52,15 @@ function tryShortcut(vertices: readonly Vertex[], start: RoutePoint, end: RouteP
     passage.slope = line.slope;
   }
   return true;
+}
+
+/** A note can be wider than its node, and so be in the way of the node's own edges. */
+function avoidsNotes(vertex: Vertex, line: Line): boolean {
+  if (vertex.noteDistance === Infinity) return true;
+  const left = Math.max(line.start.x, getCenterX(vertex) - vertex.width / 2);
+  const right = Math.min(line.end.x, getCenterX(vertex) + vertex.width / 2);
+  const distance = Math.max(Math.abs(getLineY(line, left) - vertex.y), Math.abs(getLineY(line, right) - vertex.y));
+  return left >= right || distance <= vertex.noteDistance - NODE_CLEARANCE_PT;
 }
 
 /** Tests whether the line stays clear of the vertices above (`step` -1) or below (`step` 1) `vertex`. */
