@@ -1,5 +1,7 @@
 import { navigateTo } from '../navigation/navigation';
 import { DOCUMENT_ROUTES } from '../navigation/routes';
+import { requestPrint } from '../screens/export/exportStore';
+import { copySource } from '../screens/xml/copySource';
 import type { Command } from './command';
 
 export const findCommand: Command = {
@@ -32,6 +34,17 @@ export const showXmlCommand: Command = {
   executeCommand: () => navigateTo('Xml'),
 };
 
+export const copyXmlCommand: Command = {
+  id: 'edit.copyXml',
+  labelKey: 'review.xml.copyCommand',
+  shortLabelKey: 'review.xml.copy',
+  icon: 'content-copy',
+  group: 'edit',
+  routes: ['Xml'],
+  shortcut: 'Mod+Shift+C',
+  executeCommand: copySource,
+};
+
 export const exportCommand: Command = {
   id: 'file.export',
   labelKey: 'export.title',
@@ -49,13 +62,17 @@ export const printCommand: Command = {
   group: 'file',
   routes: DOCUMENT_ROUTES,
   shortcut: 'Mod+P',
-  executeCommand: () => navigateTo('Export'),
+  executeCommand() {
+    requestPrint();
+    navigateTo('Export');
+  },
 };
 
 export const REVIEW_COMMANDS: readonly Command[] = [
   exportCommand,
   printCommand,
   findCommand,
+  copyXmlCommand,
   showProblemsCommand,
   showXmlCommand,
 ];

@@ -1,4 +1,5 @@
 export { listAvailableNames } from './availableNames';
+export { getColumnTitle } from './columnTitle';
 export { tokenizeFeel, type FeelDialect, type FeelToken, type FeelTokenKind } from './feel';
 export { getLogic, listDecisionTables } from './getLogic';
 export { getHitPolicyBadge } from './hitPolicy';

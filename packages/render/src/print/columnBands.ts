@@ -43,7 +43,8 @@ function sumMinWidthsPx(columns: readonly PrintColumn[], typography: TableTypogr
 /** Fills the page's width. Free space goes first to the columns that would wrap, least needy first. */
 function sizeColumns(columns: readonly PrintColumn[], typography: TableTypography): SizedColumn[] {
   const sizedColumns = columns.map((column) => ({ ...column, widthPx: getMinWidthPx(column, typography) }));
-  const getShortfallPx = (column: SizedColumn): number => getWidthPx(column.contentWidthEm, typography) - column.widthPx;
+  const getShortfallPx = (column: SizedColumn): number =>
+    getWidthPx(column.contentWidthEm, typography) - column.widthPx;
   let freeWidthPx = AVAILABLE_WIDTH_PX - sumMinWidthsPx(columns, typography);
 
   [...sizedColumns]

@@ -1,4 +1,4 @@
-import { getCellText, type ColumnAddress, type LocatedDecisionTable } from '@terrace/dmn';
+import { getCellText, getColumnTitle, type ColumnAddress, type LocatedDecisionTable } from '@terrace/dmn';
 import { measureText, type FontRole } from '../text/measureText';
 import type { PrintLabels } from './types';
 
@@ -17,19 +17,20 @@ export interface PrintColumn {
   readonly contentWidthEm: number;
 }
 
-function listHeaderTexts(table: LocatedDecisionTable, address: ColumnAddress, labels: PrintLabels): string[] {
-  const { kind, columnIndex } = address;
-  const input = kind === 'input' ? table.inputs[columnIndex] : undefined;
-  if (input) return [input.label, input.expressionText, input.typeRef ?? '', input.allowedValues];
+function getTitle(table: LocatedDecisionTable, address: ColumnAddress, labels: PrintLabels): string {
+  if (address.kind === 'description') return labels.description;
+  // A single output often has no name, and then stands for the result as a whole.
+  const resultName = address.kind === 'output' ? (table.entryNames.at(-1) ?? table.elementName) : '';
+  return getColumnTitle(table, address) || resultName;
+}
 
+function listDetails(table: LocatedDecisionTable, { kind, columnIndex }: ColumnAddress, labels: PrintLabels): string[] {
+  const input = kind === 'input' ? table.inputs[columnIndex] : undefined;
+  if (input) return [input.expressionText, input.typeRef ?? '', input.allowedValues];
   const output = kind === 'output' ? table.outputs[columnIndex] : undefined;
-  if (output) {
-    // A single output often has no name, and then stands for the result as a whole.
-    const title = output.label || output.name || table.outputLabel || (table.entryNames.at(-1) ?? table.elementName);
-    const defaultText = output.defaultValue && labels.formatDefaultValue(output.defaultValue);
-    return [title, output.name, output.typeRef ?? '', output.allowedValues, defaultText];
-  }
-  return [kind === 'annotation' ? (table.annotations[columnIndex]?.name ?? '') : labels.description];
+  if (output === undefined) return [];
+  const defaultText = output.defaultValue && labels.formatDefaultValue(output.defaultValue);
+  return [output.name, output.typeRef ?? '', output.allowedValues, defaultText];
 }
 
 function measureWidestLine(texts: Iterable<string>, font: FontRole): number {
@@ -40,10 +41,14 @@ function measureWidestLine(texts: Iterable<string>, font: FontRole): number {
   return widthEm;
 }
 
-export function createPrintColumn(table: LocatedDecisionTable, address: ColumnAddress, labels: PrintLabels): PrintColumn {
+export function createPrintColumn(
+  table: LocatedDecisionTable,
+  address: ColumnAddress,
+  labels: PrintLabels,
+): PrintColumn {
   const { kind, columnIndex } = address;
-  const [title = '', ...otherTexts] = listHeaderTexts(table, address, labels).filter((text) => text.trim() !== '');
-  const details = otherTexts.filter((text) => text !== title);
+  const title = getTitle(table, address, labels);
+  const details = listDetails(table, address, labels).filter((text) => text.trim() !== '' && text !== title);
   const font = kind === 'input' || kind === 'output' ? 'monospace' : 'regular';
   const cellTexts = table.rules.map((_, ruleIndex) => getCellText(table, { kind, columnIndex, ruleIndex }) ?? '');
   const headerWidthEm = Math.max(measureWidestLine([title], 'semibold'), measureWidestLine(details, 'monospace'));

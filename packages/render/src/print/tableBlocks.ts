@@ -60,7 +60,10 @@ export function* createTableBlocks(table: LocatedDecisionTable, labels: PrintLab
       if (columnRange) captionParts.push(labels.formatColumnRange(columnRange));
       const caption = `<p class="caption">${escapeUTF8(captionParts.join(' · '))}</p>`;
       const body = `<tbody>${rows.map((row) => row.htmlByBand[bandIndex]).join('')}</tbody>`;
-      blocks.push({ html: `${heading.html}${caption}<table style="${tableStyle}">${header.html}${body}</table>`, heightPx });
+      blocks.push({
+        html: `${heading.html}${caption}<table style="${tableStyle}">${header.html}${body}</table>`,
+        heightPx,
+      });
     });
     rows = [];
     heightPx = topHeightPx;

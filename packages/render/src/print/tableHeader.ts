@@ -53,7 +53,8 @@ export function createTableHeader(columns: readonly SizedColumn[], parameters: T
   const groups = listColumnGroups(columns);
   const renderWidth = (widthPx: number): string => `<col style="width:${widthPx}px">`;
   const widths = groups.map(
-    ({ columns }) => `<colgroup class="group">${columns.map(({ widthPx }) => renderWidth(widthPx)).join('')}</colgroup>`,
+    ({ columns }) =>
+      `<colgroup class="group">${columns.map(({ widthPx }) => renderWidth(widthPx)).join('')}</colgroup>`,
   );
   const groupCells = groups.map(
     ({ group, columns }) => `<th class="${group} caps" colspan="${columns.length}">${escapeUTF8(labels[group])}</th>`,

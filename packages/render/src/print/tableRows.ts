@@ -32,9 +32,7 @@ export function createRowRenderer(
   }
 
   return (ruleIndex) => {
-    const cellsByBand = bands.map((band) =>
-      band.map((column) => ({ column, lines: getCellLines(column, ruleIndex) })),
-    );
+    const cellsByBand = bands.map((band) => band.map((column) => ({ column, lines: getCellLines(column, ruleIndex) })));
     const totalLineCount = cellsByBand.flat().reduce((count, { lines }) => Math.max(count, lines.length), 1);
     const ruleNumber = ruleIndex + 1;
     const rows: PrintRow[] = [];

@@ -34,7 +34,11 @@ function layOutLabel(shape: Shape, content: ShapeContent, area: Bounds): Label {
   const fontSizes = isNote ? NOTE_FONT_SIZES : NAME_FONT_SIZES;
   // A placeholder's name is an ID, often a long one. It gets a single line, which leaves room for the import's name.
   const height = content.isImported ? 0 : area.height;
-  const { lines: nameLines, fontSize, isTruncated } = fitText(content.name, { width: area.width, height, font, fontSizes });
+  const {
+    lines: nameLines,
+    fontSize,
+    isTruncated,
+  } = fitText(content.name, { width: area.width, height, font, fontSizes });
   const lineHeight = fontSize * LINE_HEIGHT_RATIO;
   const nameHeight = nameLines.length * lineHeight;
 

@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { createThemedStyles, RADIUS, SPACING } from '../../theme';
+import type { ExportFormat } from './exportStore';
+import { FORMAT_ICONS } from './FormatPicker';
+import type { PngPicture } from './pngPicture';
+import type { ExportStatus } from './useExportJob';
+
+interface ExportActionsProps {
+  readonly format: ExportFormat;
+  readonly status: ExportStatus;
+  readonly picture: PngPicture;
+  onStart(): void;
+  onCancel(): void;
+}
+
+function ExportProgress({ format, status, onCancel }: ExportActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isPreparing = status.kind === 'preparing';
+  const progress = isPreparing ? status.progress : undefined;
+  const message = isPreparing ? t(`export.formats.${format}.preparing`) : t('export.waiting');
+  return (
+    <View style={styles.progressRow}>
+      <View role="status" style={styles.progress}>
+        <AppText variant="bodyStrong">{message}</AppText>
+        <View style={styles.progressTrack}>
+          <ProgressBar aria-label={message} progress={progress} indeterminate={progress === undefined} />
+        </View>
+      </View>
+      {isPreparing && <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />}
+    </View>
+  );
+}
+
+function ExportNotice({ format, status, picture }: ExportActionsProps): ReactNode {
+  const { t } = useTranslation();
+  if (status.kind === 'failed') {
+    const message = t('export.failedDetail', { cause: status.cause });
+    return <Banner icon="close-octagon" tone="error" title={t(`export.formats.${format}.failed`)} message={message} />;
+  }
+  if (status.kind === 'cancelled') return <Banner icon="information-outline" message={t('export.cancelled')} />;
+  if (format !== 'png') return null;
+  if (picture.scene.items.length === 0) return <Banner icon="information-outline" message={t('export.emptyPng')} />;
+  return picture.isLegible ? null : <Banner icon="alert" tone="warning" message={t('export.smallText')} />;
+}
+
+/** The main button with what the user needs to know before pressing it, or the progress that takes its place. */
+export function ExportActions(props: ExportActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { format, status, picture, onStart } = props;
+  return (
+    <View style={[styles.actions, { paddingBottom: insets.bottom + SPACING.lg }]}>
+      {status.kind === 'preparing' || status.kind === 'waiting' ? (
+        <ExportProgress {...props} />
+      ) : (
+        <>
+          <ExportNotice {...props} />
+          <Button
+            isLarge
+            icon={format === 'print' ? FORMAT_ICONS.print : 'export-variant'}
+            label={t(`export.formats.${format}.action`)}
+            disabled={format === 'png' && picture.scene.items.length === 0}
+            onPress={onStart}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  actions: {
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  progressRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, minHeight: 52 },
+  progress: { flex: 1, gap: SPACING.sm },
+  progressTrack: { height: 4, borderRadius: RADIUS.pill, overflow: 'hidden' },
+}));

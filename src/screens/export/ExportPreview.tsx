@@ -1,0 +1,100 @@
+import { listDecisionTables, listDiagrams } from '@terrace/dmn';
+import type { Size } from '@terrace/layout';
+import { PRINT_PAGE } from '@terrace/render';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { createFileName } from '../../files/documentTitle';
+import { createThemedStyles, SPACING, ThemeContext } from '../../theme';
+import { DiagramPreview } from './DiagramPreview';
+import type { ExportFormat } from './exportStore';
+import { PagePreview } from './PagePreview';
+import type { ExportSource } from './useExportJob';
+
+const PAGE_SIZE = { width: PRINT_PAGE.pageWidthPt, height: PRINT_PAGE.pageHeightPt };
+const MAX_PAPER_SCALE = 1.1;
+const MIN_PAPER_SIDE_PT = 24;
+/** How far a second sheet shows behind the first, when the document has more pages. */
+const NEXT_SHEET_OFFSET_PT = 6;
+
+interface ExportPreviewProps {
+  readonly source: ExportSource;
+  readonly format: ExportFormat;
+  readonly style: StyleProp<ViewStyle>;
+}
+
+function fitSize(content: Size, area: Size): Size {
+  const scale = Math.min(MAX_PAPER_SCALE, area.width / content.width, area.height / content.height);
+  return {
+    width: Math.max(MIN_PAPER_SIDE_PT, content.width * scale),
+    height: Math.max(MIN_PAPER_SIDE_PT, content.height * scale),
+  };
+}
+
+/** The picture or the first page on white paper, with the name and the size of the file. */
+export function ExportPreview({ source, format, style }: ExportPreviewProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [area, setArea] = useState<Size>();
+  const { document, title, picture, paperTheme } = source;
+  const diagramCount = listDiagrams(document).length;
+  const tableCount = listDecisionTables(document).length;
+
+  const isPng = format === 'png';
+  const name = isPng ? picture.fileName : format === 'pdf' ? createFileName(title, 'pdf') : title;
+  const details = isPng
+    ? [t('export.pixelSize', { width: picture.widthPx, height: picture.heightPx })]
+    : [
+        t('export.diagramCount', { count: diagramCount }),
+        t('export.tableCount', { count: tableCount }),
+        t('export.pageSize'),
+      ];
+  const paperSize = area && fitSize(isPng && picture.scene.items.length > 0 ? picture.bounds : PAGE_SIZE, area);
+  const paperStyle = [styles.paper, paperSize, { backgroundColor: paperTheme.colors.surface }];
+
+  return (
+    <View style={[styles.preview, style]}>
+      <View
+        role="img"
+        aria-label={t('export.preview', { fileName: name })}
+        onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
+        style={styles.area}
+      >
+        {paperSize && (
+          <ThemeContext value={paperTheme}>
+            {!isPng && diagramCount + tableCount > 1 && <View style={[paperStyle, styles.nextSheet]} />}
+            <View style={paperStyle}>
+              {isPng ? (
+                <DiagramPreview
+                  document={document}
+                  diagram={picture.diagram}
+                  {...paperSize}
+                  maxScale={MAX_PAPER_SCALE}
+                />
+              ) : (
+                <PagePreview document={document} title={title} width={paperSize.width} />
+              )}
+            </View>
+          </ThemeContext>
+        )}
+      </View>
+      <View>
+        <AppText variant="bodyStrong" numberOfLines={2} style={styles.caption}>
+          {name}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" style={styles.caption}>
+          {details.join(' · ')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  preview: { gap: SPACING.lg },
+  area: { flexGrow: 1, minHeight: 180, alignItems: 'center', justifyContent: 'center' },
+  paper: { position: 'absolute', borderRadius: SPACING.xs, boxShadow: `0 2px 12px ${colors.shadow}` },
+  nextSheet: { transform: [{ translateY: NEXT_SHEET_OFFSET_PT }, { scaleX: 0.96 }] },
+  caption: { textAlign: 'center' },
+}));

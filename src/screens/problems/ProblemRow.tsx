@@ -1,0 +1,78 @@
+import type { Problem } from '@terrace/dmn';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { IconBadge } from '../../components/IconBadge';
+import { ElementGlyph } from '../../components/scene/ElementGlyph';
+import { SEVERITY_ICONS } from '../../components/severityIcons';
+import { Touchable } from '../../components/Touchable';
+import { revealLocation } from '../../navigation/revealLocation';
+import { selectIsReadOnly, useDocumentStore } from '../../store/documentStore';
+import { SPACING } from '../../theme';
+import { describeProblem, formatName } from './describeProblem';
+import { ProblemFixButton } from './ProblemFixButton';
+
+const BADGE_SIZE_PT = 36;
+
+export function ProblemRow({ problem }: { readonly problem: Problem }): ReactNode {
+  const { t } = useTranslation();
+  const isReadOnly = useDocumentStore(selectIsReadOnly);
+  const { severity, elementKey, elementKind } = problem;
+  const { message, advice } = describeProblem(problem, t);
+  const severityLabel = t(`review.problems.severities.${severity}`);
+  const elementName = elementKind ? formatName(problem.elementName, t) : t('review.problems.wholeModel');
+
+  const content = (
+    <>
+      <IconBadge icon={SEVERITY_ICONS[severity]} tone={severity} size={BADGE_SIZE_PT} />
+      <View style={styles.texts}>
+        <AppText variant="captionStrong" color={severity}>
+          {severityLabel}
+        </AppText>
+        <AppText>{message}</AppText>
+        {!isReadOnly && (
+          <AppText variant="caption" color="textSecondary">
+            {advice}
+          </AppText>
+        )}
+        <View style={styles.element}>
+          {elementKind ? <ElementGlyph kind={elementKind} /> : <Icon name="sitemap-outline" color="textSecondary" />}
+          <AppText variant="caption" color="textSecondary" numberOfLines={2} style={styles.elementName}>
+            {elementName}
+          </AppText>
+        </View>
+      </View>
+    </>
+  );
+  return (
+    <>
+      {elementKey === undefined ? (
+        <View style={styles.row}>{content}</View>
+      ) : (
+        <Touchable
+          label={t('review.problems.row', { severity: severityLabel, message, element: elementName })}
+          accessibilityHint={advice}
+          onPress={() => revealLocation(elementKey, problem)}
+          style={styles.row}
+        >
+          {content}
+          <View style={styles.chevron}>
+            <Icon name="chevron-right" color="textSecondary" />
+          </View>
+        </Touchable>
+      )}
+      {!isReadOnly && <ProblemFixButton problem={problem} style={styles.fixButton} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md, paddingRight: SPACING.sm },
+  texts: { flex: 1, gap: 2 },
+  element: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: SPACING.xs },
+  elementName: { flex: 1 },
+  chevron: { alignSelf: 'center' },
+  fixButton: { alignSelf: 'flex-start', margin: SPACING.md, marginTop: 0, marginLeft: BADGE_SIZE_PT + 2 * SPACING.md },
+});

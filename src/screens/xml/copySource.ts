@@ -1,0 +1,23 @@
+import { serializeToText } from '@terrace/dmn';
+import type { Services } from '@terrace/services';
+import { i18n } from '../../i18n';
+import { useDocumentStore } from '../../store/documentStore';
+import { showDialog, showSnackbar } from '../../store/overlayStore';
+
+/** Puts the XML of the open document on the clipboard, and says whether that worked. */
+export async function copySource({ clipboard }: Services): Promise<void> {
+  const { document } = useDocumentStore.getState();
+  if (document === null) return;
+  const source = serializeToText(document);
+  try {
+    await clipboard.writeText(source);
+    showSnackbar({ message: i18n.t('review.xml.copied') });
+  } catch {
+    await showDialog({
+      title: i18n.t('review.xml.copyFailed'),
+      message: i18n.t('review.xml.copyFailedDetail'),
+      isError: true,
+      actions: [{ choice: 'ok', label: i18n.t('common.ok') }],
+    });
+  }
+}
