@@ -1,5 +1,5 @@
 import { getDiagram, type DmnDocument } from '@terrace/dmn';
-import { createScene, renderSvg, type SvgFonts } from '@terrace/render';
+import { createScene, renderSvg, type SceneItem, type SvgFonts } from '@terrace/render';
 import { THEME_COLORS } from '@terrace/ui/theme/colors';
 
 const FONTS: SvgFonts = {
@@ -8,8 +8,24 @@ const FONTS: SvgFonts = {
   monospace: { family: 'JetBrains Mono', weight: 400 },
 };
 const MIN_HEIGHT_TO_WIDTH_RATIO = 0.6;
-/** Below this many pixels per point, labels are under 1.5 px high, and laying them out would take most of the time. */
-const MIN_LABEL_SCALE = 0.1;
+const MIN_STROKE_WIDTH_PX = 0.6;
+/** Below this scale, labels are under 1.5 px high, and laying them out would take most of the time. */
+const MIN_LABEL_PIXELS_PER_POINT = 0.1;
+
+/** Keeps the outlines of `item` visible at a small scale, and leaves out labels that would be specks. */
+function adaptItemToScale(item: SceneItem, pixelsPerPoint: number): SceneItem {
+  const minStrokeWidth = MIN_STROKE_WIDTH_PX / pixelsPerPoint;
+  return {
+    key: item.key,
+    bounds: item.bounds,
+    getPaths: () =>
+      item.getPaths().map(({ data, style }) => ({
+        data,
+        style: { ...style, strokeWidth: Math.max(style.strokeWidth, minStrokeWidth) },
+      })),
+    getTextLines: () => (pixelsPerPoint < MIN_LABEL_PIXELS_PER_POINT ? [] : item.getTextLines()),
+  };
+}
 
 /** Draws the first diagram of `document`, centred in a picture that is at least as wide as it is high. */
 export function renderThumbnailSvg(document: DmnDocument, widthPx: number): string {
@@ -18,21 +34,11 @@ export function renderThumbnailSvg(document: DmnDocument, widthPx: number): stri
     throw new Error('the first diagram of the document is empty');
   }
   const width = Math.max(bounds.width, bounds.height);
-  const height = Math.max(bounds.height + 2 * width * MIN_HEIGHT_TO_WIDTH_RATIO);
-  const pictureBounds = {
-    x: bounds.x - (width - bounds.width) / 2,
-    y: bounds.y - (height - bounds.height) / 2,
-    width,
-    height,
+  const height = Math.max(bounds.height, width * MIN_HEIGHT_TO_WIDTH_RATIO);
+  const scene = {
+    items: items.map((item) => adaptItemToScale(item, widthPx / width)),
+    bounds: { x: bounds.x - (width - bounds.width) / 2, y: bounds.y - (height - bounds.height) / 2, width, height },
   };
-
-  const showsLabels = widthPx / width >= MIN_LABEL_SCALE;
-  const drawnItems = showsLabels
-    ? items
-    : items.map((item) => ({ ...item, getPaths: () => item.getPaths(), getTextLines: () => [] }));
   const palette = THEME_COLORS.terracotta;
-  return renderSvg(
-    { items: drawnItems, bounds: pictureBounds },
-    { palette, fonts: FONTS, backgroundColor: palette.canvas },
-  );
+  return renderSvg(scene, { palette, fonts: FONTS, backgroundColor: palette.canvas });
 }
