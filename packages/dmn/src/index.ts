@@ -5,3 +5,10 @@ export * from './search';
 export * from './diagram';
 export * from './model';
 export { isConnectionAllowed } from './rules/connectionRules';
+export * from './operations';
+export {
+  checkConnection,
+  checkReconnection,
+  type ConnectionVerdict,
+  type RefusalReason,
+} from './rules/checkConnection';

@@ -23,6 +23,8 @@ export interface DiagramEntry {
 export interface DiagramIndex {
   readonly entries: readonly DiagramEntry[];
   readonly diagrams: readonly Diagram[];
+  /** What the file stores in the format of its version, even if a generated layout is shown instead. */
+  readonly storedSources: readonly DiagramSource[];
 }
 
 function readStoredSources(document: DmnDocument, index: ModelIndex): DiagramSource[] {
@@ -30,13 +32,15 @@ function readStoredSources(document: DmnDocument, index: ModelIndex): DiagramSou
   return listDiagramNodes(document.root).map((node) => readDmndi(node, index, 'dmndi'));
 }
 
+export function readEmbeddedSources({ root }: DmnDocument, index: ModelIndex): DiagramSource[] {
+  return listEmbeddedDiagramNodes(root).map((node) => readDmndi(node, index, 'embedded'));
+}
+
 /** When no stored diagram shows a shape, the first one is replaced by an embedded diagram or a generated layout. */
-function readSources(document: DmnDocument, index: ModelIndex): DiagramSource[] {
-  const storedSources = readStoredSources(document, index);
+function selectSources(document: DmnDocument, index: ModelIndex, storedSources: DiagramSource[]): DiagramSource[] {
   const isEmptyModel = index.elements.length === 0 && storedSources.length > 0;
   if (isEmptyModel || storedSources.some(hasVisibleShape)) return storedSources;
-  const foreignNodes = listEmbeddedDiagramNodes(document.root).concat(listDiagramNodes(document.root));
-  const embeddedSource = foreignNodes.map((node) => readDmndi(node, index, 'embedded')).find(hasVisibleShape);
+  const embeddedSource = readEmbeddedSources(document, index).find(hasVisibleShape);
   const firstNode = listDiagramNodes(document.root)[0];
   const name = (firstNode && getAttribute(firstNode, 'name')) ?? '';
   return [embeddedSource ?? { ...getGeneratedSource(document, index), name }, ...storedSources.slice(1)];
@@ -60,11 +64,12 @@ function projectDiagram(source: DiagramSource, index: ModelIndex, previous: Diag
 
 function buildDiagramIndex(document: DmnDocument, previous: PreviousRevision<DiagramIndex>): DiagramIndex {
   const index = getModelIndex(document);
-  const entries = readSources(document, index).map((source, diagramIndex) =>
+  const storedSources = readStoredSources(document, index);
+  const entries = selectSources(document, index, storedSources).map((source, diagramIndex) =>
     projectDiagram(source, index, previous?.result.entries[diagramIndex]),
   );
   const diagrams = entries.map(({ diagram }) => diagram);
-  return { entries, diagrams: reuseList(diagrams, previous?.result.diagrams) };
+  return { entries, storedSources, diagrams: reuseList(diagrams, previous?.result.diagrams) };
 }
 
 export const getDiagramIndex = memoizeByRevision(buildDiagramIndex);

@@ -13,6 +13,8 @@ import {
 import type { Reference } from './references';
 import type { DmnElement, ElementKind } from './types';
 
+const FILE_NAME_PATTERN = /^[^:/]+\.(dmn|xml)$/i;
+
 /** The keys that have each ID. A duplicated ID resolves to its first key. */
 export class IdIndex {
   readonly firstKeys = new Map<string, NodeKey>();
@@ -59,22 +61,33 @@ export class ReferenceResolver {
 
   /** Returns the key of the element, the placeholder or the connection that an `href` refers to. */
   resolveReference(reference: Reference): NodeKey | undefined {
-    const isLocal = reference.namespace === '' || reference.namespace === this.modelNamespace;
-    const localKey = isLocal
+    const localKey = this.isLocalReference(reference)
       ? (this.elementIds.firstKeys.get(reference.id) ?? this.connectionIds.firstKeys.get(reference.id))
       : undefined;
     return localKey ?? this.findPlaceholderKey(this.findReferenceTarget(reference));
+  }
+
+  /** Some tools write the model's own file name before the ID. */
+  isLocalReference({ namespace }: Reference): boolean {
+    if (namespace === '' || namespace === this.modelNamespace) return true;
+    return FILE_NAME_PATTERN.test(namespace) && !this.findImport(namespace);
   }
 
   findPlaceholderKey(target: ExternalTarget | undefined): NodeKey | undefined {
     return target && this.placeholders.get(formatHref(target))?.key;
   }
 
-  findReferenceTarget({ namespace, id }: Reference): ExternalTarget | undefined {
-    if (namespace === '') return this.embeddedServices.get(id);
-    const modelImport = this.imports.find((other) => other.namespace === namespace || other.location === namespace);
-    if (modelImport) return createImportedTarget(modelImport, id);
-    return namespace === this.modelNamespace ? this.embeddedServices.get(id) : undefined;
+  /** From DMN 1.5 on, the elements of an import without a name are referred to like the model's own. */
+  findReferenceTarget(reference: Reference): ExternalTarget | undefined {
+    const { namespace, id } = reference;
+    const embeddedService = this.isLocalReference(reference) ? this.embeddedServices.get(id) : undefined;
+    if (embeddedService || id === '') return embeddedService;
+    const modelImport = namespace === '' ? this.imports.find(({ name }) => name === '') : this.findImport(namespace);
+    return modelImport && createImportedTarget(modelImport, id);
+  }
+
+  private findImport(namespaceOrLocation: string): ModelImport | undefined {
+    return this.imports.find(({ namespace, location }) => [namespace, location].includes(namespaceOrLocation));
   }
 
   /** Tools write either a namespace prefix or the name of the import before the ID. */

@@ -1,7 +1,7 @@
 import { findChild, getAttribute, memoizeByElement, type NodeKey, type XmlElement } from '@terrace/xml';
 
 import { getChildText } from '../document/childElements';
-import { EXPRESSION_NAMES } from '../document/schemaOrder';
+import { findLogicNode } from '../logic/logicNodes';
 import { getId, readReference, type Reference } from './references';
 import type { ConnectionKind, DmnElement, LogicKind, RequirementKind } from './types';
 import { CONNECTION_NAMES, ELEMENT_KINDS, ELEMENT_NAMES, REFERENCED_KINDS } from './vocabulary';
@@ -43,13 +43,6 @@ const LOGIC_KINDS_BY_NAME: ReadonlyMap<string, LogicKind> = new Map([
 /** Returns whether `child` is a reference of a requirement or of a decision service. */
 export function isReferenceNode(child: XmlElement, parent: XmlElement): boolean {
   return REFERENCED_KINDS.has(child.localName) && child.namespace === parent.namespace;
-}
-
-function findLogicNode(node: XmlElement): XmlElement | undefined {
-  const parent = findChild(node, 'encapsulatedLogic') ?? node;
-  return parent.children.find(
-    (child) => child.namespace === node.namespace && EXPRESSION_NAMES.includes(child.localName),
-  );
 }
 
 function readElement(node: XmlElement): DmnElement | undefined {

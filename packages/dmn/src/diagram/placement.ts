@@ -1,0 +1,50 @@
+import {
+  createCenteredBounds,
+  findFreeBounds,
+  roundPoint,
+  translateBounds,
+  type Bounds,
+  type Point,
+  type Size,
+} from '@terrace/layout';
+import type { NodeKey } from '@terrace/xml';
+
+import type { ElementKind } from '../model/types';
+import { DEFAULT_SIZES } from './shapeGeometry';
+import type { Shape } from './types';
+
+const FREE_SPACE_GAP_PT = 20;
+
+export function createRoundedBounds(center: Point, size: Size): Bounds {
+  return { ...roundPoint(createCenteredBounds(center, size)), width: size.width, height: size.height };
+}
+
+/** Returns `bounds`, or the first position below it that is clear of `shapes`. A group is no obstacle. */
+export function findFreePosition(bounds: Bounds, shapes: readonly Shape[]): Bounds {
+  const left = bounds.x - FREE_SPACE_GAP_PT;
+  const right = bounds.x + bounds.width + FREE_SPACE_GAP_PT;
+  const obstacles = shapes
+    .filter((shape) => shape.bounds.x < right && shape.bounds.x + shape.bounds.width > left && shape.kind !== 'group')
+    .map((shape) => shape.bounds);
+  const freeBounds = findFreeBounds(bounds, obstacles, FREE_SPACE_GAP_PT);
+  return { ...bounds, y: bounds.y + Math.ceil(freeBounds.y - bounds.y) };
+}
+
+/** Returns the first shape of an element. A decision service is expanded, with its divider in the middle. */
+export function createShape(elementKey: NodeKey, kind: ElementKind, bounds: Bounds): Shape {
+  const dividerY = kind === 'decisionService' ? bounds.y + bounds.height / 2 : undefined;
+  return { key: elementKey, elementKey, kind, bounds, dividerY, isCollapsed: false };
+}
+
+export function createDefaultBounds(kind: ElementKind, center: Point): Bounds {
+  return createRoundedBounds(center, DEFAULT_SIZES[kind]);
+}
+
+export function translateShape(shape: Shape, offset: Point): Shape {
+  const { bounds, dividerY } = shape;
+  return {
+    ...shape,
+    bounds: translateBounds(bounds, offset),
+    dividerY: dividerY === undefined ? undefined : dividerY + offset.y,
+  };
+}

@@ -1,0 +1,50 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { DmnParseError, parseDocument, type DmnDocument } from '@terrace/dmn';
+
+export interface CorpusFile {
+  /** The path below the corpus directory. */
+  readonly name: string;
+  readonly bytes: Uint8Array;
+}
+
+export function getDirectory(variableName: 'DMN_CORPUS_DIRECTORY' | 'DMN_SCHEMA_DIRECTORY'): string {
+  const directory = process.env[variableName];
+  if (!directory) throw new Error(`The environment variable ${variableName} is not set`);
+  return path.resolve(directory);
+}
+
+export function readCorpusFile(name: string): CorpusFile {
+  return { name, bytes: new Uint8Array(readFileSync(path.join(getDirectory('DMN_CORPUS_DIRECTORY'), name))) };
+}
+
+export function listCorpusFiles(): CorpusFile[] {
+  const names = readdirSync(getDirectory('DMN_CORPUS_DIRECTORY'), { recursive: true, encoding: 'utf8' });
+  return names
+    .filter((name) => name.endsWith('.dmn'))
+    .sort()
+    .map(readCorpusFile);
+}
+
+/** Returns undefined for DMN 1.0 and its drafts. Any other failure is thrown. */
+function parseSupportedFile({ bytes }: CorpusFile): DmnDocument | undefined {
+  try {
+    return parseDocument(bytes);
+  } catch (error) {
+    if (error instanceof DmnParseError && error.code === 'unsupportedVersion') return undefined;
+    throw error;
+  }
+}
+
+export interface CorpusModel extends CorpusFile {
+  readonly document: DmnDocument;
+}
+
+/** Lists the files of DMN 1.1 or later. */
+export function listCorpusModels(): CorpusModel[] {
+  return listCorpusFiles().flatMap((file) => {
+    const document = parseSupportedFile(file);
+    return document ? { ...file, document } : [];
+  });
+}
