@@ -11,12 +11,15 @@ const CHARACTER_REFERENCES: Readonly<Record<string, string>> = {
   '\r': '&#13;',
 };
 
-/** The complement of the `Char` production of XML 1.0: control characters, lone surrogates, U+FFFE and U+FFFF. */
-const ILLEGAL_CHARACTER_PATTERN = /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
+/**
+ * Matches a surrogate pair, or a code unit outside the `Char` production of XML 1.0. It avoids the `u` flag, which Babel
+ * compiles to a pattern that consumes the character before a lone surrogate.
+ */
+const PAIR_OR_ILLEGAL_PATTERN = /[\ud800-\udbff][\udc00-\udfff]|[^\t\n\r\u0020-\ud7ff\ue000-\ufffd]/g;
 
-/** Replaces each character that XML 1.0 cannot hold, even as a character reference, with U+FFFD. */
-export function replaceIllegalCharacters(text: string): string {
-  return text.replace(ILLEGAL_CHARACTER_PATTERN, '\ufffd');
+/** Replaces control characters and lone surrogates, which XML cannot hold even as references, with U+FFFD. */
+function replaceIllegalCharacters(text: string): string {
+  return text.replace(PAIR_OR_ILLEGAL_PATTERN, (match) => (match.length === 2 ? match : '\ufffd'));
 }
 
 function getCharacterReference(character: string): string {

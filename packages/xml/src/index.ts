@@ -18,7 +18,6 @@ export {
 export { cloneElement, replaceNamespaces } from './cloneElement';
 export type { ElementTemplate } from './createElement';
 export { diffDescendants } from './diffElements';
-export { replaceIllegalCharacters } from './escaping';
 export { declareNamespace, findPrefix } from './namespaces';
 export { parseXml, parseXmlText } from './parse';
 export {

@@ -45,7 +45,9 @@ const START_TAG_PATTERN = /<(?:([^\s/>:]+):)?([^\s/>]+)[^"'>]*(?:(?:"[^"]*"|'[^'
 function blankDeclarations(source: string, rootOffset: number): string {
   const markup = ' '.repeat(rootOffset) + source.slice(rootOffset);
   if (!markup.includes('<?')) return markup;
-  return markup.replace(/<!\[CDATA\[[^]*?]]>|<!--[^]*?-->|<\?[^]*?\?>/g, (token) => (token.startsWith('<?') ? ' '.repeat(token.length) : token));
+  return markup.replace(/<!\[CDATA\[[^]*?]]>|<!--[^]*?-->|<\?[^]*?\?>/g, (token) =>
+    token.startsWith('<?') ? ' '.repeat(token.length) : token,
+  );
 }
 
 function buildDocument(source: string, nodes: readonly ParsedNode[]): XmlDocument {
