@@ -1,2 +1,3 @@
 export { checkDocument } from './checkDocument';
+export { fixProblem, isFixableProblem } from './fixProblem';
 export type * from './types';
