@@ -15,6 +15,7 @@ import type { NodeKey } from '@terrace/xml';
 
 import { COLLAPSED_SERVICE_SIZE, DEFAULT_SIZES, getOutlineKind } from '../diagram/shapeGeometry';
 import type { GeometryChange, Shape } from '../diagram/types';
+import type { ElementKind } from '../model/types';
 import { fitSizeToName, getTitleWidth } from './fitSizeToName';
 import { nestShapes, type Nesting } from './nestShapes';
 import type { DiagramLayoutParameters, LayoutEdge, LayoutShape } from './types';
@@ -23,6 +24,15 @@ import type { DiagramLayoutParameters, LayoutEdge, LayoutShape } from './types';
 const DIAGRAM_ORIGIN: Point = { x: 80, y: 80 };
 /** An association with a requirement ends this far before the requirement's arrowhead. */
 const ASSOCIATION_END_DISTANCE_PT = 40;
+
+/** The sizes before they are fitted to the name. A group or service that holds nothing needs no space for contents. */
+const INITIAL_SIZES: Readonly<Record<ElementKind, Size>> = {
+  ...DEFAULT_SIZES,
+  decisionService: COLLAPSED_SERVICE_SIZE,
+  group: DEFAULT_SIZES.decision,
+  // An annotation has no visible right side, so its association should start close to the text.
+  textAnnotation: { ...DEFAULT_SIZES.textAnnotation, width: 80 },
+};
 
 /** Lays out a diagram from left to right by requirement depth. Returns all shapes and edges, in the given order. */
 export function computeDiagramLayout({ shapes, edges }: DiagramLayoutParameters): GeometryChange {
@@ -74,10 +84,9 @@ function createGraphNodes(shapes: readonly LayoutShape[], nesting: Nesting): Map
 
 function getLeafSize({ element, current }: LayoutShape): Size {
   if (current) return current.bounds;
-  if (element.kind === 'group')
-    return { ...COLLAPSED_SERVICE_SIZE, width: Math.max(COLLAPSED_SERVICE_SIZE.width, getTitleWidth(element.name)) };
-  const minimumSize = element.kind === 'decisionService' ? COLLAPSED_SERVICE_SIZE : DEFAULT_SIZES[element.kind];
-  return fitSizeToName(minimumSize, element.name);
+  const { width, height } = INITIAL_SIZES[element.kind];
+  if (element.kind === 'group') return { width: Math.max(width, getTitleWidth(element.name)), height };
+  return fitSizeToName({ width, height }, element.name);
 }
 
 function createShape({ key, element, current }: LayoutShape, { bounds, dividers }: NodeLayout): Shape {

@@ -1,8 +1,9 @@
 import { getItem } from '../lookup';
-import { createBlocks, type Block, type Neighbor } from './blocks';
+import { createBlocks, getMaximumY, getMinimumY, type Block, type Neighbor } from './blocks';
 import type { Layer } from './layeredGraph';
+import { separateBlocks } from './separateBlocks';
 
-const RELAXATION_STEP_COUNT = 24;
+const RELAXATION_STEP_COUNT = 16;
 /** The share of the distance to its neighbors that a block covers in one step. Below 1, so that it cannot oscillate. */
 const RELAXATION_RATE = 0.7;
 /** The share of its distance from the middle that a block gives up in the first step. It falls to 0 over the steps. */
@@ -11,19 +12,18 @@ const CENTERING_PASS_COUNT = 3;
 
 /** Sets the `y` of every vertex: in the order of its layer, without overlaps, and close to its neighbors. */
 export function assignRows(layers: readonly Layer[]): void {
-  const blocks = createBlocks(layers);
-  const reversedBlocks = [...blocks].reverse();
+  const { blocks, columns } = createBlocks(layers);
   // Borders and the unlinked leaves of a cluster have no position of their own: they follow the linked leaves.
   const followers = blocks.filter((block) => !isMovable(block));
   const movableBlocks = blocks.filter(isMovable);
 
-  separateBlocks(blocks, reversedBlocks);
+  separateBlocks(blocks, columns);
   for (let step = 0; step < RELAXATION_STEP_COUNT && movableBlocks.length > 0; step++) {
     const gravity = INITIAL_GRAVITY * Math.max(0, 1 - (1.25 * step) / RELAXATION_STEP_COUNT);
     for (const block of movableBlocks) block.targetY = getMeanY(block.neighbors) * (1 - gravity);
     for (const block of movableBlocks) block.y += (block.targetY - block.y) * RELAXATION_RATE;
     fitClusters(followers);
-    separateBlocks(blocks, reversedBlocks);
+    separateBlocks(blocks, columns);
   }
 
   // All separations are integers, so rounding cannot violate one. The bias keeps exact halves from rounding apart.
@@ -53,20 +53,6 @@ function getMeanY(neighbors: readonly Neighbor[]): number {
   return weightedSum / totalWeight;
 }
 
-/** Resolves overlaps once by pushing down and once by pushing up. The mean of two valid solutions is valid too. */
-function separateBlocks(blocks: readonly Block[], reversedBlocks: readonly Block[]): void {
-  for (const block of blocks) {
-    block.targetY = block.y;
-    block.y = Math.max(block.y, getMinimumY(block));
-  }
-  for (const block of reversedBlocks) {
-    const loweredY = block.y;
-    block.y = Math.min(block.targetY, getMaximumY(block));
-    block.targetY = loweredY;
-  }
-  for (const block of blocks) block.y = (block.y + block.targetY) / 2;
-}
-
 /** Moves the borders of each cluster as close to its contents as the margins allow. */
 function fitClusters(followers: readonly Block[]): void {
   for (const block of followers) {
@@ -88,16 +74,4 @@ function centerBlock(block: Block): void {
   const middle = (coordinates.length - 1) / 2;
   const median = (getItem(coordinates, Math.floor(middle)) + getItem(coordinates, Math.ceil(middle))) / 2;
   block.y = Math.min(getMaximumY(block), Math.max(getMinimumY(block), Math.round(median)));
-}
-
-function getMinimumY({ above }: Block): number {
-  let minimumY = -Infinity;
-  for (const { block, distance } of above) minimumY = Math.max(minimumY, block.y + distance);
-  return minimumY;
-}
-
-function getMaximumY({ below }: Block): number {
-  let maximumY = Infinity;
-  for (const { block, distance } of below) maximumY = Math.min(maximumY, block.y - distance);
-  return maximumY;
 }

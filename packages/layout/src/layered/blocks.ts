@@ -2,6 +2,9 @@ import { getItem } from '../lookup';
 import { isBorder, type Layer, type Vertex, type VertexKind } from './layeredGraph';
 import { VERTEX_MARGINS_PT } from './spacing';
 
+/** The weight of a block without edges. */
+const BASE_WEIGHT = 0.1;
+
 /** A chain of vertices in consecutive layers that share one y coordinate. */
 export interface Block {
   readonly kind: VertexKind;
@@ -11,10 +14,15 @@ export interface Block {
   readonly below: Separation[];
   /** The blocks at the other end of this block's edges. */
   readonly neighbors: Neighbor[];
+  /** How strongly the block resists being pushed aside. */
+  weight: number;
   y: number;
   targetY: number;
   unsortedAboveCount: number;
 }
+
+/** The blocks that cross one layer, from the top, each with its y if the layer had no space to spare. */
+export type Column = readonly { readonly block: Block; readonly packedY: number }[];
 
 interface Separation {
   readonly block: Block;
@@ -32,8 +40,9 @@ export interface Neighbor {
  * Joins the borders of each cluster, and every chain without branches, into blocks that do not cross each other.
  * Returns them so that each block follows all blocks above it.
  */
-export function createBlocks(layers: readonly Layer[]): Block[] {
+export function createBlocks(layers: readonly Layer[]): { blocks: Block[]; columns: Column[] } {
   const blocks: Block[] = [];
+  const columns: Column[] = [];
   let previousBlocks: Block[] = [];
   for (const layer of layers) {
     const layerBlocks = findAlignedPredecessors(layer).map((predecessor, position) => {
@@ -44,14 +53,37 @@ export function createBlocks(layers: readonly Layer[]): Block[] {
       addNeighbors(vertex, block, previousBlocks);
       return block;
     });
-    addSeparations(layer.vertices, layerBlocks);
+    columns.push(createColumn(layer.vertices, layerBlocks));
     previousBlocks = layerBlocks;
   }
-  return sortFromTop(blocks);
+  for (const block of blocks) block.weight += block.neighbors.reduce((sum, { weight }) => sum + weight, 0);
+  return { blocks: sortFromTop(blocks), columns };
+}
+
+export function getMinimumY({ above }: Block): number {
+  let minimumY = -Infinity;
+  for (const { block, distance } of above) minimumY = Math.max(minimumY, block.y + distance);
+  return minimumY;
+}
+
+export function getMaximumY({ below }: Block): number {
+  let maximumY = Infinity;
+  for (const { block, distance } of below) maximumY = Math.min(maximumY, block.y - distance);
+  return maximumY;
 }
 
 function createBlock(kind: VertexKind): Block {
-  return { kind, vertices: [], above: [], below: [], neighbors: [], y: 0, targetY: 0, unsortedAboveCount: 0 };
+  return {
+    kind,
+    vertices: [],
+    above: [],
+    below: [],
+    neighbors: [],
+    weight: BASE_WEIGHT,
+    y: 0,
+    targetY: 0,
+    unsortedAboveCount: 0,
+  };
 }
 
 /** Returns, for each vertex of the layer, the predecessor whose block it continues. */
@@ -89,7 +121,10 @@ function addNeighbors(vertex: Vertex, block: Block, previousBlocks: readonly Blo
   }
 }
 
-function addSeparations(vertices: readonly Vertex[], blocks: readonly Block[]): void {
+/** Records the separations between the adjacent blocks of one layer. */
+function createColumn(vertices: readonly Vertex[], blocks: readonly Block[]): Column {
+  let packedY = 0;
+  const column = [{ block: getItem(blocks, 0), packedY }];
   for (let position = 1; position < vertices.length; position++) {
     const upper = getItem(vertices, position - 1);
     const lower = getItem(vertices, position);
@@ -100,7 +135,10 @@ function addSeparations(vertices: readonly Vertex[], blocks: readonly Block[]): 
     upperBlock.below.push({ block: lowerBlock, distance });
     lowerBlock.above.push({ block: upperBlock, distance });
     lowerBlock.unsortedAboveCount++;
+    packedY += distance;
+    column.push({ block: lowerBlock, packedY });
   }
+  return column;
 }
 
 function sortFromTop(blocks: readonly Block[]): Block[] {

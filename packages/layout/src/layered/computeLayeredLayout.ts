@@ -20,11 +20,11 @@ import { COMPONENT_GAP_PT } from './spacing';
 export function computeLayeredLayout(graph: Graph, origin: Point = { x: 0, y: 0 }): GraphLayout {
   const componentLayouts = listComponents(graph).map(layOutComponent);
   const boxes = componentLayouts.map(getLayoutBounds);
-  const corners = packRectangles(boxes, COMPONENT_GAP_PT);
+  const cells = packRectangles(boxes, COMPONENT_GAP_PT);
 
   const layout: GraphLayout = { nodes: new Map(), edges: new Map() };
   componentLayouts.forEach(({ nodes, edges }, index) => {
-    const offset = subtractPoints(addPoints(origin, getItem(corners, index)), getItem(boxes, index));
+    const offset = subtractPoints(addPoints(origin, getItem(cells, index)), getItem(boxes, index));
     nodes.forEach(({ bounds, dividers }, node) => {
       layout.nodes.set(node, { bounds: translateBounds(bounds, offset), dividers: dividers.map((y) => y + offset.y) });
     });

@@ -3,9 +3,8 @@ import { setLayerOrder, type Layer, type Vertex } from './layeredGraph';
 import { siftLayer } from './siftLayer';
 import { sortLayer, type FixedSide } from './sortLayer';
 
-const SWEEP_COUNT = 8;
-const SIFTING_PASS_COUNT = 4;
-const SIFTING_DISTANCE = 8;
+const SWEEP_COUNT = 6;
+const SIFTING_PASS_COUNT = 5;
 /** A small graph is ordered from several starting points, up to this many vertices in total. */
 const ATTEMPT_VERTEX_BUDGET = 1200;
 const MAX_ATTEMPT_COUNT = 16;
@@ -44,7 +43,7 @@ function findOrdering(layers: readonly Layer[], root: Vertex): Ordering {
   }
   restoreOrdering(layers, best);
   for (let pass = 0; pass < SIFTING_PASS_COUNT && best.crossingCount > 0; pass++) {
-    for (const layer of pass % 2 === 0 ? layers : reversedLayers) siftLayer(layer, SIFTING_DISTANCE);
+    for (const layer of pass % 2 === 0 ? layers : reversedLayers) siftLayer(layer);
     keepIfBetter();
   }
   return best;

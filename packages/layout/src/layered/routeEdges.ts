@@ -5,7 +5,7 @@ import { getItem } from '../lookup';
 import type { GraphLayout } from './graph';
 import type { LayeredGraph } from './layeredGraph';
 import { assignPorts, type Port, type PortedRoute } from './ports';
-import { straightenRoute, type RoutePoint } from './straightenRoute';
+import { levelBends, straightenRoute, type RoutePoint } from './straightenRoute';
 
 /** Straightening one edge can free the space for its neighbor, which the next pass then uses. */
 const STRAIGHTENING_PASS_COUNT = 3;
@@ -22,6 +22,7 @@ export function routeEdges({ routes, layers }: LayeredGraph, layout: GraphLayout
   for (let pass = 0; pass < STRAIGHTENING_PASS_COUNT; pass++) {
     polylines = polylines.map((points, index) => straightenRoute(getItem(directRoutes, index).route, points));
   }
+  polylines = polylines.map((points, index) => levelBends(getItem(directRoutes, index).route, points));
   directRoutes.forEach((route, index) => addWaypoints(layout, route, getItem(polylines, index).slice(1, -1)));
 
   const bypasses = portedRoutes.filter(({ route }) => route.isBypass);

@@ -1,18 +1,22 @@
 import { getItem } from '../lookup';
 import { isBorder, type Layer, type Vertex } from './layeredGraph';
 
+const MAX_DISTANCE = 32;
+/** The search in one direction ends once it is this many crossings worse than the best position. */
+const MAX_DETERIORATION = 3;
+
 /**
- * Moves each vertex by up to `maxDistance` positions to where its edges to both adjacent layers cross the fewest
+ * Moves each vertex to a nearby position where its edges to both adjacent layers cross the fewest
  * others. No vertex passes the border of a cluster.
  */
-export function siftLayer({ vertices }: Layer, maxDistance: number): void {
+export function siftLayer({ vertices }: Layer): void {
   for (const vertex of [...vertices]) {
     if (isBorder(vertex)) continue;
     let bestPosition = vertex.position;
     let bestChange = 0;
     for (let step = -1; step <= 1; step += 2) {
       let change = 0;
-      for (let distance = 1; distance <= maxDistance; distance++) {
+      for (let distance = 1; distance <= MAX_DISTANCE && change - bestChange <= MAX_DETERIORATION; distance++) {
         const position = vertex.position + step * distance;
         const other = position < 0 ? undefined : vertices[position];
         if (!other || isBorder(other)) break;

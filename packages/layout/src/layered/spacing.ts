@@ -10,7 +10,7 @@ export const VERTEX_MARGINS_PT: Record<VertexKind, number> = {
 };
 
 export const MIN_LAYER_GAP_PT = 70;
-export const COMPONENT_GAP_PT = 48;
+export const COMPONENT_GAP_PT = { width: 70, height: 50 };
 export const NOTE_GAP_PT = 36;
 export const SELF_LOOP_SIZE_PT = 20;
 export const CLUSTER_PADDING_PT = 24;

@@ -1,10 +1,16 @@
 import type { Point } from '../geometry/point';
+import type { Segment } from '../geometry/segment';
 import { getItem } from '../lookup';
 import { isBorder, type Route, type Vertex } from './layeredGraph';
 
 /** The vertical distance that a straightened edge keeps from another edge, and from anything else. */
 const EDGE_CLEARANCE_PT = 5;
 const NODE_CLEARANCE_PT = 10;
+const MAX_LEVELING_DISTANCE_PT = 30;
+
+interface Line extends Segment {
+  readonly slope: number;
+}
 
 /** A waypoint, with the index in the route's vertices of the vertex in whose layer it lies. */
 export interface RoutePoint extends Point {
@@ -17,37 +23,59 @@ export interface RoutePoint extends Point {
  */
 export function straightenRoute(route: Route, points: readonly RoutePoint[]): readonly RoutePoint[] {
   if (points.length === 2) return points;
-  const vertices = [route.start, ...route.passages, route.end];
+  const vertices = listVertices(route);
   const first = getItem(points, 0);
   const last = getItem(points, points.length - 1);
-  if (tryShortcut(vertices, first, last)) return [first, last];
+  if (tryPolyline(vertices, [first, last])) return [first, last];
 
   const keptPoints = [first];
   for (let index = 1; index < points.length - 1; index++) {
     const previous = getItem(keptPoints, keptPoints.length - 1);
-    if (!tryShortcut(vertices, previous, getItem(points, index + 1))) keptPoints.push(getItem(points, index));
+    if (!tryPolyline(vertices, [previous, getItem(points, index + 1)])) keptPoints.push(getItem(points, index));
   }
   keptPoints.push(last);
   return keptPoints;
 }
 
-interface Line {
-  readonly start: Point;
-  readonly end: Point;
-  readonly slope: number;
+/** Moves the first and the last bend to the height of the adjacent end, where that is a small move into free space. */
+export function levelBends(route: Route, points: readonly RoutePoint[]): readonly RoutePoint[] {
+  if (points.length === 2) return points;
+  const vertices = listVertices(route);
+  const leveledPoints = [...points];
+  const levelBend = (index: number, { y }: Point): boolean => {
+    const bend = getItem(leveledPoints, index);
+    if (bend.y === y) return true;
+    const leveledBend = { ...bend, y };
+    const polyline = [getItem(leveledPoints, index - 1), leveledBend, getItem(leveledPoints, index + 1)];
+    if (Math.abs(bend.y - y) > MAX_LEVELING_DISTANCE_PT || !tryPolyline(vertices, polyline)) return false;
+    leveledPoints[index] = leveledBend;
+    return true;
+  };
+  const lastIndex = points.length - 1;
+  const isFirstLevel = levelBend(1, getItem(points, 0));
+  if (lastIndex > 2 || !isFirstLevel) levelBend(lastIndex - 1, getItem(points, lastIndex));
+  return leveledPoints;
 }
 
-/** If the line from `start` to `end` is free, moves the passages between them onto it and returns true. */
-function tryShortcut(vertices: readonly Vertex[], start: RoutePoint, end: RoutePoint): boolean {
-  const line = { start, end, slope: (end.y - start.y) / (end.x - start.x) };
-  const passedVertices: Vertex[] = [];
-  for (let index = start.vertexIndex; index <= end.vertexIndex; index++) {
-    const vertex = getItem(vertices, index);
-    if (vertex.layer.right <= start.x || vertex.layer.left >= end.x) continue;
-    if (!avoidsNotes(vertex, line) || !isClear(vertex, line, -1) || !isClear(vertex, line, 1)) return false;
-    if (vertex.kind === 'passage') passedVertices.push(vertex);
+function listVertices({ start, passages, end }: Route): Vertex[] {
+  return [start, ...passages, end];
+}
+
+/** If the polyline is free, moves the passages along it onto it and returns true. */
+function tryPolyline(vertices: readonly Vertex[], polyline: readonly RoutePoint[]): boolean {
+  const moves: { passage: Vertex; line: Line }[] = [];
+  for (let pointIndex = 1; pointIndex < polyline.length; pointIndex++) {
+    const start = getItem(polyline, pointIndex - 1);
+    const end = getItem(polyline, pointIndex);
+    const line = { start, end, slope: (end.y - start.y) / (end.x - start.x) };
+    for (let index = start.vertexIndex; index <= end.vertexIndex; index++) {
+      const vertex = getItem(vertices, index);
+      if (vertex.layer.right <= start.x || vertex.layer.left >= end.x) continue;
+      if (!avoidsNotes(vertex, line) || !isClear(vertex, line, -1) || !isClear(vertex, line, 1)) return false;
+      if (vertex.kind === 'passage') moves.push({ passage: vertex, line });
+    }
   }
-  for (const passage of passedVertices) {
+  for (const { passage, line } of moves) {
     passage.y = getLineY(line, getCenterX(passage));
     passage.slope = line.slope;
   }
