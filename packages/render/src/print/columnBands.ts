@@ -69,15 +69,18 @@ function splitColumns(columns: readonly PrintColumn[], typography: TableTypograp
   let band: PrintColumn[] = [];
   const bands = [band];
   let bandWidthPx = 0;
+  let offsetPx = 0;
   for (const column of columns) {
     const widthPx = getMinWidthPx(column, typography);
-    if (bandWidthPx >= evenWidthPx || bandWidthPx + widthPx > AVAILABLE_WIDTH_PX) {
+    const isPastEvenSplit = offsetPx + widthPx / 2 > bands.length * evenWidthPx;
+    if (isPastEvenSplit || bandWidthPx + widthPx > AVAILABLE_WIDTH_PX) {
       band = [];
       bands.push(band);
       bandWidthPx = 0;
     }
     band.push(column);
     bandWidthPx += widthPx;
+    offsetPx += widthPx;
   }
   return bands;
 }

@@ -91,7 +91,9 @@ describe('renderPrintHtml', () => {
   it('repeats the title and the header on each page of a long table', () => {
     const tablePages = listPages(renderHtml(createNumberedModelXml(1, 60))).slice(1);
 
-    expect(tablePages.map((page) => [listTexts(page, '<h2>')[0], ...listCaptions(page), ...listTexts(page, '<div>')])).toEqual([
+    expect(
+      tablePages.map((page) => [listTexts(page, '<h2>')[0], ...listCaptions(page), ...listTexts(page, '<div>')]),
+    ).toEqual([
       ['Risk', 'UNIQUE · rules 1-24/60', 'Input 1', 'Result'],
       ['Risk', 'UNIQUE · rules 25-48/60', 'Input 1', 'Result'],
       ['Risk', 'UNIQUE · rules 49-60/60', 'Input 1', 'Result'],
@@ -127,7 +129,9 @@ describe('renderPrintHtml', () => {
   it('writes markup in names, headers and cells as text', () => {
     const markup = `</td><script>"a" & 'b'`;
     const diagram = createDiagramsXml({ [markup]: createShapeXml('A', [0, 0, 400, 80]) });
-    const modelXml = createModelXml(createDecisionXml('A', markup, createTableXml([markup], [[markup, '1']])) + diagram);
+    const modelXml = createModelXml(
+      createDecisionXml('A', markup, createTableXml([markup], [[markup, '1']])) + diagram,
+    );
 
     const html = renderHtml(modelXml, { ...PRINT_OPTIONS, labels: { ...PRINT_OPTIONS.labels, title: markup } });
 
@@ -143,7 +147,12 @@ describe('renderPrintHtml', () => {
     const sortCharacters = (texts: string[]): string => [...texts.join('').replace(/\s/g, '')].sort().join('');
     fc.assert(
       fc.property(rulesArbitrary, (rules) => {
-        const html = renderHtml(createTableModelXml(rules[0].slice(1).map(() => 'Input'), rules));
+        const html = renderHtml(
+          createTableModelXml(
+            rules[0].slice(1).map(() => 'Input'),
+            rules,
+          ),
+        );
 
         expect(sortCharacters(listTexts(html, '<td>'))).toBe(sortCharacters(rules.flat()));
       }),

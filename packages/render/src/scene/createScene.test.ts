@@ -40,7 +40,12 @@ const GROUPED_MODEL_XML = createModelXml(
 
 describe('createScene', () => {
   it('paints groups first, then edges, then the other shapes', () => {
-    expect(listItems(parseDocumentText(GROUPED_MODEL_XML)).map(listTexts)).toEqual([['Both'], [], ['First'], ['Second']]);
+    expect(listItems(parseDocumentText(GROUPED_MODEL_XML)).map(listTexts)).toEqual([
+      ['Both'],
+      [],
+      ['First'],
+      ['Second'],
+    ]);
   });
 
   it('replaces only the item of a renamed element', () => {
@@ -113,7 +118,10 @@ describe('createScene', () => {
 
 describe('labels', () => {
   it('shows the type under the name where it fits', () => {
-    expect(listTexts(drawElement(createDecisionXml('E', 'Risk category', TYPE_XML)))).toEqual(['Risk category', 'string']);
+    expect(listTexts(drawElement(createDecisionXml('E', 'Risk category', TYPE_XML)))).toEqual([
+      'Risk category',
+      'string',
+    ]);
   });
 
   it('drops the type before it shrinks the name', () => {

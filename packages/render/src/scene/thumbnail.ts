@@ -50,7 +50,8 @@ export function serializeThumbnail(diagram: Pick<Diagram, 'shapes' | 'edges'>): 
 /** Returns undefined for text that is damaged or has another format version. */
 export function parseThumbnail(text: string): Overview | undefined {
   try {
-    return thumbnailSchema.parse(JSON.parse(text));
+    const { paths, bounds } = thumbnailSchema.parse(JSON.parse(text));
+    return { paths, bounds };
   } catch {
     return undefined;
   }

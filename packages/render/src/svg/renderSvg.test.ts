@@ -1,6 +1,11 @@
 import { getDiagram, parseDocumentText } from '@terrace/dmn';
 import { PRINT_OPTIONS } from '../../../../test/fixtures/printOptions';
-import { createDecisionXml, createDiagramsXml, createModelXml, createShapeXml } from '../../../../test/fixtures/reviewModels';
+import {
+  createDecisionXml,
+  createDiagramsXml,
+  createModelXml,
+  createShapeXml,
+} from '../../../../test/fixtures/reviewModels';
 import { createScene } from '../scene/createScene';
 import { renderSvg, type SvgOptions } from './renderSvg';
 
@@ -26,6 +31,8 @@ describe('renderSvg', () => {
   });
 
   it('writes markup in a name as text', () => {
-    expect(renderDecision('</text><script>a & "b"')).toContain('>&lt;/text&gt;&lt;script&gt;a &amp; &quot;b&quot;</text>');
+    expect(renderDecision('</text><script>a & "b"')).toContain(
+      '>&lt;/text&gt;&lt;script&gt;a &amp; &quot;b&quot;</text>',
+    );
   });
 });
