@@ -1,3 +1,4 @@
+export type { NodeKey } from '@terrace/xml';
 export * from './document';
 export * from './logic';
 export * from './checks';
