@@ -5,7 +5,7 @@ import {
   type FileService,
   type KeyValueService,
 } from '@terrace/services';
-import { createStore, del, get, keys, set } from 'idb-keyval';
+import { createStore, get, keys, set } from 'idb-keyval';
 import { downloadFile } from './download';
 
 interface StoredFile {
@@ -47,7 +47,7 @@ export function createPreviewFiles(keyValues: KeyValueService): FileService {
   }
 
   return {
-    ...createRecentFileStore(keyValues, (file) => del(file.uri, store)),
+    ...createRecentFileStore(keyValues),
     async pickFile() {
       const file = await showFileInput();
       if (!file) return null;

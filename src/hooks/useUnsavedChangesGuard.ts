@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { runCommand } from '../commands/command';
 import { closeCommand } from '../commands/fileCommands';
 import { confirmCloseDocument } from '../files/closeDocument';
+import { navigationRef } from '../navigation/navigation';
 import { selectIsDirty, useDocumentStore } from '../store/documentStore';
 import { useFileStore } from '../store/fileStore';
 import { useServices } from './useServices';
@@ -15,7 +16,8 @@ export function useUnsavedChangesGuard(): void {
 
   usePreventRemove(isDirty || hasWorkLeft, ({ data }) => {
     async function leaveIfConfirmed(): Promise<void> {
-      if (await confirmCloseDocument(services)) {
+      // Two attempts to leave share one answer, and only the first has a screen left to remove.
+      if ((await confirmCloseDocument(services)) && navigationRef.canGoBack()) {
         navigation.dispatch(data.action);
       }
     }
