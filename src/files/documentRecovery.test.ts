@@ -188,12 +188,15 @@ describe('the recovery copy', () => {
     expect(useOverlayStore.getState().snackbar?.message).toContain('could not be backed up');
   });
 
-  it.each(['', '{"version":1,"modelNa', '{"version":2}\n<definitions/>'])('is listed beside the damaged copy %j', async (text) => {
-    await editAndWait('Edited');
-    services.privateFiles.contents.set('recovery-damaged', new TextEncoder().encode(text));
+  it.each(['', '{"version":1,"modelNa', '{"version":2}\n<definitions/>'])(
+    'is listed beside the damaged copy %j',
+    async (text) => {
+      await editAndWait('Edited');
+      services.privateFiles.contents.set('recovery-damaged', new TextEncoder().encode(text));
 
-    const copies = await listRecoveryCopies(services.privateFiles);
+      const copies = await listRecoveryCopies(services.privateFiles);
 
-    expect(copies.map((copy) => copy.modelName)).toEqual(['Loan']);
-  });
+      expect(copies.map((copy) => copy.modelName)).toEqual(['Loan']);
+    },
+  );
 });

@@ -1,6 +1,12 @@
 import { checkDocument, listDiagrams, parseDocumentText } from '@terrace/dmn';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
-import { answerDialog, createModelText, getOpenState, openLoanFile, renameDecision } from '../../test/support/fileLifecycle';
+import {
+  answerDialog,
+  createModelText,
+  getOpenState,
+  openLoanFile,
+  renameDecision,
+} from '../../test/support/fileLifecycle';
 import { useDocumentStore } from '../store/documentStore';
 import { useFileStore } from '../store/fileStore';
 import { EXAMPLE_MODEL_XML } from './exampleModel';

@@ -1,5 +1,11 @@
 import { createFakeServices } from '../../test/fakes/createFakeServices';
-import { answerDialog, createModelText, getOpenState, openLoanFile, renameDecision } from '../../test/support/fileLifecycle';
+import {
+  answerDialog,
+  createModelText,
+  getOpenState,
+  openLoanFile,
+  renameDecision,
+} from '../../test/support/fileLifecycle';
 import { runCommand } from '../commands/command';
 import { saveCommand } from '../commands/fileCommands';
 import { setPendingInput } from '../store/documentStore';

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { createModelText, getOpenState, openLoanFile, renameDecision } from '../../../test/support/fileLifecycle';
 import { pressControl } from '../../../test/support/pressControl';
 import { renderApp } from '../../../test/support/renderApp';
+import { App } from '../../App';
 import { updateRecoveryCopy } from '../../files/documentRecovery';
 import { useRouteStore } from '../../navigation/navigation';
 import { resetStores } from '../../store/createStore';
@@ -66,7 +67,7 @@ it('opens the file that launched the app', async () => {
   const services = createFakeServices();
   services.files.sendIncomingFile(services.files.putFile('mail.dmn', createModelText()));
 
-  await renderApp(services);
+  render(<App services={services} />);
 
   await waitForRoute('Editor');
   expect(getOpenState().fileName).toBe('mail.dmn');
