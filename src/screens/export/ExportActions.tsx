@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
+import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { createThemedStyles, RADIUS, SPACING } from '../../theme';
+import { createThemedStyles, RADIUS, SPACING, useTheme } from '../../theme';
 import type { ExportFormat } from './exportStore';
 import { FORMAT_ICONS } from './FormatPicker';
 import type { PngPicture } from './pngPicture';
@@ -23,16 +22,29 @@ interface ExportActionsProps {
 function ExportProgress({ format, status, onCancel }: ExportActionsProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { colors } = useTheme();
   const isPreparing = status.kind === 'preparing';
-  const progress = isPreparing ? status.progress : undefined;
+  const percent = isPreparing && status.progress !== undefined ? Math.round(status.progress * 100) : undefined;
   const message = isPreparing ? t(`export.formats.${format}.preparing`) : t('export.waiting');
   return (
     <View style={styles.progressRow}>
-      <View role="status" style={styles.progress}>
-        <AppText variant="bodyStrong">{message}</AppText>
-        <View style={styles.progressTrack}>
-          <ProgressBar aria-label={message} progress={progress} indeterminate={progress === undefined} />
-        </View>
+      {percent === undefined && <ActivityIndicator color={colors.primary} aria-label={message} />}
+      <View style={styles.progress}>
+        <AppText role="status" variant="bodyStrong">
+          {message}
+        </AppText>
+        {percent !== undefined && (
+          <View
+            role="progressbar"
+            aria-label={message}
+            aria-valuemin={0}
+            aria-valuemax={100}
+            aria-valuenow={percent}
+            style={styles.progressTrack}
+          >
+            <View style={[styles.progressFill, { width: `${percent}%` }]} />
+          </View>
+        )}
       </View>
       {isPreparing && <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />}
     </View>
@@ -87,5 +99,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   progressRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, minHeight: 52 },
   progress: { flex: 1, gap: SPACING.sm },
-  progressTrack: { height: 4, borderRadius: RADIUS.pill, overflow: 'hidden' },
+  progressTrack: { borderRadius: RADIUS.pill, backgroundColor: colors.divider },
+  progressFill: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.primary },
 }));

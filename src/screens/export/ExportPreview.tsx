@@ -14,6 +14,7 @@ import type { ExportSource } from './useExportJob';
 
 const PAGE_SIZE = { width: PRINT_PAGE.pageWidthPt, height: PRINT_PAGE.pageHeightPt };
 const MAX_PAPER_SCALE = 1.1;
+const MIN_AREA_HEIGHT_PT = 160;
 const MIN_PAPER_SIDE_PT = 24;
 /** How far a second sheet shows behind the first, when the document has more pages. */
 const NEXT_SHEET_OFFSET_PT = 6;
@@ -37,6 +38,7 @@ export function ExportPreview({ source, format, style }: ExportPreviewProps): Re
   const { t } = useTranslation();
   const styles = useStyles();
   const [area, setArea] = useState<Size>();
+  const [captionHeight, setCaptionHeight] = useState(0);
   const { document, title, picture, paperTheme } = source;
   const diagramCount = listDiagrams(document).length;
   const tableCount = listDecisionTables(document).length;
@@ -50,51 +52,56 @@ export function ExportPreview({ source, format, style }: ExportPreviewProps): Re
         t('export.tableCount', { count: tableCount }),
         t('export.pageSize'),
       ];
-  const paperSize = area && fitSize(isPng && picture.scene.items.length > 0 ? picture.bounds : PAGE_SIZE, area);
-  const paperStyle = [styles.paper, paperSize, { backgroundColor: paperTheme.colors.surface }];
+  const contentSize = isPng && picture.scene.items.length > 0 ? picture.bounds : PAGE_SIZE;
+  const paperSize = area && fitSize(contentSize, { width: area.width, height: area.height - captionHeight });
+  const paperStyle = [styles.paper, { backgroundColor: paperTheme.colors.surface }];
 
   return (
-    <View style={[styles.preview, style]}>
+    <View style={style}>
       <View
-        role="img"
-        aria-label={t('export.preview', { fileName: name })}
         onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
-        style={styles.area}
+        style={[styles.area, { minHeight: MIN_AREA_HEIGHT_PT + captionHeight }]}
       >
-        {paperSize && (
-          <ThemeContext value={paperTheme}>
-            {!isPng && diagramCount + tableCount > 1 && <View style={[paperStyle, styles.nextSheet]} />}
-            <View style={paperStyle}>
-              {isPng ? (
-                <DiagramPreview
-                  document={document}
-                  diagram={picture.diagram}
-                  {...paperSize}
-                  maxScale={MAX_PAPER_SCALE}
-                />
-              ) : (
-                <PagePreview document={document} title={title} width={paperSize.width} />
-              )}
+        <View style={styles.content}>
+          {paperSize && (
+            <View role="img" aria-label={t('export.preview', { fileName: name })} style={paperSize}>
+              {!isPng && diagramCount + tableCount > 1 && <View style={[paperStyle, styles.nextSheet]} />}
+              <View style={paperStyle}>
+                <ThemeContext value={paperTheme}>
+                  {isPng ? (
+                    <DiagramPreview
+                      document={document}
+                      diagram={picture.diagram}
+                      {...paperSize}
+                      maxScale={MAX_PAPER_SCALE}
+                    />
+                  ) : (
+                    <PagePreview document={document} title={title} width={paperSize.width} />
+                  )}
+                </ThemeContext>
+              </View>
             </View>
-          </ThemeContext>
-        )}
-      </View>
-      <View>
-        <AppText variant="bodyStrong" numberOfLines={2} style={styles.caption}>
-          {name}
-        </AppText>
-        <AppText variant="caption" color="textSecondary" style={styles.caption}>
-          {details.join(' · ')}
-        </AppText>
+          )}
+          <View onLayout={({ nativeEvent }) => setCaptionHeight(nativeEvent.layout.height)} style={styles.caption}>
+            <AppText variant="bodyStrong" numberOfLines={2} style={styles.captionText}>
+              {name}
+            </AppText>
+            <AppText variant="caption" color="textSecondary" style={styles.captionText}>
+              {details.join(' · ')}
+            </AppText>
+          </View>
+        </View>
       </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  preview: { gap: SPACING.lg },
-  area: { flexGrow: 1, minHeight: 180, alignItems: 'center', justifyContent: 'center' },
-  paper: { position: 'absolute', borderRadius: SPACING.xs, boxShadow: `0 2px 12px ${colors.shadow}` },
+  area: { flexGrow: 1 },
+  // Out of the flow, so that the paper follows the size of the area and never the other way round.
+  content: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  paper: { position: 'absolute', inset: 0, borderRadius: SPACING.xs, boxShadow: `0 2px 12px ${colors.shadow}` },
   nextSheet: { transform: [{ translateY: NEXT_SHEET_OFFSET_PT }, { scaleX: 0.96 }] },
-  caption: { textAlign: 'center' },
+  caption: { alignSelf: 'stretch', paddingTop: SPACING.xl },
+  captionText: { textAlign: 'center' },
 }));

@@ -17,10 +17,12 @@ export type SearchRow =
   | { readonly kind: 'element'; readonly element: DmnElement; readonly match: SearchMatch | undefined }
   | { readonly kind: 'match'; readonly element: DmnElement; readonly match: SearchMatch; readonly location: string };
 
-function describeLocation({ field, cell }: SearchMatch, table: LocatedDecisionTable | undefined, t: TFunction): string {
-  const fieldLabel = t(`review.find.fields.${field}`, { ruleNumber: (cell?.ruleIndex ?? 0) + 1 });
-  const columnTitle = table && cell ? getColumnTitle(table, cell) : '';
-  return [table?.entryNames.join(' › '), fieldLabel, columnTitle].filter(Boolean).join(' · ');
+function describeLocation(match: SearchMatch, table: LocatedDecisionTable | undefined, t: TFunction): string {
+  const fieldLabel = t(`review.find.fields.${match.field}`, { ruleNumber: (match.cell?.ruleIndex ?? 0) + 1 });
+  const column = match.cell ?? match.column;
+  const columnTitle = table && column ? getColumnTitle(table, column) : '';
+  const parts = [table?.entryNames.join(' › '), fieldLabel, columnTitle !== match.text && columnTitle];
+  return parts.filter(Boolean).join(' · ');
 }
 
 export function listSearchGroups(document: DmnDocument, result: SearchResult, t: TFunction): ListGroup<SearchRow>[] {

@@ -56,7 +56,7 @@ interface ProblemFixButtonProps {
 export function ProblemFixButton({ problem, style }: ProblemFixButtonProps): ReactNode {
   const { t } = useTranslation();
   const buttonRef = useRef<View>(null);
-  const buttonProps = { variant: 'secondary', icon: 'wrench-outline', style } as const;
+  const buttonProps = { variant: 'text', icon: 'wrench-outline', style } as const;
 
   if (isFixableProblem(problem)) {
     const label = t(`review.problems.${problem.code}.fix`);

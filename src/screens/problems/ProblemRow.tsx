@@ -74,5 +74,12 @@ const styles = StyleSheet.create({
   element: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: SPACING.xs },
   elementName: { flex: 1 },
   chevron: { alignSelf: 'center' },
-  fixButton: { alignSelf: 'flex-start', margin: SPACING.md, marginTop: 0, marginLeft: BADGE_SIZE_PT + 2 * SPACING.md },
+  // The button's icon lines up with the element's glyph above it.
+  fixButton: {
+    alignSelf: 'flex-start',
+    margin: SPACING.xs,
+    marginTop: -SPACING.sm,
+    marginLeft: BADGE_SIZE_PT + SPACING.md + SPACING.xs,
+    paddingHorizontal: SPACING.md,
+  },
 });

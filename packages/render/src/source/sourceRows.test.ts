@@ -25,6 +25,7 @@ describe('listSourceRows', () => {
   it.each([
     ['between two tags', '<rule><text>1</text>', 16, ['<rule>', '<text>1</text>']],
     ['at the last column when there is no better boundary', 'abcdefghij', 6, ['abcdef', 'ghij']],
+    ['inside a word rather than after the indentation', '     abcdefgh', 9, ['     abcd', 'efgh']],
     ['Japanese text by its width', '融資審査の結果', 8, ['融資審査', 'の結果']],
     ['before a surrogate pair', 'abcde😀', 6, ['abcde', '😀']],
   ])('wraps %s', (_, text, columnCount, expectedRows) => {

@@ -38,7 +38,8 @@ function findRowEnd(text: string, start: number, lineEnd: number, columnCount: n
   const length = getFittingLength(candidate, columnCount);
   if (start + length === lineEnd) return lineEnd;
   const breakLength = Math.max(candidate.lastIndexOf(' ', length - 1), candidate.lastIndexOf('><', length - 1)) + 1;
-  return start + (breakLength > length / 3 ? breakLength : length);
+  const hasTextBeforeBreak = /\S/.test(candidate.slice(0, breakLength));
+  return start + (hasTextBeforeBreak && breakLength > length / 3 ? breakLength : length);
 }
 
 /** Wraps `text` into rows of `columnCount` columns. A tab counts as one column. */

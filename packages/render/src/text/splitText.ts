@@ -40,8 +40,8 @@ function splitBetweenCharacters(text: string, canBreak: (previous: string, next:
 function isWordBoundary(previous: string, next: string): boolean {
   if (next === ' ') return false;
   if (previous === ' ') return true;
-  // A minus sign stays with its number, and a date stays whole.
-  if (previous === '-' || previous === '/') return next < '0' || next > '9';
+  // A minus sign stays with its number, and a date or a number with separators stays whole.
+  if (previous === '-' || previous === '/' || previous === ',') return next < '0' || next > '9';
   const hasFullWidthSide = isFullWidth(previous.codePointAt(0) ?? 0) || isFullWidth(next.codePointAt(0) ?? 0);
   return hasFullWidthSide && !NO_BREAK_BEFORE.includes(next) && !NO_BREAK_AFTER.includes(previous);
 }

@@ -22,6 +22,7 @@ describe('wrapText', () => {
     ['Japanese between characters', '融資審査の結果', 4, ['融資審査', 'の結果']],
     ['Japanese so that no line starts with a full stop', '審査結果。承認', 4, ['審査結', '果。承認']],
     ['before a negative number, not inside it', 'x < -500', 3.1, ['x <', '-500']],
+    ['a list after its commas', '"Low","High"', 4.9, ['"Low",', '"High"']],
     ['at line breaks in the text', 'a\r\nb\n\nc', 9, ['a', 'b', '', 'c']],
   ])('wraps %s', (_, text, maxWidthEm, expectedLines) => {
     expect(wrapText(text, 'monospace', maxWidthEm).lines).toEqual(expectedLines);
