@@ -35,9 +35,8 @@ export function StartScreen(): ReactNode {
   const columnStyle = { width, alignSelf: 'center' } as const;
   const isLoaded = recentFiles !== null && recoveryCopies !== null;
   const isEmpty = isLoaded && recentFiles.length === 0 && recoveryCopies.length === 0;
-  const buttonStyle = isWide ? undefined : styles.barButton;
-  const openButton = <CommandButton command={openCommand} variant="secondary" isLarge={!isWide} style={buttonStyle} />;
-  const newModelButton = <CommandButton command={newModelCommand} isLarge={!isWide} style={buttonStyle} />;
+  const openButton = <CommandButton command={openCommand} variant="secondary" />;
+  const newModelButton = <CommandButton command={newModelCommand} />;
   const exampleButton = <CommandButton command={exampleCommand} variant="text" style={styles.exampleButton} />;
 
   return (
@@ -86,8 +85,12 @@ export function StartScreen(): ReactNode {
 
       {!isWide && (
         <View style={[styles.bar, columnStyle, { paddingBottom: Math.max(insets.bottom, SPACING.md) + SPACING.xs }]}>
-          {openButton}
-          {newModelButton}
+          <CommandButton command={openCommand} variant="secondary" isLarge style={styles.openButton} />
+          <CommandButton
+            command={newModelCommand}
+            isLarge
+            style={{ flexGrow: 1, minWidth: (width - SPACING.md) / 2 }}
+          />
         </View>
       )}
     </Screen>
@@ -104,6 +107,6 @@ const styles = StyleSheet.create({
   centered: { justifyContent: 'center' },
   exampleButton: { flexShrink: 1 },
   bar: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md, paddingTop: SPACING.md },
-  // Equal widths where both labels fit; a long label takes more, and very large text stacks the buttons.
-  barButton: { flexGrow: 1, minWidth: '44%' },
+  // Takes what New model leaves: half of the bar, less beside a long label, or a line of its own with large text.
+  openButton: { flexGrow: 1000 },
 });
