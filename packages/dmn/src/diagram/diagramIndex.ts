@@ -5,7 +5,7 @@ import { hasFeature } from '../document/versions';
 import { reuseList } from '../model/equality';
 import { getModelIndex, type ModelIndex } from '../model/modelIndex';
 import { memoizeByRevision, type PreviousRevision } from '../model/revisionCache';
-import { listDiagramNodes, listEmbeddedDiagramNodes } from './diagramNodes';
+import { findDiagramRoot, listDiagramNodes, listEmbeddedDiagramNodes } from './diagramNodes';
 import { hasVisibleShape, type DiagramSource } from './diagramSource';
 import { getGeneratedSource } from './generatedSource';
 import { projectEdges } from './projectEdges';
@@ -25,6 +25,7 @@ export interface DiagramIndex {
   readonly diagrams: readonly Diagram[];
   /** What the file stores in the format of its version, even if a generated layout is shown instead. */
   readonly storedSources: readonly DiagramSource[];
+  readonly resolver: ModelIndex['resolver'];
 }
 
 function readStoredSources(document: DmnDocument, index: ModelIndex): DiagramSource[] {
@@ -48,8 +49,9 @@ function selectSources(document: DmnDocument, index: ModelIndex, storedSources: 
 
 function projectDiagram(source: DiagramSource, index: ModelIndex, previous: DiagramEntry | undefined): DiagramEntry {
   const previousProjection = previous && { ...previous.diagram, source: previous.source };
-  const shapesByKey = projectShapes(source, index, previousProjection);
-  const edgesByKey = projectEdges(source, index, shapesByKey, previousProjection);
+  const projectedShapes = projectShapes(source, index, previousProjection);
+  const { shapesByKey } = projectedShapes;
+  const edgesByKey = projectEdges(source, index, projectedShapes, previousProjection);
   const shapes = reuseList(sortInPaintingOrder(Array.from(shapesByKey.values())), previous?.diagram.shapes);
   const edges = reuseList(Array.from(edgesByKey.values()), previous?.diagram.edges);
   const isGenerated = source.format === 'generated';
@@ -64,12 +66,17 @@ function projectDiagram(source: DiagramSource, index: ModelIndex, previous: Diag
 
 function buildDiagramIndex(document: DmnDocument, previous: PreviousRevision<DiagramIndex>): DiagramIndex {
   const index = getModelIndex(document);
+  const isUnchanged =
+    previous?.result.resolver === index.resolver &&
+    hasFeature(document, 'diagramInterchange') &&
+    findDiagramRoot(previous.root) === findDiagramRoot(document.root);
+  if (isUnchanged) return previous.result;
   const storedSources = readStoredSources(document, index);
   const entries = selectSources(document, index, storedSources).map((source, diagramIndex) =>
     projectDiagram(source, index, previous?.result.entries[diagramIndex]),
   );
   const diagrams = entries.map(({ diagram }) => diagram);
-  return { entries, storedSources, diagrams: reuseList(diagrams, previous?.result.diagrams) };
+  return { entries, storedSources, resolver: index.resolver, diagrams: reuseList(diagrams, previous?.result.diagrams) };
 }
 
 export const getDiagramIndex = memoizeByRevision(buildDiagramIndex);

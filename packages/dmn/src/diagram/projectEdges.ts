@@ -11,11 +11,11 @@ import type { NodeKey } from '@terrace/xml';
 
 import { areListsEqual } from '../model/equality';
 import type { ModelIndex } from '../model/modelIndex';
-import { appendToList } from '../model/multimap';
 import { getId } from '../model/references';
 import type { Connection } from '../model/types';
 import type { EdgeGeometry } from './diagramNodes';
 import type { DiagramSource } from './diagramSource';
+import type { ProjectedShapes } from './projectShapes';
 import { getOutline } from './shapeGeometry';
 import type { Edge, Shape } from './types';
 
@@ -27,9 +27,8 @@ const NO_GEOMETRY: EdgeGeometry = { waypoints: [], sourceShapeId: undefined, tar
 
 type EdgeEnd = Shape | Edge;
 
-export interface EdgeProjection {
+interface EdgeProjection {
   readonly source: DiagramSource;
-  readonly shapesByKey: ReadonlyMap<NodeKey, Shape>;
   readonly edgesByKey: ReadonlyMap<NodeKey, Edge>;
 }
 
@@ -61,14 +60,6 @@ function repairWaypoints(waypoints: readonly Point[], source: Outline, target: O
   return anchorPolyline(isReversed ? waypoints.slice().reverse() : waypoints, source, target);
 }
 
-function groupFurtherShapes(shapesByKey: ReadonlyMap<NodeKey, Shape>): Map<NodeKey, Shape[]> {
-  const shapesByElementKey = new Map<NodeKey, Shape[]>();
-  shapesByKey.forEach((shape) => {
-    if (shape.key !== shape.elementKey) appendToList(shapesByElementKey, shape.elementKey, shape);
-  });
-  return shapesByElementKey;
-}
-
 /** Selects among the shapes of one element by the stored shape ID, else by the distance to the stored end. */
 function selectShape(
   shapes: readonly Shape[],
@@ -90,39 +81,28 @@ function selectShape(
 export function projectEdges(
   source: DiagramSource,
   index: ModelIndex,
-  shapesByKey: ReadonlyMap<NodeKey, Shape>,
+  { shapesByKey, furtherShapes, changedKeys }: ProjectedShapes,
   previous: EdgeProjection | undefined,
 ): Map<NodeKey, Edge> {
   const edgesByKey = new Map<NodeKey, Edge>();
-  const furtherShapes = groupFurtherShapes(shapesByKey);
+  const storedEdges = source.edges;
+  const previousStoredEdges = previous?.source.edges;
+  const previousEdges = previous?.edgesByKey;
+  let storedCount = 0;
 
   function findEnd(endKey: NodeKey | undefined, shapeId?: string, end?: Point): EdgeEnd | undefined {
     if (endKey === undefined) return undefined;
     const firstShape = shapesByKey.get(endKey);
-    const otherShapes = furtherShapes.size === 0 ? undefined : furtherShapes.get(endKey);
+    const otherShapes = furtherShapes.get(endKey);
     if (!otherShapes) return firstShape ?? edgesByKey.get(endKey);
     return selectShape(firstShape ? [firstShape, ...otherShapes] : otherShapes, source, shapeId, end);
   }
 
-  function addEdge(key: NodeKey, connection: Connection, geometry: EdgeGeometry): void {
+  function addEdge(key: NodeKey, connection: Connection, geometry = NO_GEOMETRY): void {
     const { waypoints: storedWaypoints } = geometry;
     const sourceEnd = findEnd(connection.sourceKey, geometry.sourceShapeId, storedWaypoints[0]);
-    const targetEnd = findEnd(
-      connection.targetKey,
-      geometry.targetShapeId,
-      storedWaypoints[storedWaypoints.length - 1],
-    );
+    const targetEnd = findEnd(connection.targetKey, geometry.targetShapeId, storedWaypoints.at(-1));
     if (!sourceEnd || !targetEnd) return;
-    const previousEdge = previous?.edgesByKey.get(key);
-    const isUnchanged =
-      previousEdge?.connectionKey === connection.key &&
-      previous?.shapesByKey.get(previousEdge.sourceShapeKey) === sourceEnd &&
-      previous.shapesByKey.get(previousEdge.targetShapeKey) === targetEnd &&
-      (previous.source.edges.get(key)?.geometry ?? NO_GEOMETRY) === geometry;
-    if (isUnchanged) {
-      edgesByKey.set(key, previousEdge);
-      return;
-    }
     const edge: Edge = {
       key,
       connectionKey: connection.key,
@@ -131,11 +111,27 @@ export function projectEdges(
       targetShapeKey: targetEnd.key,
       waypoints: repairWaypoints(storedWaypoints, getOutline(sourceEnd), getOutline(targetEnd)),
     };
+    const previousEdge = previousEdges?.get(key);
     edgesByKey.set(key, previousEdge && areEdgesEqual(edge, previousEdge) ? previousEdge : edge);
   }
 
-  const addFirstEdge = (connection: Connection): void =>
-    addEdge(connection.key, connection, source.edges.get(connection.key)?.geometry ?? NO_GEOMETRY);
+  function addFirstEdge(connection: Connection): void {
+    const { key, sourceKey, targetKey } = connection;
+    const geometry = storedEdges.get(key)?.geometry;
+    if (geometry) storedCount += 1;
+    const previousEdge = previousEdges?.get(key);
+    const isUnchanged =
+      previousEdge !== undefined &&
+      previousEdge.sourceShapeKey === sourceKey &&
+      previousEdge.targetShapeKey === targetKey &&
+      !changedKeys.has(sourceKey) &&
+      !changedKeys.has(targetKey) &&
+      previousStoredEdges?.get(key)?.geometry === geometry &&
+      (connection.kind !== 'association' || (shapesByKey.has(sourceKey) && shapesByKey.has(targetKey)));
+    if (isUnchanged) edgesByKey.set(key, previousEdge);
+    else addEdge(key, connection, geometry);
+  }
+
   // Associations come second, because they can end on the edge of a requirement.
   const associations: Connection[] = [];
   index.connections.forEach((connection) => {
@@ -143,7 +139,8 @@ export function projectEdges(
     else addFirstEdge(connection);
   });
   associations.forEach(addFirstEdge);
-  source.edges.forEach(({ connectionKey, geometry }, key) => {
+  if (storedCount === storedEdges.size) return edgesByKey;
+  storedEdges.forEach(({ connectionKey, geometry }, key) => {
     const connection = key === connectionKey ? undefined : index.connectionsByKey.get(connectionKey);
     if (connection) addEdge(key, connection, geometry);
   });

@@ -2,6 +2,7 @@ import { containsPoint, getCenter, type Bounds } from '@terrace/layout';
 import type { NodeKey } from '@terrace/xml';
 
 import type { ModelIndex } from '../model/modelIndex';
+import { appendToList } from '../model/multimap';
 import type { DmnElement } from '../model/types';
 import type { StoredBounds } from './diagramNodes';
 import type { DiagramSource, ShapeSource } from './diagramSource';
@@ -51,28 +52,50 @@ function createShape(key: NodeKey, element: DmnElement, source: DiagramSource, e
   return { key, elementKey, kind: element.kind, bounds, dividerY, isCollapsed };
 }
 
-/** Returns the visible shapes by key. A shape that equals its counterpart in `previous` is that object. */
+export interface ProjectedShapes {
+  readonly shapesByKey: ReadonlyMap<NodeKey, Shape>;
+  /** The shapes after the first one of each element, by element key. */
+  readonly furtherShapes: ReadonlyMap<NodeKey, readonly Shape[]>;
+  /** The keys of the elements with a shape that is new, changed or gone. */
+  readonly changedKeys: ReadonlySet<NodeKey>;
+}
+
+/** Projects the visible shapes. A shape that equals its counterpart in `previous` is that object. */
 export function projectShapes(
   source: DiagramSource,
   index: ModelIndex,
   previous: { readonly source: DiagramSource; readonly shapesByKey: ReadonlyMap<NodeKey, Shape> } | undefined,
-): Map<NodeKey, Shape> {
+): ProjectedShapes {
   const shapesByKey = new Map<NodeKey, Shape>();
+  const furtherShapes = new Map<NodeKey, Shape[]>();
+  const changedKeys = new Set<NodeKey>();
+  let reusedCount = 0;
+
+  function updateShape(key: NodeKey, entry: ShapeSource, previousShape: Shape | undefined): Shape | undefined {
+    const element = index.elementsByKey.get(entry.elementKey);
+    const shape = element && createShape(key, element, source, entry);
+    return shape && previousShape && areShapesEqual(shape, previousShape) ? previousShape : shape;
+  }
+
   source.shapes.forEach((entry, key) => {
     const previousShape = previous?.shapesByKey.get(key);
     const isUnchanged =
       previousShape?.elementKey === entry.elementKey &&
       previousShape.kind !== 'decisionService' &&
       previous?.source.shapes.get(key)?.geometry === entry.geometry;
-    if (isUnchanged) {
-      shapesByKey.set(key, previousShape);
-      return;
-    }
-    const element = index.elementsByKey.get(entry.elementKey);
-    const shape = element && createShape(key, element, source, entry);
-    if (shape) shapesByKey.set(key, previousShape && areShapesEqual(shape, previousShape) ? previousShape : shape);
+    const shape = isUnchanged ? previousShape : updateShape(key, entry, previousShape);
+    if (!shape) return;
+    shapesByKey.set(key, shape);
+    if (key !== shape.elementKey) appendToList(furtherShapes, shape.elementKey, shape);
+    if (shape === previousShape) reusedCount += 1;
+    else changedKeys.add(shape.elementKey);
   });
-  return shapesByKey;
+  if (reusedCount !== previous?.shapesByKey.size) {
+    previous?.shapesByKey.forEach(({ elementKey }, key) => {
+      if (!shapesByKey.has(key)) changedKeys.add(elementKey);
+    });
+  }
+  return { shapesByKey, furtherShapes, changedKeys };
 }
 
 export function sortInPaintingOrder(shapes: readonly Shape[]): readonly Shape[] {

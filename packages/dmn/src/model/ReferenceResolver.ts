@@ -29,7 +29,7 @@ export class IdIndex {
   /** Returns the first key of `id` that `usedKeys` lacks, so that each duplicate gets its own diagram node. */
   findUnusedKey(id: string, usedKeys: ReadonlyMap<NodeKey, unknown>): NodeKey | undefined {
     const firstKey = this.firstKeys.get(id);
-    if (firstKey === undefined || !usedKeys.has(firstKey)) return firstKey;
+    if (this.laterKeys.size === 0 || firstKey === undefined || !usedKeys.has(firstKey)) return firstKey;
     return this.laterKeys.get(id)?.find((key) => !usedKeys.has(key)) ?? firstKey;
   }
 }

@@ -3,7 +3,7 @@ import type { NodeKey, XmlElement } from '@terrace/xml';
 import { listDiagramNodes, readShapeNode } from '../diagram/diagramNodes';
 import type { DmnDocument } from '../document/DmnDocument';
 import { areListsEqual, reuseList } from './equality';
-import { readRootChild, type ConnectionRecord, type RootChildRecord } from './records';
+import { areRecordsEqual, readRootChild, type ConnectionRecord, type RootChildRecord } from './records';
 import { ReferenceResolver } from './ReferenceResolver';
 import type { Reference } from './references';
 import { memoizeByRevision, type PreviousRevision } from './revisionCache';
@@ -20,6 +20,7 @@ export interface ModelIndex {
   /** Includes the placeholders. */
   readonly elementsByKey: ReadonlyMap<NodeKey, DmnElement>;
   readonly connectionsByKey: ReadonlyMap<NodeKey, Connection>;
+  /** The same object in consecutive revisions that differ only in properties, logic or geometry. */
   readonly resolver: ReferenceResolver;
 }
 
@@ -53,11 +54,11 @@ function resolveConnection(
 ): Connection {
   const { key, id, kind, source, target } = record;
   const referencedKey = resolveEnd(resolver, source);
-  const isValidSource =
-    kind === 'association' ||
-    (referencedKey !== undefined &&
-      (elementsByKey.has(referencedKey) || resolver.targetsByPlaceholderKey.has(referencedKey)));
-  const sourceKey = isValidSource ? referencedKey : undefined;
+  // Only an association can refer to a connection.
+  const isElement =
+    referencedKey !== undefined &&
+    (elementsByKey.has(referencedKey) || resolver.targetsByPlaceholderKey.has(referencedKey));
+  const sourceKey = isElement || kind === 'association' ? referencedKey : undefined;
   const targetKey = record.ownerKey ?? resolveEnd(resolver, target);
   let danglingHref: string | undefined;
   if (sourceKey === undefined) danglingHref = source?.href ?? '';
@@ -141,17 +142,45 @@ function buildModelIndex(document: DmnDocument, previous: ModelIndex | undefined
   };
 }
 
-function areBothDiagramRoots(first: XmlElement, second: XmlElement): boolean {
-  return first.localName === 'DMNDI' && second.localName === 'DMNDI';
+/** Returns whether two revisions of a child of the root have the same ID and the same references. */
+function hasSameStructure(first: XmlElement, second: XmlElement, hasImports: boolean): boolean {
+  if (first.key !== second.key) return false;
+  // With imports, a diagram can add placeholders.
+  if (first.localName === 'DMNDI') return !hasImports;
+  const { element, connections } = readRootChild(first);
+  const other = readRootChild(second);
+  const isComparable = element ? element.kind !== 'decisionService' : connections.length > 0;
+  return (
+    isComparable && element?.id === other.element?.id && areListsEqual(connections, other.connections, areRecordsEqual)
+  );
+}
+
+/** Replaces the elements whose properties or logic changed. Returns undefined after any other change of the model. */
+function patchModelIndex(root: XmlElement, previousRoot: XmlElement, index: ModelIndex): ModelIndex | undefined {
+  if (root.startTag !== previousRoot.startTag || root.children.length !== previousRoot.children.length)
+    return undefined;
+  const changedElements = new Map<NodeKey, DmnElement>();
+  const isPatchable = root.children.every((node, childIndex) => {
+    const previousNode = previousRoot.children[childIndex];
+    if (node === previousNode) return true;
+    const element = index.elementsByKey.has(node.key) ? readRootChild(node).element : undefined;
+    if (element) changedElements.set(node.key, element);
+    return previousNode !== undefined && hasSameStructure(node, previousNode, index.resolver.imports.length > 0);
+  });
+  if (!isPatchable) return undefined;
+  if (changedElements.size === 0) return index;
+  const elementsByKey = new Map(index.elementsByKey);
+  changedElements.forEach((element, key) => elementsByKey.set(key, element));
+  return {
+    ...index,
+    elementsByKey,
+    elements: index.elements.map((element) => changedElements.get(element.key) ?? element),
+  };
 }
 
 function updateModelIndex(document: DmnDocument, previous: PreviousRevision<ModelIndex>): ModelIndex {
-  // With imports, a diagram can add placeholders.
-  const isUnchanged =
-    previous?.result.resolver.imports.length === 0 &&
-    previous.root.startTag === document.root.startTag &&
-    areListsEqual(previous.root.children, document.root.children, areBothDiagramRoots);
-  return isUnchanged ? previous.result : buildModelIndex(document, previous?.result);
+  const patchedIndex = previous && patchModelIndex(document.root, previous.root, previous.result);
+  return patchedIndex ?? buildModelIndex(document, previous?.result);
 }
 
 /** Elements and connections that an edit leaves unchanged keep their object identity. */

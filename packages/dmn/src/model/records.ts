@@ -45,6 +45,15 @@ export function isReferenceNode(child: XmlElement, parent: XmlElement): boolean 
   return REFERENCED_KINDS.has(child.localName) && child.namespace === parent.namespace;
 }
 
+export function areRecordsEqual(first: ConnectionRecord, second: ConnectionRecord): boolean {
+  return (
+    first.key === second.key &&
+    first.id === second.id &&
+    first.source?.node === second.source?.node &&
+    first.target?.node === second.target?.node
+  );
+}
+
 function readElement(node: XmlElement): DmnElement | undefined {
   const kind = KINDS_BY_NAME.get(node.localName);
   if (!kind) return undefined;
