@@ -10,11 +10,12 @@ import { SEVERITY_ICONS } from '../../components/severityIcons';
 import { Touchable } from '../../components/Touchable';
 import { revealLocation } from '../../navigation/revealLocation';
 import { selectIsReadOnly, useDocumentStore } from '../../store/documentStore';
-import { SPACING } from '../../theme';
+import { SPACING, TOUCH_TARGET_PT } from '../../theme';
 import { describeProblem, formatName } from './describeProblem';
 import { ProblemFixButton } from './ProblemFixButton';
 
 const BADGE_SIZE_PT = 36;
+const FIX_AREA_HEIGHT_PT = TOUCH_TARGET_PT + SPACING.xs;
 
 export function ProblemRow({ problem }: { readonly problem: Problem }): ReactNode {
   const { t } = useTranslation();
@@ -23,6 +24,8 @@ export function ProblemRow({ problem }: { readonly problem: Problem }): ReactNod
   const { message, advice } = describeProblem(problem, t);
   const severityLabel = t(`review.problems.severities.${severity}`);
   const elementName = elementKind ? formatName(problem.elementName, t) : t('review.problems.wholeModel');
+  const hasFix = severity === 'error' && !isReadOnly;
+  const rowStyle = [styles.row, hasFix && styles.rowWithFix];
 
   const content = (
     <>
@@ -49,13 +52,13 @@ export function ProblemRow({ problem }: { readonly problem: Problem }): ReactNod
   return (
     <>
       {elementKey === undefined ? (
-        <View style={styles.row}>{content}</View>
+        <View style={rowStyle}>{content}</View>
       ) : (
         <Touchable
           label={t('review.problems.row', { severity: severityLabel, message, element: elementName })}
           accessibilityHint={advice}
           onPress={() => revealLocation(elementKey, problem)}
-          style={styles.row}
+          style={rowStyle}
         >
           {content}
           <View style={styles.chevron}>
@@ -63,13 +66,15 @@ export function ProblemRow({ problem }: { readonly problem: Problem }): ReactNod
           </View>
         </Touchable>
       )}
-      {!isReadOnly && <ProblemFixButton problem={problem} style={styles.fixButton} />}
+      {hasFix && <ProblemFixButton problem={problem} style={styles.fixButton} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md, paddingRight: SPACING.sm },
+  // The button is no child of the row, which is a button itself, but lies over this padding.
+  rowWithFix: { paddingBottom: FIX_AREA_HEIGHT_PT + SPACING.xs },
   texts: { flex: 1, gap: 2 },
   element: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: SPACING.xs },
   elementName: { flex: 1 },
@@ -78,7 +83,7 @@ const styles = StyleSheet.create({
   fixButton: {
     alignSelf: 'flex-start',
     margin: SPACING.xs,
-    marginTop: -SPACING.sm,
+    marginTop: -FIX_AREA_HEIGHT_PT,
     marginLeft: BADGE_SIZE_PT + SPACING.md + SPACING.xs,
     paddingHorizontal: SPACING.md,
   },
