@@ -1,6 +1,7 @@
 import { containsBounds, getItem } from '@terrace/layout';
 import type { NodeKey } from '@terrace/xml';
 
+import { appendToList } from '../model/multimap';
 import type { LayoutShape } from './types';
 
 /** The containers that hold at least one shape, each after the containers inside it, with their direct children. */
@@ -51,8 +52,7 @@ export function nestShapes(shapes: readonly LayoutShape[]): Nesting {
 function listServices(shapes: readonly LayoutShape[]): Container[] {
   const shapesByElementKey = new Map<NodeKey, LayoutShape[]>();
   for (const shape of shapes) {
-    if (shape.element.kind !== 'decision') continue;
-    shapesByElementKey.set(shape.element.key, [...(shapesByElementKey.get(shape.element.key) ?? []), shape]);
+    if (shape.element.kind === 'decision') appendToList(shapesByElementKey, shape.element.key, shape);
   }
   const services = shapes.flatMap((shape): Container[] => {
     const { members } = shape.element;
