@@ -6,15 +6,17 @@ import { createWebviewKeyboard } from '../webview/keyboard';
 import { createWebviewMouse } from '../webview/mouse';
 import { createDesktopAppearance } from './appearance';
 import { createDesktopExport } from './export';
+import { createFileDialogs } from './fileDialogs';
 import { createDesktopFiles } from './files';
 import { createDesktopShell } from './shell';
 import { createDesktopKeyValues, createDesktopPrivateFiles } from './storage';
 
 export function createDesktopServices(): Services {
   const keyValues = createDesktopKeyValues();
+  const dialogs = createFileDialogs();
   return {
     keyValues,
-    files: createDesktopFiles(keyValues),
+    files: createDesktopFiles(keyValues, dialogs),
     privateFiles: createDesktopPrivateFiles(),
     // The web engine's clipboard needs a user gesture in the page, which a native menu selection is not.
     clipboard: { readText, writeText },
@@ -22,7 +24,7 @@ export function createDesktopServices(): Services {
       ...createStoredAppLanguage(keyValues),
       getSystemLanguages: () => invoke<string[]>('get_system_languages'),
     },
-    export: createDesktopExport(),
+    export: createDesktopExport(dialogs),
     appearance: createDesktopAppearance(),
     keyboard: createWebviewKeyboard(),
     mouse: createWebviewMouse(),

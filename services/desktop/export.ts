@@ -1,12 +1,13 @@
+import { invoke } from '@tauri-apps/api/core';
 import type { ExportOutcome, ExportPngParameters, ExportService, PrintParameters } from '../export';
 import { printHtml } from '../webview/print';
 import { rasterizeView } from '../webview/rasterize';
+import type { FileDialogs } from './fileDialogs';
 import { replaceNativeFile } from './nativeFiles';
-import { pickSavePath } from './saveDialog';
 
-async function exportPng(parameters: ExportPngParameters): Promise<ExportOutcome> {
+async function exportPng(parameters: ExportPngParameters, dialogs: FileDialogs): Promise<ExportOutcome> {
   const bytes = await rasterizeView(parameters);
-  const path = await pickSavePath({ defaultPath: parameters.fileName, extension: 'png', labels: parameters.labels });
+  const path = await dialogs.pickSavePath(parameters.fileName, 'png', parameters.labels);
   if (path === null) {
     return 'cancelled';
   }
@@ -20,6 +21,11 @@ async function printDocument(parameters: PrintParameters): Promise<ExportOutcome
 }
 
 /** A PDF is written by the system print dialog. */
-export function createDesktopExport(): ExportService {
-  return { exportPng, exportPdf: printDocument, printDocument };
+async function exportPdf(parameters: PrintParameters): Promise<ExportOutcome> {
+  await invoke('set_pdf_name', { name: parameters.fileName.replace(/\.pdf$/, '') });
+  return printDocument(parameters);
+}
+
+export function createDesktopExport(dialogs: FileDialogs): ExportService {
+  return { exportPng: (parameters) => exportPng(parameters, dialogs), exportPdf, printDocument };
 }

@@ -2,13 +2,12 @@ import { invoke } from '@tauri-apps/api/core';
 import { listen } from '@tauri-apps/api/event';
 import { basename, dirname, homeDir, sep } from '@tauri-apps/api/path';
 import { getCurrentWebview } from '@tauri-apps/api/webview';
-import { open } from '@tauri-apps/plugin-dialog';
 import type { FileReference, FileService } from '../files';
 import { createRecentFileStore } from '../recentFiles';
 import type { KeyValueService } from '../storage';
 import type { Unsubscribe } from '../unsubscribe';
+import type { FileDialogs } from './fileDialogs';
 import { getNativeFileMetadata, readNativeFile, replaceNativeFile } from './nativeFiles';
-import { pickSavePath } from './saveDialog';
 import { createUnsubscribe } from './subscription';
 
 const MODEL_EXTENSION = 'dmn';
@@ -43,22 +42,27 @@ function subscribeToIncomingFiles(listener: (file: FileReference) => void): Unsu
   return createUnsubscribe(launchRegistration, dropRegistration);
 }
 
-export function createDesktopFiles(keyValues: KeyValueService): FileService {
+export function createDesktopFiles(keyValues: KeyValueService, dialogs: FileDialogs): FileService {
   return {
     ...createRecentFileStore(keyValues),
-    async pickFile({ title, fileTypeName }) {
-      const path = await open({ title, filters: [{ name: fileTypeName, extensions: [MODEL_EXTENSION] }] });
+    async pickFile(labels) {
+      const path = await dialogs.pickOpenPath(MODEL_EXTENSION, labels);
       return path === null ? null : createFileReference(path);
     },
     async createFile({ suggestedName, bytes, labels }) {
-      const path = await pickSavePath({ defaultPath: suggestedName, extension: MODEL_EXTENSION, labels });
+      const path = await dialogs.pickSavePath(suggestedName, MODEL_EXTENSION, labels);
       if (path === null) {
         return null;
       }
       await replaceNativeFile(path, bytes);
+      dialogs.setCurrentFile(path);
       return createFileReference(path);
     },
-    readFile: (file) => readNativeFile(file.uri),
+    async readFile(file) {
+      const bytes = await readNativeFile(file.uri);
+      dialogs.setCurrentFile(file.uri);
+      return bytes;
+    },
     writeFile: (file, bytes) => replaceNativeFile(file.uri, bytes),
     getFileMetadata: (file) => getNativeFileMetadata(file.uri),
     subscribeToIncomingFiles,
