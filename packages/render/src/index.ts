@@ -2,6 +2,7 @@ export { createScene } from './scene/createScene';
 export { createEdgePaths } from './scene/edgePaths';
 export { CONNECTION_GLYPHS, ELEMENT_GLYPHS, GLYPH_SIZE } from './scene/glyphs';
 export { getLabelBounds } from './scene/labelBounds';
+export { getLogicMarkerBounds } from './scene/markers';
 export { createOverview } from './scene/overview';
 export { createEdgeItem, createShapeItem } from './scene/sceneItems';
 export { parseThumbnail, serializeThumbnail } from './scene/thumbnail';

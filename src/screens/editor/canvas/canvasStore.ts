@@ -1,4 +1,4 @@
-import type { ConnectionKind, ElementKind, NodeKey } from '@terrace/dmn';
+import type { ConnectionVerdict, ConnectionKind, ElementKind, NodeKey, Shape } from '@terrace/dmn';
 import { createStore } from '../../../store/createStore';
 import { commitPendingInput } from '../../../store/documentStore';
 
@@ -11,6 +11,12 @@ export type Tool =
 
 export const SELECT_TOOL: Tool = { type: 'select' };
 
+/** Why a connection cannot end on `shape`. */
+export interface Refusal {
+  readonly shape: Shape;
+  readonly verdict: Extract<ConnectionVerdict, { isAllowed: false }>;
+}
+
 interface CanvasState {
   readonly tool: Tool;
   /** The shape from which the next tapped shape is connected. */
@@ -19,6 +25,8 @@ interface CanvasState {
   readonly renamingKey: NodeKey | null;
   /** While true, a tap adds to the selection or removes from it, as Shift does with a mouse. */
   readonly isMultiSelecting: boolean;
+  /** The connection that was refused last, for as long as its reason is shown. */
+  readonly refusal: Refusal | null;
 }
 
 const IDLE_STATE: CanvasState = {
@@ -26,6 +34,7 @@ const IDLE_STATE: CanvasState = {
   connectionSourceKey: null,
   renamingKey: null,
   isMultiSelecting: false,
+  refusal: null,
 };
 
 export const useCanvasStore = createStore<CanvasState>(IDLE_STATE);
@@ -51,4 +60,32 @@ export function startRenaming(shapeKey: NodeKey): void {
 /** Connects from `shapeKey` to the shape that is tapped next, once. The tool stays Select. */
 export function startConnecting(shapeKey: NodeKey): void {
   enterMode({ connectionSourceKey: shapeKey });
+}
+
+export function finishRenaming(shapeKey: NodeKey): void {
+  if (useCanvasStore.getState().renamingKey === shapeKey) enterMode({});
+}
+
+export function setRefusal(refusal: Refusal | null): void {
+  useCanvasStore.setState((state) => (state.refusal === refusal ? state : { refusal }));
+}
+
+/** True while a tap simply selects, so that the selection's handles apply. */
+export function selectIsIdle({ tool, connectionSourceKey, renamingKey, isMultiSelecting }: CanvasState): boolean {
+  return tool.type === 'select' && connectionSourceKey === null && renamingKey === null && !isMultiSelecting;
+}
+
+/** True while taps and drags choose the ends of a connection. */
+export function selectIsConnecting({ tool, connectionSourceKey }: CanvasState): boolean {
+  return tool.type === 'connect' || connectionSourceKey !== null;
+}
+
+export function selectConnectionKind({ tool }: CanvasState): ConnectionKind | undefined {
+  return tool.type === 'connect' ? tool.connectionKind : undefined;
+}
+
+/** Goes back one step: from choosing a target to the Connect tool, and from any mode to the Select tool. */
+export function leaveMode(): void {
+  const { tool, connectionSourceKey } = useCanvasStore.getState();
+  enterMode(connectionSourceKey === null ? {} : { tool });
 }

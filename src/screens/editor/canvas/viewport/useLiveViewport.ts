@@ -30,10 +30,16 @@ function startMotion(): void {
 }
 
 function endMotion(viewport: Viewport): void {
-  useViewportStore.setState((state) => ({
-    motion: 'none',
-    viewport: isSameViewport(state.viewport, viewport) ? state.viewport : viewport,
-  }));
+  useViewportStore.setState((state) => {
+    if (isSameViewport(state.viewport, viewport)) return { motion: 'none' };
+    // An animation that rests before its destination has only missed some frames.
+    return state.motion === 'animation' ? state : { motion: 'none', viewport };
+  });
+}
+
+/** A gesture calls this when it takes the live viewport over, so that the store gives up its destination. */
+export function interruptAnimation(): void {
+  useViewportStore.setState((state) => (state.motion === 'animation' ? { motion: 'gesture' } : state));
 }
 
 /** Makes the live viewport follow the store's transitions, and the store follow the live viewport's gestures. */

@@ -122,6 +122,12 @@ export function resetZoom(): void {
   zoomTo(1);
 }
 
+/** Zooms to 100% around `viewPoint`, or from there on back out to the whole diagram. */
+export function toggleZoom(viewPoint: Point): void {
+  const { viewport } = useViewportStore.getState();
+  animateToViewport(viewport.zoom < 1 ? zoomViewport(viewport, viewPoint, 1) : getFittedViewport());
+}
+
 function findBoundsOnDiagram(keys: readonly NodeKey[]): Bounds | undefined {
   const diagram = findOpenDiagram()?.diagram;
   return diagram && findKeyBounds(diagram, keys);

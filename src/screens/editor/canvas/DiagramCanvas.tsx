@@ -1,0 +1,107 @@
+import { getDiagram, type NodeKey } from '@terrace/dmn';
+import { addPoints, type Point } from '@terrace/layout';
+import { useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useServices } from '../../../hooks/useServices';
+import { useDocumentStore } from '../../../store/documentStore';
+import { createThemedStyles } from '../../../theme';
+import { AccessibilityLayer } from './accessibility/AccessibilityLayer';
+import { InstructionBanner, RefusalBanner } from './CanvasBanner';
+import { DiagramDrawing } from './drawing/DiagramDrawing';
+import { EmptyCanvasHint } from './EmptyCanvasHint';
+import type { CanvasEffects } from './gestures/types';
+import { useCanvasGesture } from './gestures/useCanvasGesture';
+import { useMouse } from './gestures/useMouse';
+import { SelectionHandles } from './handles/SelectionHandles';
+import { RenameField } from './RenameField';
+import { useCanvasModes } from './useCanvasModes';
+import { useCanvasFrame } from './viewport/useCanvasFrame';
+import { useLiveViewport } from './viewport/useLiveViewport';
+import type { Insets } from './viewport/viewport';
+import { useViewportStore } from './viewport/viewportStore';
+
+interface CanvasCallbacks {
+  onOpenLogic(elementKey: NodeKey): void;
+  /** What lies under `windowPoint` is already selected. */
+  onContextMenu(windowPoint: Point): void;
+}
+
+interface DiagramCanvasProps extends CanvasCallbacks {
+  /** How much of each side the screen's bars and sheets cover. The canvas accounts for the keyboard itself. */
+  readonly insets: Insets;
+  /** Leaves the selection with only its outline, as while a sheet shows its properties. */
+  readonly hidesHandles?: boolean;
+}
+
+/** Returns one object for the life of the canvas, which calls the latest `callbacks`. */
+function useCanvasEffects(callbacks: CanvasCallbacks): CanvasEffects {
+  const { haptics } = useServices();
+  const callbacksRef = useRef(callbacks);
+  useLayoutEffect(() => {
+    callbacksRef.current = callbacks;
+  });
+  return useMemo(
+    () => ({
+      playHaptic: (event) => haptics?.playHaptic(event),
+      openLogic: (elementKey) => callbacksRef.current.onOpenLogic(elementKey),
+      openContextMenu: (viewPoint) =>
+        callbacksRef.current.onContextMenu(addPoints(viewPoint, useViewportStore.getState().frame)),
+    }),
+    [haptics],
+  );
+}
+
+/** A web view follows a tap with a click, which would blur the field or press the button that the tap has opened. */
+function suppressClick(event: GestureResponderEvent): void {
+  if (event.cancelable) event.preventDefault();
+}
+
+/** The current diagram of the open document, with everything that drawing on it needs. It fills its parent. */
+export function DiagramCanvas({ insets, hidesHandles = false, ...callbacks }: DiagramCanvasProps): ReactNode {
+  const styles = useStyles();
+  const surfaceRef = useRef<View>(null);
+  const document = useDocumentStore((state) => state.document);
+  const diagramIndex = useDocumentStore((state) => state.diagramIndex);
+  const effects = useCanvasEffects(callbacks);
+  const live = useLiveViewport();
+  const handleLayout = useCanvasFrame(surfaceRef, insets);
+  useCanvasModes();
+  const gesture = useCanvasGesture(live, effects);
+  const hoverProps = useMouse(surfaceRef, live, effects);
+  const content = document && { document, diagram: getDiagram(document, diagramIndex) };
+
+  return (
+    <View style={styles.canvas}>
+      <GestureDetector gesture={gesture}>
+        <View
+          ref={surfaceRef}
+          collapsable={false}
+          testID="canvas"
+          style={StyleSheet.absoluteFill}
+          onLayout={handleLayout}
+          onTouchEnd={suppressClick}
+          {...hoverProps}
+        >
+          {content && <DiagramDrawing {...content} live={live} />}
+          {content && <AccessibilityLayer {...content} effects={effects} />}
+        </View>
+      </GestureDetector>
+      {content && (
+        <>
+          {content.diagram.shapes.length === 0 && (
+            <EmptyCanvasHint insets={insets} isReadOnly={content.document.isReadOnly} />
+          )}
+          {!hidesHandles && <SelectionHandles {...content} diagramIndex={diagramIndex} />}
+          <RenameField {...content} />
+          <InstructionBanner {...content} insets={insets} />
+          <RefusalBanner insets={insets} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  canvas: { flex: 1, overflow: 'hidden', backgroundColor: colors.canvas },
+}));

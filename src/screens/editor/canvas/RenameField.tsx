@@ -1,0 +1,126 @@
+import {
+  findElement,
+  isContainerShape,
+  renameElement,
+  type Diagram,
+  type DmnDocument,
+  type DmnElement,
+  type Shape,
+} from '@terrace/dmn';
+import { createCenteredBounds, expandBounds, getCenter } from '@terrace/layout';
+import { getLabelBounds } from '@terrace/render';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { BaseTextInput } from '../../../components/BaseTextInput';
+import { IconButton } from '../../../components/IconButton';
+import { useDraftText } from '../../../hooks/useDraftText';
+import { useKeyPresses } from '../../../hooks/useKeyPresses';
+import { applyEdit } from '../../../store/history';
+import { createThemedStyles, RADIUS, SPACING, TEXT_STYLES, TOUCH_TARGET_PT } from '../../../theme';
+import { finishRenaming, useCanvasStore } from './canvasStore';
+import { clampBounds, toViewBounds } from './viewport/viewport';
+import { getFreeArea, revealKeys, useViewportStore } from './viewport/viewportStore';
+
+const FIELD_WIDTH_PT = { minimum: 176, maximum: 320 };
+const ANNOTATION_FIELD_WIDTH_PT = 260;
+const BORDER_WIDTH_PT = 2;
+/** Gives a trailing line break a height in the text that sizes the field. */
+const ZERO_WIDTH_SPACE = '\u200B';
+
+function LabelInput({ shape, element }: { readonly shape: Shape; readonly element: DmnElement }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const inputRef = useRef<TextInput>(null);
+  const viewportState = useViewportStore();
+  const [height, setHeight] = useState(TOUCH_TARGET_PT);
+  const isAnnotation = shape.kind === 'textAnnotation';
+  const draft = useDraftText(element.name, (text) => {
+    const name = isAnnotation ? text : text.trim();
+    applyEdit('canvas.edits.rename', (document) => renameElement(document, { elementKey: element.key, name }));
+  });
+  const finish = (): void => finishRenaming(shape.key);
+
+  useEffect(() => {
+    revealKeys([shape.key]);
+    // On iOS, `autoFocus` would ignore `selectTextOnFocus`.
+    inputRef.current?.focus();
+  }, [shape.key]);
+
+  useKeyPresses(({ key, hasPrimary }) => {
+    if (key !== 'Escape' && !(key === 'Enter' && hasPrimary)) return false;
+    if (key === 'Escape') draft.discardDraft();
+    finish();
+    return true;
+  });
+
+  const area = expandBounds(getFreeArea(viewportState), -SPACING.sm);
+  const label = toViewBounds(viewportState.viewport, getLabelBounds(shape));
+  const minimumWidth = isAnnotation ? ANNOTATION_FIELD_WIDTH_PT : FIELD_WIDTH_PT.minimum;
+  const width = Math.min(Math.max(label.width, minimumWidth), FIELD_WIDTH_PT.maximum);
+  const isLeftAligned = isAnnotation || isContainerShape(shape);
+  const centered = createCenteredBounds(getCenter(label), { width, height });
+  const { x, y } = clampBounds(isLeftAligned ? { ...centered, x: label.x - SPACING.sm } : centered, area);
+  const textStyle = [styles.text, isAnnotation ? styles.annotation : styles.name, !isLeftAligned && styles.centered];
+
+  return (
+    <View
+      style={[styles.field, { left: x, top: y, width, maxHeight: Math.max(TOUCH_TARGET_PT, area.height) }]}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
+      <View style={styles.inputFrame}>
+        <AppText aria-hidden style={[textStyle, styles.sizer]}>
+          {draft.text + ZERO_WIDTH_SPACE}
+        </AppText>
+        <BaseTextInput
+          ref={inputRef}
+          label={t(isAnnotation ? 'canvas.rename.annotation' : 'canvas.rename.name')}
+          placeholder={t(isAnnotation ? 'canvas.rename.annotationPlaceholder' : 'canvas.rename.namePlaceholder')}
+          value={draft.text}
+          multiline
+          selectTextOnFocus={!isAnnotation}
+          blurOnSubmit={!isAnnotation}
+          enterKeyHint={isAnnotation ? 'enter' : 'done'}
+          style={[textStyle, StyleSheet.absoluteFill]}
+          onChangeText={draft.changeText}
+          onSubmitEditing={isAnnotation ? undefined : finish}
+          onBlur={finish}
+        />
+      </View>
+      {isAnnotation && <IconButton icon="check" color="selection" label={t('common.done')} onPress={finish} />}
+    </View>
+  );
+}
+
+/** Edits a label in place, at a readable size whatever the zoom, and always above the keyboard. */
+export function RenameField({
+  document,
+  diagram,
+}: {
+  readonly document: DmnDocument;
+  readonly diagram: Diagram;
+}): ReactNode {
+  const renamingKey = useCanvasStore((state) => state.renamingKey);
+  const shape = renamingKey === null ? undefined : diagram.shapesByKey.get(renamingKey);
+  const element = shape && findElement(document, shape.elementKey);
+  return shape && element && <LabelInput key={shape.key} shape={shape} element={element} />;
+}
+
+const useStyles = createThemedStyles(({ colors, floatingSurface }) => ({
+  field: {
+    ...floatingSurface,
+    position: 'absolute',
+    flexDirection: 'row',
+    borderWidth: BORDER_WIDTH_PT,
+    borderColor: colors.selection,
+    borderRadius: RADIUS.field,
+  },
+  inputFrame: { flex: 1, overflow: 'hidden' },
+  // iOS gives a multiline input a top padding of its own, which only `paddingTop` replaces.
+  text: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.md, paddingBottom: SPACING.md, textAlignVertical: 'top' },
+  name: TEXT_STYLES.bodyStrong,
+  annotation: TEXT_STYLES.body,
+  centered: { textAlign: 'center' },
+  sizer: { opacity: 0 },
+}));

@@ -1,0 +1,43 @@
+import type { NodeKey } from '@terrace/dmn';
+import type { Bounds } from '@terrace/layout';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
+import type { CanvasEffects } from '../gestures/types';
+import { performAction, type ActionName } from './performAction';
+
+interface AccessibleItemProps extends Bounds {
+  readonly itemKey: NodeKey;
+  readonly testID: string;
+  readonly label: string;
+  readonly isSelected: boolean;
+  /** One of a few constant lists, so that an unchanged item is not rendered again. */
+  readonly actionNames: readonly ActionName[];
+  readonly effects: CanvasEffects;
+}
+
+/** An invisible button over a shape or an edge. Touches pass through it to the canvas. */
+export const AccessibleItem = memo(function AccessibleItem(props: AccessibleItemProps): ReactNode {
+  const { itemKey, testID, label, isSelected, actionNames, effects, x, y, width, height } = props;
+  const { t } = useTranslation();
+  const activate = (): void => performAction('activate', itemKey, effects);
+  return (
+    <Pressable
+      role="button"
+      testID={testID}
+      aria-label={label}
+      aria-selected={isSelected}
+      tabIndex={-1}
+      accessibilityActions={actionNames.map((name) => ({ name, label: t(`canvas.accessibility.actions.${name}`) }))}
+      style={[styles.item, { left: x, top: y, width, height }]}
+      onPress={activate}
+      onAccessibilityTap={activate}
+      onAccessibilityAction={({ nativeEvent }) => {
+        const name = actionNames.find((candidate) => candidate === nativeEvent.actionName);
+        if (name) performAction(name, itemKey, effects);
+      }}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ item: { position: 'absolute', pointerEvents: 'none' } });

@@ -1,0 +1,62 @@
+import { isContainerShape, type DmnDocument, type GeometryChange, type Shape } from '@terrace/dmn';
+import { createEdgeItem, createOverview, createShapeItem, type SceneItem, type ScenePath } from '@terrace/render';
+import type { ReactNode } from 'react';
+import { SceneItemView } from '../../../../components/scene/SceneItemView';
+import { ScenePaths } from '../../../../components/scene/ScenePaths';
+
+/** Below this zoom, no label can be read. */
+const MINIMUM_DETAIL_ZOOM = 0.24;
+/** Beyond these counts, shapes or edges are merged into a few paths, without labels and arrowheads. */
+const MAXIMUM_DETAILED_SHAPE_COUNT = 300;
+const MAXIMUM_DETAILED_EDGE_COUNT = 450;
+/** On screen. */
+const MINIMUM_STROKE_WIDTH_PT = 0.6;
+
+export function showsDetail(zoom: number, shapeCount: number): boolean {
+  return zoom >= MINIMUM_DETAIL_ZOOM && shapeCount <= MAXIMUM_DETAILED_SHAPE_COUNT;
+}
+
+function removeFills(paths: readonly ScenePath[]): ScenePath[] {
+  return paths.map(({ data, style }) => ({ data, style: { ...style, fill: undefined } }));
+}
+
+interface GeometryViewProps {
+  readonly document: DmnDocument;
+  readonly geometry: GeometryChange;
+  readonly zoom: number;
+  /** Leaves expanded services unfilled, because their members may be in a layer below. */
+  readonly isOverlay?: boolean;
+}
+
+/** Draws shapes and edges in painting order, in as much detail as the zoom and their number allow. */
+export function GeometryView({ document, geometry: { shapes, edges }, zoom, isOverlay }: GeometryViewProps): ReactNode {
+  const hasDetail = showsDetail(zoom, shapes.length);
+  const containers = shapes.filter(isContainerShape);
+  const leaves = shapes.filter((shape) => !isContainerShape(shape));
+
+  function renderItem(item: SceneItem): ReactNode {
+    return <SceneItemView key={item.key} item={item} showsLabel />;
+  }
+  function renderContainer(shape: Shape): ReactNode {
+    const item = createShapeItem(document, shape);
+    return renderItem(isOverlay ? { ...item, getPaths: () => removeFills(item.getPaths()) } : item);
+  }
+  function renderMerged(part: Partial<GeometryChange>, isUnfilled = false): ReactNode {
+    const { paths } = createOverview({ shapes: [], edges: [], ...part });
+    return (
+      <ScenePaths paths={isUnfilled ? removeFills(paths) : paths} minStrokeWidth={MINIMUM_STROKE_WIDTH_PT / zoom} />
+    );
+  }
+
+  return (
+    <>
+      {hasDetail ? containers.map(renderContainer) : renderMerged({ shapes: containers }, isOverlay)}
+      {hasDetail && edges.length <= MAXIMUM_DETAILED_EDGE_COUNT
+        ? edges.map((edge) => renderItem(createEdgeItem(edge)))
+        : renderMerged({ edges })}
+      {hasDetail
+        ? leaves.map((shape) => renderItem(createShapeItem(document, shape)))
+        : renderMerged({ shapes: leaves })}
+    </>
+  );
+}

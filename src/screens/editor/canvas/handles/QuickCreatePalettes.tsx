@@ -1,0 +1,87 @@
+import { listQuickCreateOptions, type DmnDocument, type QuickCreateOption, type Shape } from '@terrace/dmn';
+import { getItem, type Bounds } from '@terrace/layout';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../../../../components/Icon';
+import { IconButton } from '../../../../components/IconButton';
+import { ElementGlyph } from '../../../../components/scene/ElementGlyph';
+import { createThemedStyles, RADIUS } from '../../../../theme';
+import { quickCreate } from '../elementActions';
+import { PALETTE_INSET_PT, positionPalettes } from './positionPalettes';
+
+const GLYPH_WIDTH_PT = 30;
+const BADGE_SIZE_PT = 15;
+
+interface QuickCreateButtonProps extends QuickCreateOption {
+  readonly shapeKey: Shape['key'];
+}
+
+const QuickCreateButton = memo(function QuickCreateButton({ shapeKey, ...option }: QuickCreateButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const label =
+    option.kind === 'textAnnotation'
+      ? t('canvas.quickCreate.annotation')
+      : t(`canvas.quickCreate.${option.side}`, { kind: t(`common.elementKinds.${option.kind}`) });
+  return (
+    <IconButton label={label} style={styles.button} onPress={() => quickCreate(shapeKey, option)}>
+      <ElementGlyph kind={option.kind} width={GLYPH_WIDTH_PT} />
+      <View style={styles.badge}>
+        <Icon name="plus" size={11} color="surface" />
+      </View>
+    </IconButton>
+  );
+});
+
+interface QuickCreatePalettesProps {
+  readonly document: DmnDocument;
+  readonly shape: Shape;
+  /** The shape and the uncovered part of the canvas, in view coordinates. */
+  readonly shapeBounds: Bounds;
+  readonly freeArea: Bounds;
+}
+
+/** One button for each kind of element that the shape can require, on its left, or be required by, on its right. */
+export function QuickCreatePalettes({ document, shape, shapeBounds, freeArea }: QuickCreatePalettesProps): ReactNode {
+  const styles = useStyles();
+  const allOptions = listQuickCreateOptions(document, shape.elementKey);
+  const palettes = (['left', 'right'] as const)
+    .map((side) => ({ side, options: allOptions.filter((option) => option.side === side) }))
+    .filter(({ options }) => options.length > 0);
+  const requests = palettes.map(({ side, options }) => ({ side, buttonCount: options.length }));
+  const positions = positionPalettes(shapeBounds, freeArea, requests);
+
+  return palettes.map(({ side, options }, index) => {
+    const { x, y, width, height } = getItem(positions, index);
+    return (
+      <View
+        key={side}
+        testID="quick-create"
+        style={[styles.palette, { left: x, top: y, flexDirection: width > height ? 'row' : 'column' }]}
+      >
+        {options.map((option) => (
+          <QuickCreateButton key={option.kind} shapeKey={shape.key} {...option} />
+        ))}
+      </View>
+    );
+  });
+}
+
+const useStyles = createThemedStyles(({ colors, floatingSurface }) => ({
+  palette: { ...floatingSurface, position: 'absolute', padding: PALETTE_INSET_PT - 1, borderRadius: RADIUS.pill },
+  button: { borderRadius: RADIUS.pill },
+  badge: {
+    position: 'absolute',
+    top: 5,
+    right: 3,
+    width: BADGE_SIZE_PT,
+    height: BADGE_SIZE_PT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.surface,
+    backgroundColor: colors.selection,
+  },
+}));

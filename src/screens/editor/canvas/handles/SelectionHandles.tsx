@@ -1,0 +1,99 @@
+import { intersectsBounds, type Point } from '@terrace/layout';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Icon } from '../../../../components/Icon';
+import { useEntranceProgress } from '../../../../hooks/useEntranceProgress';
+import { useDocumentStore } from '../../../../store/documentStore';
+import { createThemedStyles, RADIUS } from '../../../../theme';
+import { selectIsIdle, useCanvasStore } from '../canvasStore';
+import type { OpenDiagram } from '../openDiagram';
+import { usePreviewStore } from '../previewStore';
+import { toViewBounds, toViewPoint } from '../viewport/viewport';
+import { getFreeArea, useViewportStore } from '../viewport/viewportStore';
+import { CONNECT_HANDLE_RADIUS_PT, listHandles, POINT_HANDLE_RADIUS_PT, type Handle } from './listHandles';
+import { QuickCreatePalettes } from './QuickCreatePalettes';
+
+/** Only a picture: the canvas finds the handle under a pointer by geometry. */
+function HandleView({ type, center }: { readonly type: Handle['type']; readonly center: Point }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View
+      aria-hidden
+      testID={`${type}-handle`}
+      style={[styles.handle, styles[type], { left: center.x, top: center.y }]}
+    >
+      {type === 'connect' && <Icon name="arrow-top-right" size={20} color="surface" />}
+    </View>
+  );
+}
+
+function VisibleHandles(openDiagram: OpenDiagram): ReactNode {
+  const styles = useStyles();
+  const viewportState = useViewportStore();
+  const progress = useEntranceProgress();
+  const entranceStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const { viewport } = viewportState;
+  const freeArea = getFreeArea(viewportState);
+  const handles = listHandles(openDiagram, viewport.zoom);
+  const shape = handles.find((handle) => handle.type === 'connect')?.shape;
+  const shapeBounds = shape && toViewBounds(viewport, shape.bounds);
+
+  return (
+    <Animated.View style={[styles.layer, entranceStyle]}>
+      {handles.map(({ type, point }, index) => (
+        <HandleView key={index} type={type} center={toViewPoint(viewport, point)} />
+      ))}
+      {shape && shapeBounds && intersectsBounds(freeArea, shapeBounds) && (
+        <QuickCreatePalettes
+          document={openDiagram.document}
+          shape={shape}
+          shapeBounds={shapeBounds}
+          freeArea={freeArea}
+        />
+      )}
+    </Animated.View>
+  );
+}
+
+/** The handles of the selection, at a constant size. They step aside while the view or a drag is moving. */
+export function SelectionHandles(props: Omit<OpenDiagram, 'selection'>): ReactNode {
+  const selection = useDocumentStore((state) => state.selection);
+  const isIdle = useCanvasStore(selectIsIdle);
+  const hasPreview = usePreviewStore(({ preview }) => preview !== null);
+  const isAtRest = useViewportStore(({ motion }) => motion === 'none');
+  const isVisible = selection.length === 1 && isIdle && isAtRest && !hasPreview;
+  return isVisible && <VisibleHandles {...props} selection={selection} />;
+}
+
+function centerSize(width: number, height = width): Record<'width' | 'height' | 'marginLeft' | 'marginTop', number> {
+  return { width, height, marginLeft: -width / 2, marginTop: -height / 2 };
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  handle: {
+    position: 'absolute',
+    pointerEvents: 'none',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    borderWidth: 2,
+    borderColor: colors.selection,
+    backgroundColor: colors.surface,
+  },
+  resize: centerSize(2 * POINT_HANDLE_RADIUS_PT),
+  bend: centerSize(2 * POINT_HANDLE_RADIUS_PT),
+  edgeEnd: {
+    ...centerSize(2 * POINT_HANDLE_RADIUS_PT + 2),
+    borderColor: colors.surface,
+    backgroundColor: colors.selection,
+  },
+  midpoint: {
+    ...centerSize(2 * POINT_HANDLE_RADIUS_PT - 3),
+    borderWidth: 1.5,
+    backgroundColor: colors.selectionContainer,
+  },
+  divider: centerSize(32, 10),
+  connect: { ...centerSize(2 * CONNECT_HANDLE_RADIUS_PT), borderWidth: 0, backgroundColor: colors.selection },
+}));
