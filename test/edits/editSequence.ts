@@ -1,12 +1,13 @@
 import type { DmnDocument } from '@terrace/dmn';
 
 import { DIAGRAM_EDITS } from './diagramEdits';
+import { LOGIC_EDITS } from './logicEdits';
 import { PROPERTY_EDITS } from './propertyEdits';
 import { createRandom } from './random';
 import type { RandomEdits } from './randomEdit';
 
 /** Every operation that the seeded sequences apply. */
-export const RANDOM_EDITS: RandomEdits = { ...DIAGRAM_EDITS, ...PROPERTY_EDITS };
+export const RANDOM_EDITS: RandomEdits = { ...DIAGRAM_EDITS, ...PROPERTY_EDITS, ...LOGIC_EDITS };
 
 export interface EditStep {
   readonly editName: string;

@@ -1,9 +1,10 @@
-import type { XmlElement } from '@terrace/xml';
+import { getAttribute, type XmlElement } from '@terrace/xml';
 
 import type { DmnDocument } from '../document/DmnDocument';
 import { ENTRY_NAMES } from '../logic/operations/ruleNodes';
 import { COLUMN_KINDS } from '../logic/tableCells';
-import { findElement } from '../model/queries';
+import { getModelIndex } from '../model/modelIndex';
+import type { DmnElement } from '../model/types';
 import { findDuplicateIdPaths } from './idUsage';
 import { describeSubject } from './problemSubject';
 import type { DuplicateIdProblem } from './types';
@@ -54,11 +55,22 @@ function findCell(path: NodePath): Pick<DuplicateIdProblem, 'tableKey' | 'cell'>
   return { tableKey: path[ruleDepth - 1]?.key, cell: { ruleIndex, kind, columnIndex } };
 }
 
+/** Returns the element that contains the node, or that its shape or edge draws. */
+function findOwner(document: DmnDocument, path: NodePath): DmnElement | undefined {
+  const { elementsByKey, connectionsByKey, resolver } = getModelIndex(document);
+  const [drawnId] = path.flatMap((node) => getAttribute(node, 'dmnElementRef') ?? []);
+  const key =
+    drawnId === undefined
+      ? path[1]?.key
+      : (resolver.elementIds.firstKeys.get(drawnId) ?? resolver.connectionIds.firstKeys.get(drawnId));
+  return key === undefined ? undefined : elementsByKey.get(connectionsByKey.get(key)?.targetKey ?? key);
+}
+
 /** Reports each repeated ID once, at its second use, because references resolve to the first. */
 export function checkDuplicateIds(document: DmnDocument): DuplicateIdProblem[] {
   return Array.from(findDuplicateIdPaths(document), ([duplicateId, paths]) => {
     const [firstPath = [], secondPath = []] = paths.sort(comparePaths);
-    const owner = [secondPath, firstPath].map((path) => path[1] && findElement(document, path[1].key)).find(Boolean);
+    const owner = findOwner(document, secondPath) ?? findOwner(document, firstPath);
     return { duplicateId, paths, secondPath, owner };
   })
     .sort((first, second) => comparePaths(first.secondPath, second.secondPath))

@@ -38,7 +38,8 @@ function projectUnknownExpression(node: XmlElement): UnknownExpression {
 export const projectExpression: (node: XmlElement) => Expression = memoizeByElement((node): Expression => {
   const base = { key: node.key, typeRef: getAttribute(node, 'typeRef') };
   const projectPart = (localName: string): Expression | undefined => projectChildExpression(findChild(node, localName));
-  switch (node.localName) {
+  const name = node.localName === 'iterator' ? getAttribute(node, 'iteratorType') : node.localName;
+  switch (name) {
     case 'decisionTable':
       return projectDecisionTable(node);
     case 'literalExpression':
@@ -90,10 +91,10 @@ export const projectExpression: (node: XmlElement) => Expression = memoizeByElem
     case 'some':
       return {
         ...base,
-        kind: node.localName,
+        kind: name,
         variableName: getAttribute(node, 'iteratorVariable') ?? '',
         collection: projectPart('in'),
-        body: projectPart(node.localName === 'for' ? 'return' : 'satisfies'),
+        body: projectPart('return') ?? projectPart('satisfies'),
       };
     default:
       return projectUnknownExpression(node);

@@ -74,6 +74,12 @@ it.each([
   expect(projectLogic(logic)).toMatchObject({ kind, ...expectedFields });
 });
 
+it('projects the iterator that Trisotech writes into DMN 1.3', () => {
+  const logic = `<t:iterator xmlns:t="https://www.trisotech.com/spec/DMN/20191111/EXT/" iteratorType="some"><t:return>${literal('x')}</t:return></t:iterator>`;
+
+  expect(projectLogic(logic)).toMatchObject({ kind: 'some', body: { text: 'x' } });
+});
+
 it('projects the parameters and the editable body of a BKM', () => {
   const document = parseModelBody(
     `<businessKnowledgeModel id="b"><encapsulatedLogic><formalParameter name="p" typeRef="number"/>${literal('p')}</encapsulatedLogic></businessKnowledgeModel>`,

@@ -25,9 +25,12 @@ const NON_EXPRESSION_NAMES = new Set([
   'binding',
 ]);
 
+/** Trisotech wrote the conditional, filter and iterator of DMN 1.4 into DMN 1.3 files, in a namespace of its own. */
+const EXPRESSION_NAMESPACE_PATTERN = /^https?:\/\/www\.(omg\.org|trisotech\.com)\/spec\/DMN\//;
+
 export function listExpressionNodes(parent: XmlElement): XmlElement[] {
   return parent.children.filter(
-    (child) => child.namespace === parent.namespace && !NON_EXPRESSION_NAMES.has(child.localName),
+    ({ localName, namespace }) => !NON_EXPRESSION_NAMES.has(localName) && EXPRESSION_NAMESPACE_PATTERN.test(namespace),
   );
 }
 
@@ -44,9 +47,9 @@ export function canHaveLogic(node: XmlElement): boolean {
 /** Returns the expression of a decision, the body of a BKM, or Signavio's logic in an extension. */
 export function findLogicNode(elementNode: XmlElement): XmlElement | undefined {
   if (!canHaveLogic(elementNode)) return undefined;
-  const parent = elementNode.localName === 'decision' ? elementNode : findChild(elementNode, 'encapsulatedLogic');
+  const parent = findChild(elementNode, 'encapsulatedLogic') ?? elementNode;
   return (
-    (parent && findExpressionNode(parent)) ??
+    findExpressionNode(parent) ??
     findChild(elementNode, 'extensionElements')?.children.find((child) => child.localName === SIGNAVIO_LOGIC_NAME)
   );
 }

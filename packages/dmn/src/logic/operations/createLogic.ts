@@ -12,6 +12,7 @@ import { upsertChild } from '../../document/childElements';
 import type { DmnDocument } from '../../document/DmnDocument';
 import { createId } from '../../document/ids';
 import { insertInSchemaOrder } from '../../document/schemaOrder';
+import { isNcName } from '../../model/xmlNames';
 import { listRequiredVariables } from '../availableNames';
 import { projectVariable } from '../expression';
 import { projectLogic } from '../getLogic';
@@ -25,8 +26,9 @@ interface CreateLogicParameters extends LogicParameters {
   readonly kind: 'decisionTable' | 'literal';
 }
 
-/** Copies a type as written. In DMN 1.1 it is a qualified name, whose prefix may be declared on the variable alone. */
+/** Copies a type as written. In DMN 1.1 it must be a qualified name, and its prefix can be local to the variable. */
 function copyTypeAttributes(document: DmnDocument, { key, typeRef }: Variable): ElementTemplate['attributes'] {
+  if (document.version === '1.1' && !typeRef?.split(':').every(isNcName)) return {};
   if (!typeRef?.includes(':')) return { typeRef };
   const prefix = typeRef.slice(0, typeRef.indexOf(':'));
   const namespace = getElementByKey(document, key).scope.get(prefix);
