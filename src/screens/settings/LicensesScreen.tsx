@@ -54,5 +54,5 @@ export function LicensesScreen(): ReactNode {
 const styles = StyleSheet.create({
   card: { marginTop: SPACING.lg },
   license: { maxWidth: '35%', textAlign: 'right' },
-  text: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  text: { padding: SPACING.lg, paddingTop: SPACING.sm },
 });

@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../theme';
 
 const WIDTH_PT = 264;
 const HEIGHT_PT = 176;
 const GRID_STEP_PT = 16;
+const MAX_SCALE = 1.5;
+/** The window in which the drawing has its own size. */
+const REFERENCE_WINDOW_PT = { width: 350, height: 680 };
 
 function createGridPath(): string {
   const dots = [];
@@ -21,9 +25,11 @@ const GRID_PATH = createGridPath();
 /** A sheet of paper with the beginning of a diagram, whose last decision is yet to be added. */
 export function EmptyIllustration(): ReactNode {
   const { colors } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const scale = Math.min(width / REFERENCE_WINDOW_PT.width, height / REFERENCE_WINDOW_PT.height, MAX_SCALE);
   const inputStyle = { fill: colors.inputDataFill, stroke: colors.inputDataStroke };
   return (
-    <Svg width={WIDTH_PT} height={HEIGHT_PT} aria-hidden>
+    <Svg width={WIDTH_PT * scale} height={HEIGHT_PT * scale} viewBox={`0 0 ${WIDTH_PT} ${HEIGHT_PT}`} aria-hidden>
       <Rect x={14} y={12} width={240} height={152} rx={18} fill={colors.divider} transform="rotate(-4 132 88)" />
       <Rect x={6} y={10} width={252} height={156} rx={18} fill={colors.surface} stroke={colors.divider} />
       <G strokeWidth={1.5} strokeLinecap="round" strokeLinejoin="round">

@@ -39,7 +39,7 @@ it('marks a recent file that has moved', async () => {
 
   await renderApp(services);
 
-  expect(await screen.findByText('Moved or not available')).toBeOnTheScreen();
+  expect(await screen.findByText('Not available')).toBeOnTheScreen();
 });
 
 it('restores unsaved changes', async () => {
