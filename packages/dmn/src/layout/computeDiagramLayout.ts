@@ -37,9 +37,9 @@ const INITIAL_SIZES: Readonly<Record<ElementKind, Size>> = {
 /** Lays out a diagram from left to right by requirement depth. Returns all shapes and edges, in the given order. */
 export function computeDiagramLayout({ shapes, edges }: DiagramLayoutParameters): GeometryChange {
   const nesting = nestShapes(shapes);
-  const nodesByKey = createGraphNodes(shapes, nesting);
   const nestedShapes = new Set([...nesting.values()].flat(2));
   const edgesByKey = new Map(edges.map((edge) => [edge.key, edge]));
+  const nodesByKey = createGraphNodes(shapes, nesting, listRequirementNoteKeys(edgesByKey));
   // An association with a requirement is laid out as one with the requirement's owner.
   const getNode = (key: NodeKey): GraphNode => getRequired(nodesByKey, edgesByKey.get(key)?.targetShapeKey ?? key);
   const graphEdges = new Map<NodeKey, GraphEdge>(
@@ -65,11 +65,25 @@ export function computeDiagramLayout({ shapes, edges }: DiagramLayoutParameters)
   };
 }
 
-function createGraphNodes(shapes: readonly LayoutShape[], nesting: Nesting): Map<NodeKey, GraphNode> {
+/** Returns the shapes that are associated with a requirement. They belong beside it, not above its owner. */
+function listRequirementNoteKeys(edgesByKey: ReadonlyMap<NodeKey, LayoutEdge>): Set<NodeKey> {
+  const keys = new Set<NodeKey>();
+  for (const { sourceShapeKey, targetShapeKey } of edgesByKey.values()) {
+    if (edgesByKey.has(sourceShapeKey)) keys.add(targetShapeKey);
+    if (edgesByKey.has(targetShapeKey)) keys.add(sourceShapeKey);
+  }
+  return keys;
+}
+
+function createGraphNodes(
+  shapes: readonly LayoutShape[],
+  nesting: Nesting,
+  requirementNoteKeys: ReadonlySet<NodeKey>,
+): Map<NodeKey, GraphNode> {
   const nodesByKey = new Map<NodeKey, GraphNode>();
   for (const shape of shapes) {
     if (nesting.has(shape)) continue;
-    const isNote = shape.element.kind === 'textAnnotation';
+    const isNote = shape.element.kind === 'textAnnotation' && !requirementNoteKeys.has(shape.key);
     nodesByKey.set(shape.key, { size: getLeafSize(shape), outlineKind: getOutlineKind(shape.element), isNote });
   }
   for (const [{ key, element }, compartments] of nesting) {

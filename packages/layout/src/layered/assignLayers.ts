@@ -1,61 +1,70 @@
 import { getRequired } from '../lookup';
-import { isCluster, type Component, type TreeNode } from './components';
-import { minimizeEdgeLengths, type FlowNode } from './minimizeEdgeLengths';
+import { isCluster, type Component, type Link, type TreeNode } from './components';
+import { addFlowEdge, createFlowNode, minimizeEdgeLengths, type FlowNode } from './minimizeEdgeLengths';
 
-interface RankedNode extends FlowNode {
+/** Making a cluster one layer narrower is worth making this many edges one layer longer. */
+const CLUSTER_WIDTH_WEIGHT = 2;
+
+interface RankedNode {
   readonly treeNode: TreeNode;
+  readonly flowNode: FlowNode;
   /** The targets of directed edges, cycles included. */
   readonly targets: RankedNode[];
   orderIndex: number;
 }
 
+/** The leaves in each tree node. A leaf contains itself. */
+type LeafIndex = ReadonlyMap<TreeNode, readonly RankedNode[]>;
+
 /**
  * Sets the layer range of every tree node. Linked nodes get different layers, and the source of a directed edge gets
  * the earlier one unless the edge closes a cycle.
  */
-export function assignLayers(component: Component): void {
-  const nodes = createAcyclicGraph(component);
-  minimizeEdgeLengths(nodes);
-  gatherUnlinkedLeaves(nodes);
+export function assignLayers({ treeNodes, links }: Component): void {
+  const clusters = treeNodes.filter(isCluster);
+  const nodes = treeNodes
+    .filter((treeNode) => !isCluster(treeNode))
+    .map((treeNode): RankedNode => ({ treeNode, flowNode: createFlowNode(), targets: [], orderIndex: 0 }));
+  const leafIndex = indexLeaves(treeNodes, nodes);
+  const sortedNodes = addLinkEdges(nodes, links, leafIndex);
+  const sides = clusters.map((cluster) => addClusterSides(getRequired(leafIndex, cluster)));
+  minimizeEdgeLengths([
+    ...sides.map(({ left }) => left),
+    ...sortedNodes.map(({ flowNode }) => flowNode),
+    ...sides.map(({ right }) => right),
+  ]);
 
-  const ranks = [...new Set(nodes.map((node) => node.rank))].sort((first, second) => first - second);
+  const ranks = [...new Set(nodes.map(({ flowNode }) => flowNode.rank))].sort((first, second) => first - second);
   const layerIndexes = new Map(ranks.map((rank, layerIndex) => [rank, layerIndex]));
-  for (const { treeNode, rank } of nodes) {
-    treeNode.firstLayerIndex = treeNode.lastLayerIndex = getRequired(layerIndexes, rank);
+  for (const { treeNode, flowNode } of nodes) {
+    treeNode.firstLayerIndex = treeNode.lastLayerIndex = getRequired(layerIndexes, flowNode.rank);
   }
-  for (const cluster of component.treeNodes.filter(isCluster).reverse()) {
+  for (const cluster of clusters.reverse()) {
     cluster.firstLayerIndex = cluster.children.reduce((min, child) => Math.min(min, child.firstLayerIndex), Infinity);
     cluster.lastLayerIndex = cluster.children.reduce((max, child) => Math.max(max, child.lastLayerIndex), 0);
   }
 }
 
-/** Returns the leaves in topological order. An edge of a cluster counts as an edge of each leaf in it. */
-function createAcyclicGraph({ treeNodes, links }: Component): RankedNode[] {
-  const nodes: RankedNode[] = [];
-  const leavesByTreeNode = new Map<TreeNode, RankedNode[]>(treeNodes.map((treeNode) => [treeNode, []]));
-  for (const treeNode of treeNodes) {
-    if (isCluster(treeNode)) continue;
-    const node: RankedNode = {
-      treeNode,
-      targets: [],
-      orderIndex: 0,
-      inEdges: [],
-      outEdges: [],
-      rank: 0,
-      excess: 0,
-      searchRound: 0,
-    };
-    nodes.push(node);
-    for (let ancestor: TreeNode | undefined = treeNode; ancestor; ancestor = ancestor.parent) {
-      getRequired(leavesByTreeNode, ancestor).push(node);
+function indexLeaves(treeNodes: readonly TreeNode[], nodes: readonly RankedNode[]): LeafIndex {
+  const leafIndex = new Map<TreeNode, RankedNode[]>(treeNodes.map((treeNode) => [treeNode, []]));
+  for (const node of nodes) {
+    for (let ancestor: TreeNode | undefined = node.treeNode; ancestor; ancestor = ancestor.parent) {
+      getRequired(leafIndex, ancestor).push(node);
     }
   }
+  return leafIndex;
+}
 
+/**
+ * Adds a flow edge for each link, oriented along a topological order, and returns the nodes in that order. A link of
+ * a cluster counts as a link of each leaf in it.
+ */
+function addLinkEdges(nodes: readonly RankedNode[], links: readonly Link[], leafIndex: LeafIndex): RankedNode[] {
   const pairs: { source: RankedNode; target: RankedNode }[] = [];
   for (const link of links) {
     if (isAncestor(link.source, link.target) || isAncestor(link.target, link.source)) continue;
-    for (const source of getRequired(leavesByTreeNode, link.source)) {
-      for (const target of getRequired(leavesByTreeNode, link.target)) {
+    for (const source of getRequired(leafIndex, link.source)) {
+      for (const target of getRequired(leafIndex, link.target)) {
         pairs.push({ source, target });
         if (link.edge.isDirected) source.targets.push(target);
       }
@@ -65,12 +74,22 @@ function createAcyclicGraph({ treeNodes, links }: Component): RankedNode[] {
   const sortedNodes = sortTopologically(nodes);
   sortedNodes.forEach((node, index) => (node.orderIndex = index));
   for (const { source, target } of pairs) {
-    const edge =
-      source.orderIndex < target.orderIndex ? { source, target, flow: 0 } : { source: target, target: source, flow: 0 };
-    edge.source.outEdges.push(edge);
-    edge.target.inEdges.push(edge);
+    if (source.orderIndex < target.orderIndex) addFlowEdge(source.flowNode, target.flowNode, 1, 1);
+    else addFlowEdge(target.flowNode, source.flowNode, 1, 1);
   }
   return sortedNodes;
+}
+
+/** Adds two flow nodes that enclose the leaves of a cluster and pull towards each other. */
+function addClusterSides(leaves: readonly RankedNode[]): { left: FlowNode; right: FlowNode } {
+  const left = createFlowNode();
+  const right = createFlowNode();
+  addFlowEdge(left, right, 0, CLUSTER_WIDTH_WEIGHT);
+  for (const { flowNode } of leaves) {
+    addFlowEdge(left, flowNode, 0, 0);
+    addFlowEdge(flowNode, right, 0, 0);
+  }
+  return { left, right };
 }
 
 function isAncestor(candidate: TreeNode, treeNode: TreeNode): boolean {
@@ -99,16 +118,4 @@ function sortTopologically(nodes: readonly RankedNode[]): RankedNode[] {
     }
   }
   return postorder.reverse();
-}
-
-/** Moves each leaf without edges to the first layer of its linked siblings, so that it does not widen its cluster. */
-function gatherUnlinkedLeaves(nodes: readonly RankedNode[]): void {
-  const isLinked = ({ inEdges, outEdges }: RankedNode): boolean => inEdges.length + outEdges.length > 0;
-  const firstRanks = new Map<TreeNode | undefined, number>();
-  for (const { treeNode, rank } of nodes.filter(isLinked)) {
-    firstRanks.set(treeNode.parent, Math.min(rank, firstRanks.get(treeNode.parent) ?? rank));
-  }
-  for (const node of nodes) {
-    if (!isLinked(node)) node.rank = firstRanks.get(node.treeNode.parent) ?? 0;
-  }
 }

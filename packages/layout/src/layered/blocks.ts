@@ -1,5 +1,6 @@
 import { getItem } from '../lookup';
-import { isBorder, type Layer, type Vertex, type VertexKind } from './layeredGraph';
+import { findAlignedPredecessors } from './findAlignedPredecessors';
+import type { Layer, Vertex, VertexKind } from './layeredGraph';
 import { VERTEX_MARGINS_PT } from './spacing';
 
 /** The weight of a block without edges. */
@@ -84,32 +85,6 @@ function createBlock(kind: VertexKind): Block {
     targetY: 0,
     unsortedAboveCount: 0,
   };
-}
-
-/** Returns, for each vertex of the layer, the predecessor whose block it continues. */
-function findAlignedPredecessors({ vertices }: Layer): (Vertex | undefined)[] {
-  const candidates = vertices.map(findChainPredecessor);
-  // Borders must be straight, so other chains end where they would cross one.
-  let borderPosition = Infinity;
-  for (let position = vertices.length - 1; position >= 0; position--) {
-    const candidate = candidates[position];
-    if (!candidate) continue;
-    if (isBorder(candidate)) borderPosition = candidate.position;
-    else if (candidate.position > borderPosition) candidates[position] = undefined;
-  }
-  let lastPosition = -1;
-  return candidates.map((candidate) => {
-    if (!candidate || candidate.position < lastPosition) return undefined;
-    lastPosition = candidate.position;
-    return candidate;
-  });
-}
-
-function findChainPredecessor(vertex: Vertex): Vertex | undefined {
-  if (isBorder(vertex)) return vertex.previousBorder;
-  const predecessor = vertex.predecessors[0];
-  if (!predecessor || isBorder(predecessor)) return undefined;
-  return vertex.predecessors.length === 1 && predecessor.successors.length === 1 ? predecessor : undefined;
 }
 
 function addNeighbors(vertex: Vertex, block: Block, previousBlocks: readonly Block[]): void {

@@ -1,20 +1,10 @@
 import { getItem } from '../lookup';
-import { minimizeEdgeLengths, type FlowNode } from './minimizeEdgeLengths';
+import { addFlowEdge, createFlowNode, minimizeEdgeLengths } from './minimizeEdgeLengths';
 
 /** `edges` are pairs of node indexes, each from a lower to a higher one. */
 function computeRanks(nodeCount: number, edges: [number, number][]): number[] {
-  const nodes = Array.from({ length: nodeCount }, (): FlowNode => ({
-    inEdges: [],
-    outEdges: [],
-    rank: 0,
-    excess: 0,
-    searchRound: 0,
-  }));
-  for (const [sourceIndex, targetIndex] of edges) {
-    const edge = { source: getItem(nodes, sourceIndex), target: getItem(nodes, targetIndex), flow: 0 };
-    edge.source.outEdges.push(edge);
-    edge.target.inEdges.push(edge);
-  }
+  const nodes = Array.from({ length: nodeCount }, createFlowNode);
+  for (const [source, target] of edges) addFlowEdge(getItem(nodes, source), getItem(nodes, target), 1, 1);
   minimizeEdgeLengths(nodes);
   return nodes.map(({ rank }) => rank);
 }

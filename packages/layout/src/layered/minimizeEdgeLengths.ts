@@ -11,9 +11,10 @@ export interface FlowNode {
   searchRound: number;
 }
 
-export interface FlowEdge {
+interface FlowEdge {
   readonly source: FlowNode;
   readonly target: FlowNode;
+  readonly minLength: number;
   flow: number;
 }
 
@@ -25,21 +26,33 @@ interface SearchStep {
   demand: number;
 }
 
+export function createFlowNode(): FlowNode {
+  return { inEdges: [], outEdges: [], rank: 0, excess: 0, searchRound: 0 };
+}
+
+/** Requires `target` to be at least `minLength` ranks after `source`. Each rank between them costs `weight`. */
+export function addFlowEdge(source: FlowNode, target: FlowNode, minLength: number, weight: number): void {
+  const edge = { source, target, minLength, flow: 0 };
+  source.outEdges.push(edge);
+  target.inEdges.push(edge);
+  source.excess += weight;
+  target.excess -= weight;
+}
+
 /**
- * Sets the ranks so that each target comes after its source and the edges are as short in total as possible.
+ * Sets the ranks so that every edge has its minimum length and the weighted total length is as small as possible.
  * `sortedNodes` must be in topological order.
  *
  * This is the dual of a minimum-cost flow, solved by the primal-dual method: a node with more outgoing than incoming
- * edges sends flow along edges of length 1, and the nodes from which the flow cannot drain move right together.
+ * weight sends flow along edges without slack, and the nodes from which the flow cannot drain move right together.
  */
 export function minimizeEdgeLengths(sortedNodes: readonly FlowNode[]): void {
   for (const node of sortedNodes) {
-    node.rank = node.inEdges.reduce((rank, { source }) => Math.max(rank, source.rank + 1), 0);
-    node.excess = node.outEdges.length - node.inEdges.length;
+    node.rank = node.inEdges.reduce((rank, { source, minLength }) => Math.max(rank, source.rank + minLength), 0);
   }
   let senders = sortedNodes.filter(({ excess }) => excess > 0).reverse();
   for (const node of senders) {
-    node.rank = node.outEdges.reduce((rank, { target }) => Math.min(rank, target.rank - 1), Infinity);
+    node.rank += node.outEdges.reduce((slack, edge) => Math.min(slack, getSlack(edge)), Infinity);
   }
 
   for (let round = 1; round <= MAX_ROUND_COUNT && senders.length > 0; round++) {
@@ -50,7 +63,7 @@ export function minimizeEdgeLengths(sortedNodes: readonly FlowNode[]): void {
   }
 }
 
-/** Searches breadth-first along edges of length 1, and against edges that carry flow. */
+/** Searches breadth-first along edges without slack, and against edges that carry flow. */
 function searchResidualGraph(senders: readonly FlowNode[], round: number): SearchStep[] {
   const steps: SearchStep[] = [];
   const visitNode = (node: FlowNode, arrival: SearchStep['arrival']): void => {
@@ -95,6 +108,6 @@ function moveRight(steps: readonly SearchStep[], round: number): void {
   for (const { node } of steps) node.rank += distance;
 }
 
-function getSlack({ source, target }: FlowEdge): number {
-  return target.rank - source.rank - 1;
+function getSlack({ source, target, minLength }: FlowEdge): number {
+  return target.rank - source.rank - minLength;
 }
