@@ -1,4 +1,4 @@
-import { navigateTo } from '../navigation/navigation';
+import { navigateBack, navigateTo } from '../navigation/navigation';
 import { DOCUMENT_ROUTES } from '../navigation/routes';
 import { requestPrint } from '../screens/export/exportStore';
 import { copySource } from '../screens/xml/copySource';
@@ -68,6 +68,16 @@ export const printCommand: Command = {
   },
 };
 
+export const backToModelCommand: Command = {
+  id: 'view.backToModel',
+  labelKey: 'review.problems.backToModel',
+  icon: 'arrow-left',
+  group: 'view',
+  routes: ['Problems', 'Find', 'Xml', 'Export'],
+  shortcut: 'Escape',
+  executeCommand: navigateBack,
+};
+
 export const REVIEW_COMMANDS: readonly Command[] = [
   exportCommand,
   printCommand,
@@ -75,4 +85,5 @@ export const REVIEW_COMMANDS: readonly Command[] = [
   copyXmlCommand,
   showProblemsCommand,
   showXmlCommand,
+  backToModelCommand,
 ];

@@ -1,7 +1,8 @@
 import type { Problem } from '@terrace/dmn';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { backToModelCommand } from '../../commands/reviewCommands';
+import { CommandButton } from '../../components/CommandButton';
 import { EmptyState } from '../../components/EmptyState';
 import { GroupedList } from '../../components/GroupedList';
 import { IconBadge } from '../../components/IconBadge';
@@ -9,7 +10,6 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useProblems } from '../../hooks/useProblems';
 import { useProblemSummary } from '../../hooks/useProblemSummary';
-import { navigateBack } from '../../navigation/navigation';
 import { ProblemRow } from './ProblemRow';
 
 const SEVERITIES = ['error', 'warning'] as const;
@@ -41,7 +41,7 @@ export function ProblemsScreen(): ReactNode {
           title={t('review.problems.none')}
           message={t('review.problems.noneDetail')}
         >
-          <Button variant="secondary" label={t('review.problems.backToModel')} onPress={navigateBack} />
+          <CommandButton variant="secondary" command={backToModelCommand} />
         </EmptyState>
       )}
     </Screen>
