@@ -8,13 +8,17 @@ import { IconBadge } from '../../components/IconBadge';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
+import { useKeyPresses } from '../../hooks/useKeyPresses';
+import { navigateBack } from '../../navigation/navigation';
+import type { ScreenProps } from '../../navigation/routes';
 import { useDocumentStore } from '../../store/documentStore';
+import { useOverlayStore } from '../../store/overlayStore';
 import { CONTENT_MAX_WIDTH_PT, SPACING } from '../../theme';
 import { setQuery, useQuery } from './findStore';
 import { SearchResults } from './SearchResults';
 import { revealMatch } from './searchRows';
 
-export function FindScreen(): ReactNode {
+export function FindScreen({ navigation }: ScreenProps<'Find'>): ReactNode {
   const { t } = useTranslation();
   const document = useDocumentStore((state) => state.document);
   const query = useQuery();
@@ -24,6 +28,13 @@ export function FindScreen(): ReactNode {
     () => (document && searchedQuery !== '' ? searchDocument(document, searchedQuery) : null),
     [document, searchedQuery],
   );
+
+  // Shortcuts leave Escape to a focused text field, and here the field nearly always has the focus.
+  useKeyPresses(({ key }) => {
+    const isClosing = key === 'Escape' && navigation.isFocused() && useOverlayStore.getState().modalCount === 0;
+    if (isClosing) navigateBack();
+    return isClosing;
+  });
 
   const revealFirstMatch = (): void => {
     const group = document && query.trim() !== '' ? searchDocument(document, query.trim()).groups[0] : undefined;

@@ -14,6 +14,11 @@ import { getOpenModelText } from '../../../test/support/renderApp';
 import { getCurrentRoute, listSelectedNames, renderReviewScreen } from '../../../test/support/reviewScreens';
 import { useDocumentStore } from '../../store/documentStore';
 
+// Jest's views cannot be measured.
+jest.mock('../../components/showMenuAtView', () => ({
+  showMenuAtView: (_: unknown, menu: unknown) => jest.requireActual('../../store/overlayStore').showMenu(menu),
+}));
+
 const LOGIC_XML = createLiteralXml('1');
 const DANGLING_MODEL_XML = createModelXml(createDecisionXml('A', 'Risk', createRequirementXml('Gone') + LOGIC_XML));
 const SHORT_RULE_MODEL_XML = createModelXml(
