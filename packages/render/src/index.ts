@@ -8,7 +8,7 @@ export { createEdgeItem, createShapeItem } from './scene/sceneItems';
 export { parseThumbnail, serializeThumbnail } from './scene/thumbnail';
 export type * from './scene/types';
 export { getPictureBounds, renderSvg, type SvgFonts, type SvgOptions } from './svg/renderSvg';
-export type { FontRole } from './text/measureText';
+export { measureText, type FontRole } from './text/measureText';
 export { COLUMN_WIDTH_EM, listSourceRows, type SourceRow } from './source/sourceRows';
 export { createXmlHighlighter, type XmlHighlighter, type XmlTokenKind } from './source/xmlHighlighter';
 export { PRINT_PAGE } from './print/pageMetrics';

@@ -1,0 +1,70 @@
+import type { Point, Size } from '@terrace/layout';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { openLogic } from '../../commands/diagram/editCommands';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useServices } from '../../hooks/useServices';
+import { DiagramCanvas } from './canvas/DiagramCanvas';
+import type { Insets } from './canvas/viewport/viewport';
+import { DOCKED_SHEET_WIDTH_PT, PanelSheet } from './panels/PanelSheet';
+import { selectOpenSheet, usePanelStore } from './panels/panelStore';
+import { CanvasControls, CONTROLS_MARGIN_PT, hasSingleControlRow } from './toolbars/CanvasControls';
+import { showContextMenu } from './toolbars/editorMenus';
+import { PILL_HEIGHT_PT } from './toolbars/Pills';
+import { TOOLBAR_HEIGHT_PT } from './toolbars/Toolbar';
+import { useDiagramKeys } from './useDiagramKeys';
+
+const DOCKING_MIN_WIDTH_PT = 560;
+
+function isLandscapePhone({ width, height }: Size): boolean {
+  return width > height && width >= DOCKING_MIN_WIDTH_PT;
+}
+
+/** The canvas with whatever floats above it: the controls, or on a phone the open sheet. */
+export function CanvasArea(): ReactNode {
+  const services = useServices();
+  const windowSize = useWindowDimensions();
+  const isWide = useIsWideLayout();
+  const safeAreaBottom = useSafeAreaInsets().bottom;
+  const sheet = usePanelStore(selectOpenSheet);
+  const canvasRef = useRef<View>(null);
+  const [canvasWidth, setCanvasWidth] = useState(windowSize.width);
+  const [sheetHeight, setSheetHeight] = useState(0);
+  useDiagramKeys(canvasRef);
+
+  const isDocked = isLandscapePhone(windowSize);
+  const hasTopControls = !hasSingleControlRow(isWide, canvasWidth);
+  const insets = useMemo((): Insets => {
+    if (sheet !== undefined) {
+      return { top: 0, right: isDocked ? DOCKED_SHEET_WIDTH_PT : 0, bottom: isDocked ? 0 : sheetHeight, left: 0 };
+    }
+    // In landscape the pills lie in the corners, and the little height goes to the diagram.
+    const top = hasTopControls && (isWide || !isDocked) ? CONTROLS_MARGIN_PT + PILL_HEIGHT_PT : 0;
+    return { top, right: 0, bottom: safeAreaBottom + CONTROLS_MARGIN_PT + TOOLBAR_HEIGHT_PT, left: 0 };
+  }, [sheet, sheetHeight, isDocked, isWide, hasTopControls, safeAreaBottom]);
+  const handleContextMenu = useCallback((windowPoint: Point) => showContextMenu(services, windowPoint), [services]);
+
+  return (
+    <View style={styles.area} onLayout={(event) => setCanvasWidth(event.nativeEvent.layout.width)}>
+      <View ref={canvasRef} tabIndex={-1} style={styles.canvas}>
+        <DiagramCanvas
+          insets={insets}
+          hidesHandles={sheet !== undefined}
+          onOpenLogic={openLogic}
+          onContextMenu={handleContextMenu}
+        />
+      </View>
+      {sheet === undefined ? (
+        <CanvasControls canvasWidth={canvasWidth} />
+      ) : (
+        <PanelSheet key={sheet} panel={sheet} isDocked={isDocked} onHeightChange={setSheetHeight} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1, overflow: 'hidden' },
+  canvas: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
+});

@@ -1,0 +1,39 @@
+import { ELEMENT_KINDS, type DmnElement } from '@terrace/dmn';
+import { i18n } from '../../i18n';
+import { abbreviateName } from './canvas/abbreviateName';
+
+const NUMBER_WIDTH = 8;
+
+const sortNamesByElement = new WeakMap<DmnElement, string>();
+
+/** Returns the name of an element on one line, for lists and messages. */
+export function getElementLabel({ name }: Pick<DmnElement, 'name'>): string {
+  return abbreviateName(name) || i18n.t('common.unnamed');
+}
+
+/** Returns the name and the kind, as a screen reader announces an element. */
+export function describeElement(element: DmnElement): string {
+  const kind = i18n.t(`common.elementKinds.${element.kind}`);
+  return i18n.t('editor.nameWithKind', { name: getElementLabel(element), kind });
+}
+
+/** Puts an accented letter beside its base letter, and "Rule 2" before "Rule 10". */
+function getSortName(element: DmnElement): string {
+  const sortName =
+    sortNamesByElement.get(element) ??
+    element.name
+      .trim()
+      .toLowerCase()
+      .normalize('NFD')
+      .replace(/\d+/g, (digits) => digits.padStart(NUMBER_WIDTH, '0'));
+  sortNamesByElement.set(element, sortName);
+  return sortName;
+}
+
+/** Sorts by kind, then by name. Compares plain strings, because a collator is slow on Hermes. */
+export function sortElements<Element extends DmnElement>(elements: readonly Element[]): Element[] {
+  return elements
+    .map((element) => ({ element, sortKey: `${ELEMENT_KINDS.indexOf(element.kind)}${getSortName(element)}` }))
+    .sort((first, second) => Number(first.sortKey > second.sortKey) - Number(first.sortKey < second.sortKey))
+    .map(({ element }) => element);
+}

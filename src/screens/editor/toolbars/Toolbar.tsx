@@ -1,0 +1,99 @@
+import { measureText } from '@terrace/render';
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { showMenuAtView } from '../../../components/showMenuAtView';
+import { Touchable } from '../../../components/Touchable';
+import { useCommand } from '../../../hooks/useCommand';
+import { useServices } from '../../../hooks/useServices';
+import { commitPendingInput } from '../../../store/documentStore';
+import { BAR_MAX_FONT_SCALE, createThemedStyles, RADIUS, SPACING, TEXT_STYLES, TOUCH_TARGET_PT } from '../../../theme';
+import { fitToolbarItems } from './fitToolbarItems';
+import type { ToolbarItem } from './toolbarItems';
+
+export const TOOLBAR_HEIGHT_PT = 60;
+
+const LABEL_PADDING_PT = 4;
+/** The bar's padding and border on both sides. */
+const FRAME_WIDTH_PT = 2 * (SPACING.xs + 1);
+
+function ToolbarButton({ item, baseWidth }: { readonly item: ToolbarItem; readonly baseWidth: number }): ReactNode {
+  const styles = useStyles();
+  const services = useServices();
+  const viewRef = useRef<View>(null);
+  const { shortLabel, isEnabled, isActive, onPress } = useCommand(item);
+  const color = isActive ? 'onPrimaryContainer' : item.isEmphasized ? 'primary' : 'text';
+
+  function activateItem(): void {
+    commitPendingInput();
+    const menu = item.createMenu?.(services);
+    if (menu) {
+      showMenuAtView(viewRef.current, menu);
+    } else {
+      onPress();
+    }
+  }
+
+  return (
+    <Touchable
+      ref={viewRef}
+      label={shortLabel}
+      accessibilityState={{ selected: isActive }}
+      disabled={!isEnabled}
+      onPress={activateItem}
+      style={[styles.button, { width: baseWidth }, isActive && styles.activeButton]}
+    >
+      <Icon name={item.icon} color={color} />
+      <AppText variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        {shortLabel}
+      </AppText>
+    </Touchable>
+  );
+}
+
+interface ToolbarProps {
+  readonly items: readonly ToolbarItem[];
+  readonly width: number;
+}
+
+/** A floating bar of labelled buttons. They share its width equally where their labels allow that. */
+export function Toolbar({ items, width }: ToolbarProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const fontSize = TEXT_STYLES.label.fontSize * Math.min(useWindowDimensions().fontScale, BAR_MAX_FONT_SCALE);
+  const getItemWidth = ({ shortLabelKey, labelKey }: ToolbarItem): number => {
+    const labelWidth = measureText(t(shortLabelKey ?? labelKey), 'semibold') * fontSize;
+    return Math.max(TOUCH_TARGET_PT, Math.ceil(labelWidth) + 2 * LABEL_PADDING_PT);
+  };
+  const availableWidth = width - FRAME_WIDTH_PT;
+  const visibleItems = fitToolbarItems(items, { availableWidth, getItemWidth });
+  const hasEqualWidths = visibleItems.every((item) => getItemWidth(item) <= availableWidth / visibleItems.length);
+  return (
+    <View role="toolbar" aria-label={t('editor.toolbar.title')} style={[styles.bar, { width }]}>
+      {visibleItems.map((item) => (
+        <ToolbarButton key={item.id} item={item} baseWidth={hasEqualWidths ? 0 : getItemWidth(item)} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, floatingSurface }) => ({
+  bar: {
+    ...floatingSurface,
+    flexDirection: 'row',
+    height: TOOLBAR_HEIGHT_PT,
+    padding: SPACING.xs,
+    borderRadius: RADIUS.bar,
+  },
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: RADIUS.bar - SPACING.xs,
+  },
+  activeButton: { backgroundColor: colors.primaryContainer },
+}));

@@ -1,0 +1,105 @@
+import type { Point } from '@terrace/layout';
+import type { Services } from '@terrace/services';
+import { View } from 'react-native';
+import { isCommandEnabled, type Command } from '../../../commands/command';
+import { createMenuItem, createMenuSections } from '../../../commands/commandMenu';
+import {
+  arrangeCommand,
+  autoLayoutCommand,
+  SERVICE_COMMANDS,
+  straightenCommand,
+} from '../../../commands/diagram/arrangeCommands';
+import { copyCommand, cutCommand, pasteClipboard, pasteCommand } from '../../../commands/diagram/clipboardCommands';
+import { connectToCommand, quickCreateCommand } from '../../../commands/diagram/connectCommands';
+import {
+  addToDiagramCommand,
+  deleteCommand,
+  duplicateCommand,
+  openLogicCommand,
+  removeFromDiagramCommand,
+  renameCommand,
+} from '../../../commands/diagram/editCommands';
+import { selectAllCommand, selectSeveralCommand } from '../../../commands/diagram/selectionCommands';
+import { CONNECTION_TOOL_ENTRIES, connectToolCommand } from '../../../commands/diagram/toolCommands';
+import {
+  fitToViewCommand,
+  modelPropertiesCommand,
+  togglePropertiesCommand,
+} from '../../../commands/diagram/viewCommands';
+import { Icon } from '../../../components/Icon';
+import { ConnectionGlyph } from '../../../components/scene/ConnectionGlyph';
+import { i18n } from '../../../i18n';
+import { showMenu, type MenuRequest } from '../../../store/overlayStore';
+import { convertWindowPoint } from '../canvas/viewport/viewportStore';
+import { getElementLabel } from '../elementLabels';
+import { isPanelOpen } from '../panels/panelStore';
+import { countSelectedItems, findSoleElement, getResolvedSelection } from '../selection';
+
+const GLYPH_WIDTH_PT = 32;
+
+/** The pane toggle, as one of the selection's actions. */
+export const PROPERTIES_ACTION: Command = { ...togglePropertiesCommand, icon: 'tune-variant', isActive: undefined };
+
+/** Creates a menu of the commands that apply at this moment. */
+function createContextualMenu(title: string, sections: readonly Command[][], services: Services): MenuRequest {
+  const enabledSections = sections.map((commands) => commands.filter(isCommandEnabled));
+  return { title, sections: createMenuSections(enabledSections, services) };
+}
+
+function createCanvasMenu(services: Services, center: Point | undefined): MenuRequest {
+  const pasteHereCommand = { ...pasteCommand, executeCommand: () => pasteClipboard(services, center) };
+  const sections = [
+    [pasteHereCommand],
+    [selectSeveralCommand, selectAllCommand],
+    [autoLayoutCommand, fitToViewCommand, modelPropertiesCommand],
+  ];
+  return createContextualMenu(i18n.t('editor.diagram'), sections, services);
+}
+
+/** Creates the menu of the selection, or of the diagram if nothing is selected. Paste goes to `center`. */
+export function createActionsMenu(services: Services, center?: Point): MenuRequest {
+  const selection = getResolvedSelection();
+  const count = countSelectedItems(selection);
+  if (count === 0) {
+    return createCanvasMenu(services, center);
+  }
+  const element = findSoleElement(selection);
+  const title = element ? getElementLabel(element) : i18n.t('editor.properties.selection', { count });
+  const sections = [
+    [openLogicCommand, renameCommand, ...(isPanelOpen('properties') ? [] : [PROPERTIES_ACTION]), addToDiagramCommand],
+    [connectToCommand, quickCreateCommand, ...SERVICE_COMMANDS, straightenCommand],
+    [cutCommand, copyCommand, duplicateCommand],
+    [...(selection.shapes.length > 1 ? [arrangeCommand] : []), selectSeveralCommand],
+    [removeFromDiagramCommand, deleteCommand],
+  ];
+  return createContextualMenu(title, sections, services);
+}
+
+export function showContextMenu(services: Services, windowPoint: Point): void {
+  const anchor = { ...windowPoint, width: 0, height: 0 };
+  showMenu({ ...createActionsMenu(services, convertWindowPoint(windowPoint)), anchor });
+}
+
+export function createSelectMenu(services: Services): MenuRequest {
+  const sections = createMenuSections([[selectSeveralCommand, selectAllCommand], [pasteCommand]], services);
+  return { title: i18n.t('editor.commands.selectTool'), sections };
+}
+
+export function createConnectMenu(services: Services): MenuRequest {
+  const automaticItem = {
+    ...createMenuItem(connectToolCommand, services),
+    label: i18n.t('editor.connect.automatic'),
+    description: i18n.t('editor.connect.automaticDescription'),
+    icon: (
+      <View style={{ width: GLYPH_WIDTH_PT, alignItems: 'center' }}>
+        <Icon name="auto-fix" color="primary" />
+      </View>
+    ),
+  };
+  const kindItems = CONNECTION_TOOL_ENTRIES.map(({ kind, command }) => ({
+    ...createMenuItem(command, services),
+    description: i18n.t(`editor.connect.descriptions.${kind}`),
+    icon: <ConnectionGlyph kind={kind} width={GLYPH_WIDTH_PT} />,
+  }));
+  return { title: i18n.t('editor.connect.title'), sections: [[automaticItem], kindItems] };
+}
