@@ -14,7 +14,7 @@ const MAX_RECENT_ITEM_COUNT = 10;
 const OPEN_RECENT_COMMAND_ID = 'file.openRecent';
 
 /** A separator precedes each of these commands. */
-export const SECTION_START_IDS: readonly string[] = [];
+export const SECTION_START_IDS: readonly string[] = ['file.quit'];
 
 const TEXT_ACTIONS_BY_SHORTCUT: Record<string, TextAction> = {
   'Mod+Z': 'undo',
