@@ -1,7 +1,6 @@
 import { parseThumbnail } from '@terrace/render';
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon } from '../Icon';
+import { EmptyDiagramView } from './EmptyDiagramView';
 import { OverviewView } from './OverviewView';
 
 interface DiagramThumbnailProps {
@@ -14,13 +13,7 @@ interface DiagramThumbnailProps {
 export function DiagramThumbnail({ thumbnail, width, height }: DiagramThumbnailProps): ReactNode {
   const overview = useMemo(() => parseThumbnail(thumbnail), [thumbnail]);
   if (overview === undefined || overview.paths.length === 0) {
-    return (
-      <View style={[styles.placeholder, { width, height }]}>
-        <Icon name="sitemap-outline" color="outline" />
-      </View>
-    );
+    return <EmptyDiagramView width={width} height={height} />;
   }
   return <OverviewView overview={overview} width={width} height={height} />;
 }
-
-const styles = StyleSheet.create({ placeholder: { alignItems: 'center', justifyContent: 'center' } });

@@ -2,6 +2,7 @@ import type { Diagram, DmnDocument } from '@terrace/dmn';
 import { createCenteredBounds, getCenter } from '@terrace/layout';
 import { createOverview, createScene, getPictureBounds } from '@terrace/render';
 import { memo, type ReactNode } from 'react';
+import { EmptyDiagramView } from '../../components/scene/EmptyDiagramView';
 import { OverviewView } from '../../components/scene/OverviewView';
 import { SceneFrame } from '../../components/scene/SceneFrame';
 import { SceneItemView } from '../../components/scene/SceneItemView';
@@ -19,6 +20,7 @@ interface DiagramPreviewProps {
 
 export const DiagramPreview = memo(function DiagramPreview(props: DiagramPreviewProps): ReactNode {
   const { document, diagram, width, height, maxScale } = props;
+  if (diagram.shapes.length === 0) return <EmptyDiagramView width={width} height={height} />;
   if (diagram.shapes.length > MAX_LABELLED_SHAPE_COUNT) {
     return <OverviewView overview={createOverview(diagram)} width={width} height={height} />;
   }

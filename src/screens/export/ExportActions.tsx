@@ -11,6 +11,9 @@ import { FORMAT_ICONS } from './FormatPicker';
 import type { PngPicture } from './pngPicture';
 import type { ExportStatus } from './useExportJob';
 
+/** A native error can carry a stack trace, which would push the button off the screen. */
+const MAX_CAUSE_LENGTH = 160;
+
 interface ExportActionsProps {
   readonly format: ExportFormat;
   readonly status: ExportStatus;
@@ -54,7 +57,7 @@ function ExportProgress({ format, status, onCancel }: ExportActionsProps): React
 function ExportNotice({ format, status, picture }: ExportActionsProps): ReactNode {
   const { t } = useTranslation();
   if (status.kind === 'failed') {
-    const message = t('export.failedDetail', { cause: status.cause });
+    const message = t('export.failedDetail', { cause: status.cause.slice(0, MAX_CAUSE_LENGTH) });
     return <Banner icon="close-octagon" tone="error" title={t(`export.formats.${format}.failed`)} message={message} />;
   }
   if (status.kind === 'cancelled') return <Banner icon="information-outline" message={t('export.cancelled')} />;

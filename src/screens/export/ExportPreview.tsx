@@ -44,15 +44,16 @@ export function ExportPreview({ source, format, style }: ExportPreviewProps): Re
   const tableCount = listDecisionTables(document).length;
 
   const isPng = format === 'png';
+  const hasPicture = picture.scene.items.length > 0;
   const name = isPng ? picture.fileName : format === 'pdf' ? createFileName(title, 'pdf') : title;
   const details = isPng
-    ? [t('export.pixelSize', { width: picture.widthPx, height: picture.heightPx })]
+    ? [hasPicture ? t('export.pixelSize', { width: picture.widthPx, height: picture.heightPx }) : '']
     : [
         t('export.diagramCount', { count: diagramCount }),
         t('export.tableCount', { count: tableCount }),
         t('export.pageSize'),
       ];
-  const contentSize = isPng && picture.scene.items.length > 0 ? picture.bounds : PAGE_SIZE;
+  const contentSize = isPng && hasPicture ? picture.bounds : PAGE_SIZE;
   const paperSize = area && fitSize(contentSize, { width: area.width, height: area.height - captionHeight });
   const paperStyle = [styles.paper, { backgroundColor: paperTheme.colors.surface }];
 

@@ -1,7 +1,7 @@
 import { parseDocumentText } from '@terrace/dmn';
 import { decodeHTML } from 'entities';
 import fc from 'fast-check';
-import { PRINT_OPTIONS } from '../../../../test/fixtures/printOptions';
+import { PRINT_OPTIONS, renderHtml } from '../../../../test/fixtures/printOptions';
 import {
   createDecisionXml,
   createDiagramsXml,
@@ -12,11 +12,8 @@ import {
 } from '../../../../test/fixtures/reviewModels';
 import { renderPrintHtml } from './renderPrintHtml';
 
-function renderHtml(modelXml: string, options = PRINT_OPTIONS): string {
-  const task = renderPrintHtml(parseDocumentText(modelXml), options);
-  for (let step = task.next(); ; step = task.next()) {
-    if (step.done) return step.value;
-  }
+function printModel(modelXml: string, options = PRINT_OPTIONS): string {
+  return renderHtml(parseDocumentText(modelXml), options);
 }
 
 function createTableModelXml(inputLabels: string[], rules: string[][]): string {
@@ -40,7 +37,7 @@ const listCaptions = (html: string): string[] => listTexts(html, '</h2><p class=
 
 describe('renderPrintHtml', () => {
   it('puts the title and the diagram on the first page, and every table after it', () => {
-    const pages = listPages(renderHtml(THREE_TABLES_MODEL_XML));
+    const pages = listPages(printModel(THREE_TABLES_MODEL_XML));
 
     expect(pages.map((page) => listTexts(page, '<h[12]>'))).toEqual([
       ['Loans', 'Diagram'],
@@ -52,21 +49,21 @@ describe('renderPrintHtml', () => {
     const shape = createShapeXml('A', [0, 0, 160, 80]);
     const modelXml = createModelXml(createDecisionXml('A', 'Risk') + createDiagramsXml({ One: shape, Two: shape }));
 
-    expect(listPages(renderHtml(modelXml)).map((page) => [listTexts(page, '<h2>')[0], page.includes('<svg')])).toEqual([
+    expect(listPages(printModel(modelXml)).map((page) => [listTexts(page, '<h2>')[0], page.includes('<svg')])).toEqual([
       ['One', true],
       ['Two', true],
     ]);
   });
 
   it('prints an empty model on one page', () => {
-    const html = renderHtml(createModelXml(''));
+    const html = printModel(createModelXml(''));
 
     expect(listCaptions(html)).toEqual(['Empty']);
     expect(listTexts(html, '</span><span>')).toEqual(['page 1/1']);
   });
 
   it('prints the header of a table without inputs or rules', () => {
-    const html = renderHtml(createTableModelXml([], []));
+    const html = printModel(createTableModelXml([], []));
 
     expect([listCaptions(html), listTexts(html, '<div>')]).toEqual([['UNIQUE · 0 rules'], ['Result']]);
   });
@@ -77,7 +74,7 @@ describe('renderPrintHtml', () => {
         <inputValues><text>[0..120]</text></inputValues></input>
       <output><defaultOutputEntry><text>0</text></defaultOutputEntry></output></decisionTable>`;
 
-    const html = renderHtml(createModelXml(createDecisionXml('A', 'Points', table)));
+    const html = printModel(createModelXml(createDecisionXml('A', 'Points', table)));
 
     expect(listTexts(html.slice(html.indexOf('<thead>'), html.indexOf('</thead>')), '<(?:span|div[^>]*)>')).toEqual([
       'C+',
@@ -89,7 +86,7 @@ describe('renderPrintHtml', () => {
   });
 
   it('repeats the title and the header on each page of a long table', () => {
-    const tablePages = listPages(renderHtml(createNumberedModelXml(1, 60))).slice(1);
+    const tablePages = listPages(printModel(createNumberedModelXml(1, 60))).slice(1);
 
     expect(
       tablePages.map((page) => [listTexts(page, '<h2>')[0], ...listCaptions(page), ...listTexts(page, '<div>')]),
@@ -101,7 +98,7 @@ describe('renderPrintHtml', () => {
   });
 
   it('continues a wide table in bands of columns, each with the rule numbers', () => {
-    const html = renderHtml(createNumberedModelXml(11, 2));
+    const html = printModel(createNumberedModelXml(11, 2));
 
     expect(listCaptions(html)).toEqual(['UNIQUE · 2 rules · columns 1-6/12', 'UNIQUE · 2 rules · columns 7-12/12']);
     expect(listTexts(html, '<tr><th>')).toEqual(['1', '2', '1', '2']);
@@ -110,20 +107,20 @@ describe('renderPrintHtml', () => {
   it('moves a tall rule to the next page whole', () => {
     const tallRule = ['-', 'line\n'.repeat(25)];
 
-    const html = renderHtml(createTableModelXml(['Age'], [tallRule, tallRule]));
+    const html = printModel(createTableModelXml(['Age'], [tallRule, tallRule]));
 
     expect(listCaptions(html)).toEqual(['UNIQUE · rules 1-1/2', 'UNIQUE · rules 2-2/2']);
   });
 
   it('continues a rule that is taller than a page', () => {
-    const html = renderHtml(createTableModelXml(['Age'], [['-', 'line\n'.repeat(50)]]));
+    const html = printModel(createTableModelXml(['Age'], [['-', 'line\n'.repeat(50)]]));
 
     expect(listTexts(html, '<tr><th>')).toEqual(['1', '…']);
     expect(html.match(/\bline\b(?!-)/g)).toHaveLength(50);
   });
 
   it('keeps the spaces inside a cell', () => {
-    expect(listTexts(renderHtml(createTableModelXml([], [['"a  b"']])), '<td>')).toEqual(['"a  b"']);
+    expect(listTexts(printModel(createTableModelXml([], [['"a  b"']])), '<td>')).toEqual(['"a  b"']);
   });
 
   it('writes markup in names, headers and cells as text', () => {
@@ -133,7 +130,7 @@ describe('renderPrintHtml', () => {
       createDecisionXml('A', markup, createTableXml([markup], [[markup, '1']])) + diagram,
     );
 
-    const html = renderHtml(modelXml, { ...PRINT_OPTIONS, labels: { ...PRINT_OPTIONS.labels, title: markup } });
+    const html = printModel(modelXml, { ...PRINT_OPTIONS, labels: { ...PRINT_OPTIONS.labels, title: markup } });
 
     expect(html).not.toContain('<script');
     expect(listTexts(html, '<(?:title|h1|h2|text[^>]*|div|td)>').filter((text) => text === markup)).toHaveLength(7);
@@ -147,7 +144,7 @@ describe('renderPrintHtml', () => {
     const sortCharacters = (texts: string[]): string => [...texts.join('').replace(/\s/g, '')].sort().join('');
     fc.assert(
       fc.property(rulesArbitrary, (rules) => {
-        const html = renderHtml(
+        const html = printModel(
           createTableModelXml(
             rules[0].slice(1).map(() => 'Input'),
             rules,
