@@ -25,9 +25,18 @@ interface PressedState extends Tap {
   readonly isHeld: boolean;
   /** The tap that makes this press the second half of a double tap. */
   readonly previousTap: Tap | undefined;
+  /** Such a tap on empty canvas only confirms the name, and leaves the element selected. */
+  readonly endsRename: boolean;
 }
 
 type State = { readonly type: 'idle' } | PressedState | { readonly type: 'dragging'; readonly drag: Drag };
+
+/** Two quick taps on different shapes are two taps, however close together the shapes are drawn. */
+function isSecondTap(first: Tap, second: Tap): boolean {
+  const [firstHit, secondHit] = [first.target.hit, second.target.hit];
+  const hasOtherShape = secondHit?.type === 'shape' && (!firstHit || getHitKey(firstHit) !== secondHit.shape.key);
+  return !hasOtherShape && getDistance(first.press.viewPoint, second.press.viewPoint) <= DOUBLE_TAP_DISTANCE_PT;
+}
 
 function createHoldPreview({ target: { hit }, press, openDiagram: { selection } }: PressedState): Preview {
   if (hit) return selection.includes(getHitKey(hit)) ? {} : { selection: [getHitKey(hit)] };
@@ -62,10 +71,10 @@ export class PointerController {
 
     // The handles are hidden during a rename, so the target is found before that ends.
     const target = findPressTarget(openDiagram, press);
-    if (renamingKey !== null) finishRenaming(renamingKey);
-    const isSecondTap = lastTap && getDistance(lastTap.press.viewPoint, press.viewPoint) <= DOUBLE_TAP_DISTANCE_PT;
-    const previousTap = isSecondTap ? lastTap : undefined;
-    const state: PressedState = { type: 'pressed', openDiagram, press, target, isHeld: false, previousTap };
+    const endsRename = renamingKey !== null;
+    if (endsRename) finishRenaming(renamingKey);
+    const previousTap = lastTap && isSecondTap(lastTap, { press, target }) ? lastTap : undefined;
+    const state: PressedState = { type: 'pressed', openDiagram, press, target, isHeld: false, previousTap, endsRename };
     this.state = state;
     this.setMode(chooseDrag({ ...state, effects: this.effects }) ? 'none' : 'pan');
     this.timer = setTimeout(() => this.hold(state), LONG_PRESS_DURATION_MS);
@@ -124,12 +133,12 @@ export class PointerController {
     setPreview(preview);
   }
 
-  private finishPress({ openDiagram, press, target, isHeld, previousTap }: PressedState): void {
+  private finishPress({ openDiagram, press, target, isHeld, previousTap, endsRename }: PressedState): void {
     if (isHeld && !press.isMouse) {
       handleContextPress(openDiagram, target, press, this.effects);
     } else if (previousTap) {
       handleDoubleTap(openDiagram, previousTap.target, press, this.effects);
-    } else {
+    } else if (target.hit || !endsRename) {
       const wasIdle = selectIsIdle(useCanvasStore.getState());
       handleTap(openDiagram, target, press, this.effects);
       if (wasIdle && !press.isAdditive && selectIsIdle(useCanvasStore.getState())) {

@@ -17,6 +17,8 @@ export const PALETTE_INSET_PT = 2;
 const SHAPE_GAP_PT = 22;
 const PALETTE_GAP_PT = 6;
 const BORDER_GAP_PT = 4;
+/** How much further from the shape a lying palette may be, to clear the other one. */
+const ROW_DISTANCES_PT = [0, 16, 32, 56, 88, 128, 176];
 
 export type Side = 'left' | 'right';
 
@@ -35,9 +37,9 @@ function listCandidates(shape: Bounds, area: Bounds, { side, buttonCount }: Pale
   const upright = createCenteredBounds({ x: sideX, y: center.y }, { width: thickness, height: length });
   const aboveY = shape.y - sideOffset;
   const belowY = shape.y + shape.height + CONNECT_HANDLE_OFFSET_PT + sideOffset;
-  const rowStep = thickness + PALETTE_GAP_PT;
-  const rowYs = side === 'left' ? [aboveY, belowY] : [belowY, aboveY];
-  const rows = [...rowYs, aboveY - rowStep, belowY + rowStep].map((y) =>
+  const listRowYs = (distance: number): number[] =>
+    side === 'left' ? [aboveY - distance, belowY + distance] : [belowY + distance, aboveY - distance];
+  const rows = ROW_DISTANCES_PT.flatMap(listRowYs).map((y) =>
     createCenteredBounds({ x: center.x, y }, { width: length, height: thickness }),
   );
   return [upright, ...rows].map((candidate) => clampBounds(candidate, area));
@@ -64,7 +66,7 @@ export function positionPalettes(shape: Bounds, freeArea: Bounds, requests: read
     upright && isFree(upright, shapeObstacles) ? upright : undefined,
   );
   return candidateLists.map((candidates, index) => {
-    const palettes = positions.filter((position) => position !== undefined);
+    const palettes = positions.flatMap((position) => (position ? [expandBounds(position, PALETTE_GAP_PT)] : []));
     return (positions[index] ??=
       candidates.find((candidate) => isFree(candidate, [...shapeObstacles, ...palettes])) ??
       candidates.find((candidate) => isFree(candidate, palettes)) ??

@@ -1,0 +1,41 @@
+import { containsBounds, getItem, intersectsBounds } from '@terrace/layout';
+import fc from 'fast-check';
+import { positionPalettes } from './positionPalettes';
+
+const SMALL_PHONE_AREA = { x: 0, y: 60, width: 360, height: 540 };
+const REQUESTS = [
+  { side: 'left', buttonCount: 5 },
+  { side: 'right', buttonCount: 3 },
+] as const;
+
+it('stands the palettes on both sides of a centered decision', () => {
+  expect(positionPalettes({ x: 100, y: 300, width: 160, height: 80 }, SMALL_PHONE_AREA, REQUESTS)).toEqual([
+    { x: 30, y: 228, width: 48, height: 224 },
+    { x: 282, y: 272, width: 48, height: 136 },
+  ]);
+});
+
+it('lays a palette above the shape where its side has no space', () => {
+  const [left] = positionPalettes({ x: 10, y: 300, width: 160, height: 80 }, SMALL_PHONE_AREA, [REQUESTS[0]]);
+
+  expect(left).toEqual({ x: 4, y: 230, width: 224, height: 48 });
+});
+
+it('keeps both palettes on a small phone, apart and off the shape, wherever the shape is', () => {
+  const shapes = fc.record({
+    x: fc.integer({ min: -100, max: 340 }),
+    y: fc.integer({ min: 30, max: 580 }),
+    width: fc.integer({ min: 110, max: 240 }),
+    height: fc.integer({ min: 40, max: 120 }),
+  });
+  fc.assert(
+    fc.property(shapes, (shape) => {
+      const palettes = positionPalettes(shape, SMALL_PHONE_AREA, REQUESTS);
+
+      expect(palettes.every((palette) => containsBounds(SMALL_PHONE_AREA, palette))).toBe(true);
+      expect(palettes.some((palette) => intersectsBounds(shape, palette))).toBe(false);
+      expect(intersectsBounds(getItem(palettes, 0), getItem(palettes, 1))).toBe(false);
+    }),
+    { seed: 1, numRuns: 2000 },
+  );
+});
