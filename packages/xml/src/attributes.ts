@@ -1,7 +1,7 @@
 import { decodeAttributeValue, escapeAttributeValue } from './escaping';
 import { copyElement, type XmlElement } from './tree';
 
-export interface XmlAttribute {
+interface XmlAttribute {
   /** As written, with its prefix. */
   readonly name: string;
   readonly value: string;
@@ -43,14 +43,6 @@ export function listAttributes(element: XmlElement): XmlAttribute[] {
 export function getAttribute(element: XmlElement, name: string): string | undefined {
   const quotedValue = getAttributePattern(name).exec(element.startTag)?.[2];
   return quotedValue === undefined ? undefined : decodeAttributeValue(quotedValue.slice(1, -1));
-}
-
-/** Returns the decoded value of an attribute in `namespace`, whichever prefix the file uses for it. */
-export function getNamespacedAttribute(element: XmlElement, namespace: string, localName: string): string | undefined {
-  return listAttributes(element).find(({ name }) => {
-    const [prefix = '', attributeLocalName] = name.split(':');
-    return attributeLocalName === localName && element.scope.get(prefix) === namespace;
-  })?.value;
 }
 
 function writeAttribute(startTag: string, name: string, value: string | undefined): string {

@@ -1,5 +1,6 @@
 import { listAttributes, setAttribute } from './attributes';
 import { bindPrefix, extendScope, findPrefix, getDeclaredPrefix } from './namespaces';
+import { NamespaceScope } from './NamespaceScope';
 import { copyElement, createNodeKey, getQualifiedName, NO_CHILDREN, type XmlElement } from './tree';
 import { getLineBreak, indentLineBreak, isWhitespace } from './whitespace';
 
@@ -25,7 +26,9 @@ export function replaceNamespaces(element: XmlElement, replacements: ReadonlyMap
     .reduce((result, { name, value }) => setAttribute(result, name, replaceNamespace(value)), element);
   return copyElement(redeclared, {
     namespace: replaceNamespace(element.namespace),
-    scope: new Map(Array.from(element.scope, ([prefix, namespace]) => [prefix, replaceNamespace(namespace)])),
+    scope: new NamespaceScope(
+      element.scope.entries().map(([prefix, namespace]) => [prefix, replaceNamespace(namespace)]),
+    ),
     children: element.children.map((child) => replaceNamespaces(child, replacements)),
   });
 }

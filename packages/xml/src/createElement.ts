@@ -35,7 +35,7 @@ export function createElement(template: ElementTemplate, parent: ParentContext, 
   const { format } = parent;
   const boundPrefix = findPrefix(parent.scope, namespace, parent.prefix);
   const prefix = boundPrefix ?? findUnusedPrefix(parent.scope, template.preferredPrefix ?? 'ns');
-  const scope = boundPrefix === undefined ? new Map(parent.scope).set(prefix, namespace) : parent.scope;
+  const scope = boundPrefix === undefined ? parent.scope.bind(prefix, namespace) : parent.scope;
   const declaration = boundPrefix === undefined ? formatAttribute(getDeclarationName(prefix), namespace) : '';
   const name = getQualifiedName(prefix, localName);
   const key = template.key ?? createNodeKey();

@@ -1,11 +1,4 @@
-export {
-  getAttribute,
-  getNamespacedAttribute,
-  listAttributes,
-  setAttribute,
-  setAttributes,
-  type XmlAttribute,
-} from './attributes';
+export { getAttribute, listAttributes, setAttribute, setAttributes } from './attributes';
 export {
   appendChildren,
   insertChildren,

@@ -1,7 +1,8 @@
 import { parseAttributes, setAttribute } from './attributes';
-import { copyElement, type NamespaceScope, type XmlElement } from './tree';
+import { NamespaceScope } from './NamespaceScope';
+import { copyElement, type XmlElement } from './tree';
 
-export const ROOT_SCOPE: NamespaceScope = new Map([['xml', 'http://www.w3.org/XML/1998/namespace']]);
+export const ROOT_SCOPE = new NamespaceScope([['xml', 'http://www.w3.org/XML/1998/namespace']]);
 
 export function getDeclarationName(prefix: string): string {
   return prefix === '' ? 'xmlns' : `xmlns:${prefix}`;
@@ -15,31 +16,28 @@ export function getDeclaredPrefix(attributeName: string): string | undefined {
 /** Returns `parentScope` extended by the declarations in `startTag`; the same object if they add nothing. */
 export function extendScope(parentScope: NamespaceScope, startTag: string): NamespaceScope {
   if (!startTag.includes('xmlns')) return parentScope;
-  let scope: Map<string, string> | undefined;
+  const bindings = new Map<string, string>();
   for (const { name, value } of parseAttributes(startTag)) {
     const prefix = getDeclaredPrefix(name);
-    if (prefix !== undefined && parentScope.get(prefix) !== value) (scope ??= new Map(parentScope)).set(prefix, value);
+    if (prefix !== undefined && parentScope.get(prefix) !== value) bindings.set(prefix, value);
   }
-  return scope ?? parentScope;
+  return bindings.size === 0 ? parentScope : new NamespaceScope(bindings, parentScope);
 }
 
 /** Returns a prefix that `scope` binds to `namespace`: `preferredPrefix` if possible, `''` for the default namespace. */
 export function findPrefix(scope: NamespaceScope, namespace: string, preferredPrefix = ''): string | undefined {
   if ((scope.get(preferredPrefix) ?? '') === namespace) return preferredPrefix;
-  for (const [prefix, boundNamespace] of scope) {
-    if (boundNamespace === namespace) return prefix;
-  }
-  return undefined;
+  return scope.entries().find(([, boundNamespace]) => boundNamespace === namespace)?.[0];
 }
 
 export function findUnusedPrefix(scope: NamespaceScope, preferredPrefix: string): string {
   let prefix = preferredPrefix;
-  for (let suffix = 2; scope.has(prefix); suffix += 1) prefix = `${preferredPrefix}${suffix}`;
+  for (let suffix = 2; scope.get(prefix) !== undefined; suffix += 1) prefix = `${preferredPrefix}${suffix}`;
   return prefix;
 }
 
 export function bindPrefix(element: XmlElement, prefix: string, namespace: string): XmlElement {
-  const scope = new Map(element.scope).set(prefix, namespace);
+  const scope = element.scope.bind(prefix, namespace);
   return copyElement(setAttribute(element, getDeclarationName(prefix), namespace), { scope });
 }
 

@@ -2,14 +2,8 @@ import { XMLParser } from 'fast-xml-parser';
 
 import { decodeBytes } from './encoding';
 import { extendScope, ROOT_SCOPE } from './namespaces';
-import {
-  createNodeKey,
-  NO_CHILDREN,
-  type NamespaceScope,
-  type NodeKey,
-  type XmlDocument,
-  type XmlElement,
-} from './tree';
+import type { NamespaceScope } from './NamespaceScope';
+import { createNodeKey, NO_CHILDREN, type NodeKey, type XmlDocument, type XmlElement } from './tree';
 import { validateSyntax } from './validate';
 import { detectFormat } from './whitespace';
 import { MAX_FILE_SIZE_BYTES, MAX_FILE_SIZE_MB, XmlParseError } from './XmlParseError';

@@ -1,10 +1,8 @@
+import type { NamespaceScope } from './NamespaceScope';
 import type { ParentIndex } from './parentIndex';
 
 /** Identity of an element: unique across documents, stable across edits and never written to the file. */
 export type NodeKey = number;
-
-/** Namespace URI by prefix. The default namespace has the prefix `''`. */
-export type NamespaceScope = ReadonlyMap<string, string>;
 
 /** The conventions of a file, which new elements follow. */
 export interface XmlFormat {

@@ -34,7 +34,11 @@ export function parseDocument(bytes: Uint8Array): DmnDocument {
   return toDmnDocument(readXml(() => parseXml(bytes)));
 }
 
-/** Parses text that is already decoded, such as clipboard content. @throws DmnParseError */
+/**
+ * Parses text that is already decoded, such as clipboard content.
+ *
+ * @throws DmnParseError
+ */
 export function parseDocumentText(text: string): DmnDocument {
   return toDmnDocument(readXml(() => parseXmlText(text)));
 }

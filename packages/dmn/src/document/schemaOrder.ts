@@ -26,6 +26,23 @@ const REQUIREMENT = [...COMMON, ['requiredDecision', 'requiredInput', 'requiredK
 const TEXT_HOLDER = [...COMMON, 'text', 'importedValues'];
 const DIAGRAM_ELEMENT = ['extension', 'Style', 'DMNStyle'];
 
+/** The children of a decision that precede its expression. */
+export const DECISION_PROPERTY_NAMES: readonly string[] = [
+  ...COMMON,
+  'question',
+  'allowedAnswers',
+  'variable',
+  'informationRequirement',
+  'knowledgeRequirement',
+  'authorityRequirement',
+  'supportedObjective',
+  'impactedPerformanceIndicator',
+  'decisionMaker',
+  'decisionOwner',
+  'usingProcess',
+  'usingTask',
+];
+
 const SEQUENCES = new Map<string, Sequence>(
   Object.entries({
     definitions: [
@@ -38,22 +55,7 @@ const SEQUENCES = new Map<string, Sequence>(
       ['performanceIndicator', 'organizationUnit'],
       'DMNDI',
     ],
-    decision: [
-      ...COMMON,
-      'question',
-      'allowedAnswers',
-      'variable',
-      'informationRequirement',
-      'knowledgeRequirement',
-      'authorityRequirement',
-      'supportedObjective',
-      'impactedPerformanceIndicator',
-      'decisionMaker',
-      'decisionOwner',
-      'usingProcess',
-      'usingTask',
-      EXPRESSION_NAMES,
-    ],
+    decision: [...DECISION_PROPERTY_NAMES, EXPRESSION_NAMES],
     businessKnowledgeModel: [
       ...COMMON,
       'variable',

@@ -1,29 +1,11 @@
 import { findChild, type XmlElement } from '@terrace/xml';
 
-import { EXPRESSION_NAMES } from '../document/schemaOrder';
+import { DECISION_PROPERTY_NAMES, EXPRESSION_NAMES } from '../document/schemaOrder';
 
 const SIGNAVIO_LOGIC_NAME = 'MultiInstanceDecisionLogic';
 
 /** The children of the standard that stand beside an expression. Any other is an expression of a later version. */
-const NON_EXPRESSION_NAMES = new Set([
-  'description',
-  'extensionElements',
-  'question',
-  'allowedAnswers',
-  'variable',
-  'informationRequirement',
-  'knowledgeRequirement',
-  'authorityRequirement',
-  'supportedObjective',
-  'impactedPerformanceIndicator',
-  'decisionMaker',
-  'decisionOwner',
-  'usingProcess',
-  'usingTask',
-  'formalParameter',
-  'parameter',
-  'binding',
-]);
+const NON_EXPRESSION_NAMES = new Set([...DECISION_PROPERTY_NAMES, 'formalParameter', 'parameter', 'binding']);
 
 /** Trisotech wrote the conditional, filter and iterator of DMN 1.4 into DMN 1.3 files, in a namespace of its own. */
 const EXPRESSION_NAMESPACE_PATTERN = /^https?:\/\/www\.(omg\.org|trisotech\.com)\/spec\/DMN\//;
