@@ -15,10 +15,10 @@ import { CONNECT_HANDLE_OFFSET_PT } from './listHandles';
 export const PALETTE_INSET_PT = 2;
 /** Between a shape and a palette. It leaves the corner handles free. */
 const SHAPE_GAP_PT = 22;
-const PALETTE_GAP_PT = 6;
+const PALETTE_GAP_PT = 4;
 const BORDER_GAP_PT = 4;
 /** How much further from the shape a lying palette may be, to clear the other one. */
-const ROW_DISTANCES_PT = [0, 16, 32, 56, 88, 128, 176];
+const ROW_DISTANCES_PT = [0, 16, 32, 56, 88, 128, 176, 232];
 
 export type Side = 'left' | 'right';
 
