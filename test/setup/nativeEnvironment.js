@@ -1,5 +1,6 @@
 /* global beforeEach, jest */
 require('react-native-reanimated').setUpTests();
+require('./nativeLayout');
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);

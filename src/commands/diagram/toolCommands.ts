@@ -1,5 +1,4 @@
 import {
-  ELEMENT_KINDS,
   findRequiredFeature,
   getFirstVersion,
   isElementKindSupported,
@@ -10,6 +9,7 @@ import {
 import type { IconName } from '../../components/Icon';
 import { i18n } from '../../i18n';
 import { SELECT_TOOL, setTool, useCanvasStore, type Tool } from '../../screens/editor/canvas/canvasStore';
+import { CONNECTION_KIND_ORDER, ELEMENT_KIND_ORDER } from '../../screens/editor/displayOrder';
 import { closeSheet } from '../../screens/editor/panels/panelStore';
 import { useDocumentStore } from '../../store/documentStore';
 import type { Command } from '../command';
@@ -36,8 +36,6 @@ const CONNECTION_TOOLS: Readonly<Record<ConnectionKind, ToolKeys>> = {
   authority: { icon: 'ray-end', shortcut: '3' },
   association: { icon: 'dots-horizontal', shortcut: '4' },
 };
-
-const CONNECTION_KINDS: readonly ConnectionKind[] = ['information', 'knowledge', 'authority', 'association'];
 
 /** Returns the DMN version that introduced `kind`, if the open document is older than that. */
 export function findMissingVersion(kind: ElementKind): DmnVersion | undefined {
@@ -114,9 +112,12 @@ export const connectToolCommand = defineDiagramCommand({
   executeCommand: () => chooseTool({ type: 'connect' }),
 });
 
-export const ELEMENT_TOOL_ENTRIES = ELEMENT_KINDS.map((kind) => ({ kind, command: createElementTool(kind) }));
+export const ELEMENT_TOOL_ENTRIES = ELEMENT_KIND_ORDER.map((kind) => ({ kind, command: createElementTool(kind) }));
 
-export const CONNECTION_TOOL_ENTRIES = CONNECTION_KINDS.map((kind) => ({ kind, command: createConnectionTool(kind) }));
+export const CONNECTION_TOOL_ENTRIES = CONNECTION_KIND_ORDER.map((kind) => ({
+  kind,
+  command: createConnectionTool(kind),
+}));
 
 export const TOOL_COMMANDS: readonly Command[] = [
   selectToolCommand,

@@ -1,12 +1,16 @@
-import type { Point, Size } from '@terrace/layout';
-import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { intersectsBounds, type Point, type Size } from '@terrace/layout';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { openLogic } from '../../commands/diagram/editCommands';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useServices } from '../../hooks/useServices';
+import { useDocumentStore } from '../../store/documentStore';
 import { DiagramCanvas } from './canvas/DiagramCanvas';
-import type { Insets } from './canvas/viewport/viewport';
+import { findOpenDiagram } from './canvas/openDiagram';
+import { toDiagramBounds, type Insets } from './canvas/viewport/viewport';
+import { revealKeys, useViewportStore } from './canvas/viewport/viewportStore';
 import { DOCKED_SHEET_WIDTH_PT, PanelSheet } from './panels/PanelSheet';
 import { selectOpenSheet, usePanelStore } from './panels/panelStore';
 import { CanvasControls, CONTROLS_MARGIN_PT, hasSingleControlRow } from './toolbars/CanvasControls';
@@ -21,12 +25,21 @@ function isLandscapePhone({ width, height }: Size): boolean {
   return width > height && width >= DOCKING_MIN_WIDTH_PT;
 }
 
+/** Scrolls the shapes in view out from under a sheet, if they fit beside it. */
+function revealVisibleShapes(): void {
+  const { viewport, frame } = useViewportStore.getState();
+  const area = toDiagramBounds(viewport, { ...frame, x: 0, y: 0 });
+  const shapes = findOpenDiagram()?.diagram.shapes.filter(({ bounds }) => intersectsBounds(area, bounds)) ?? [];
+  revealKeys(shapes.map(({ key }) => key));
+}
+
 /** The canvas with whatever floats above it: the controls, or on a phone the open sheet. */
 export function CanvasArea(): ReactNode {
   const services = useServices();
   const windowSize = useWindowDimensions();
   const isWide = useIsWideLayout();
   const safeAreaBottom = useSafeAreaInsets().bottom;
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const sheet = usePanelStore(selectOpenSheet);
   const canvasRef = useRef<View>(null);
   const [canvasWidth, setCanvasWidth] = useState(windowSize.width);
@@ -37,12 +50,21 @@ export function CanvasArea(): ReactNode {
   const hasTopControls = !hasSingleControlRow(isWide, canvasWidth);
   const insets = useMemo((): Insets => {
     if (sheet !== undefined) {
-      return { top: 0, right: isDocked ? DOCKED_SHEET_WIDTH_PT : 0, bottom: isDocked ? 0 : sheetHeight, left: 0 };
+      const bottom = isDocked ? 0 : sheetHeight + keyboardHeight;
+      return { top: 0, right: isDocked ? DOCKED_SHEET_WIDTH_PT : 0, bottom, left: 0 };
     }
     // In landscape the pills lie in the corners, and the little height goes to the diagram.
     const top = hasTopControls && (isWide || !isDocked) ? CONTROLS_MARGIN_PT + PILL_HEIGHT_PT : 0;
     return { top, right: 0, bottom: safeAreaBottom + CONTROLS_MARGIN_PT + TOOLBAR_HEIGHT_PT, left: 0 };
-  }, [sheet, sheetHeight, isDocked, isWide, hasTopControls, safeAreaBottom]);
+  }, [sheet, sheetHeight, keyboardHeight, isDocked, isWide, hasTopControls, safeAreaBottom]);
+
+  // The canvas keeps a selection clear of the sheet by itself.
+  useEffect(() => {
+    if (sheet !== undefined && useDocumentStore.getState().selection.length === 0) {
+      revealVisibleShapes();
+    }
+  }, [sheet, sheetHeight]);
+
   const handleContextMenu = useCallback((windowPoint: Point) => showContextMenu(services, windowPoint), [services]);
 
   return (

@@ -1,6 +1,7 @@
-import { ELEMENT_KINDS, type DmnElement } from '@terrace/dmn';
+import type { DmnElement } from '@terrace/dmn';
 import { i18n } from '../../i18n';
 import { abbreviateName } from './canvas/abbreviateName';
+import { ELEMENT_KIND_ORDER } from './displayOrder';
 
 const NUMBER_WIDTH = 8;
 
@@ -33,7 +34,7 @@ function getSortName(element: DmnElement): string {
 /** Sorts by kind, then by name. Compares plain strings, because a collator is slow on Hermes. */
 export function sortElements<Element extends DmnElement>(elements: readonly Element[]): Element[] {
   return elements
-    .map((element) => ({ element, sortKey: `${ELEMENT_KINDS.indexOf(element.kind)}${getSortName(element)}` }))
+    .map((element) => ({ element, sortKey: `${ELEMENT_KIND_ORDER.indexOf(element.kind)}${getSortName(element)}` }))
     .sort((first, second) => Number(first.sortKey > second.sortKey) - Number(first.sortKey < second.sortKey))
     .map(({ element }) => element);
 }

@@ -1,4 +1,3 @@
-import { ELEMENT_KINDS } from '@terrace/dmn';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,14 +8,15 @@ import { ConnectionGlyph } from '../../../components/scene/ConnectionGlyph';
 import { ElementGlyph } from '../../../components/scene/ElementGlyph';
 import { selectIsReadOnly, useDocumentStore, type DocumentState } from '../../../store/documentStore';
 import { SPACING } from '../../../theme';
+import { ELEMENT_KIND_ORDER } from '../displayOrder';
 import { AlignmentTiles } from '../panels/AlignmentTiles';
 import { selectResolvedSelection } from '../selection';
 import { PanelActions } from './PanelActions';
 
-/** Counts the selected elements, in the order of `ELEMENT_KINDS`. */
+/** Counts the selected elements, in the order of `ELEMENT_KIND_ORDER`. */
 function selectElementCounts(state: DocumentState): number[] {
   const { elements } = selectResolvedSelection(state);
-  return ELEMENT_KINDS.map((kind) => elements.filter((element) => element.kind === kind).length);
+  return ELEMENT_KIND_ORDER.map((kind) => elements.filter((element) => element.kind === kind).length);
 }
 
 interface CountRowProps {
@@ -47,7 +47,7 @@ export function SelectionProperties(): ReactNode {
   return (
     <>
       <View style={styles.counts}>
-        {ELEMENT_KINDS.map((kind, index) => (
+        {ELEMENT_KIND_ORDER.map((kind, index) => (
           <CountRow
             key={kind}
             glyph={<ElementGlyph kind={kind} />}

@@ -1,0 +1,15 @@
+/* global jest */
+
+// Jest lays nothing out, so whatever measures a view gets these sizes.
+const mockListFrame = { x: 0, y: 0, width: 400, height: 900 };
+const mockRowFrame = { x: 0, y: 0, width: 400, height: 44 };
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => mockListFrame,
+  measureFirstChildLayout: () => mockListFrame,
+  measureItemLayout: () => mockRowFrame,
+}));
+
+// The preset's View has only the methods of the legacy architecture.
+require('react-native').View.prototype.getBoundingClientRect = () => mockRowFrame;
