@@ -40,7 +40,7 @@ function runXmllint(version: DmnVersion, directory: string, fileNames: readonly 
   return lines;
 }
 
-/** Returns the schema violations of each document, without line numbers. Runs xmllint once per DMN version. */
+/** Returns the schema violations of each document, without their position. Runs xmllint once per DMN version. */
 export function listViolations(documents: readonly DmnDocument[]): Map<DmnDocument, string[]> {
   const directory = mkdtempSync(path.join(tmpdir(), 'terrace-corpus-'));
   const violations = documents.map((): string[] => []);
@@ -52,7 +52,7 @@ export function listViolations(documents: readonly DmnDocument[]): Map<DmnDocume
       const fileNames = documents.flatMap((document, index) => (document.version === version ? `${index}.dmn` : []));
       for (const line of runXmllint(version, directory, fileNames)) {
         const [, index, message] = /^(\d+)\.dmn:\d+: .*?(?:validity|namespace|parser) error : (.*)$/.exec(line) ?? [];
-        if (message !== undefined) violations[Number(index)]?.push(message);
+        if (message !== undefined) violations[Number(index)]?.push(message.replace(/ Expected is .*/, ''));
       }
     }
   } finally {

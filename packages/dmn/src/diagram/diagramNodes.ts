@@ -83,7 +83,7 @@ function readQualifiedReference(node: XmlElement, attributeName: string): Qualif
   const value = getAttribute(node, attributeName)?.trim() ?? '';
   const separatorIndex = value.lastIndexOf(':');
   const prefix = separatorIndex === -1 ? undefined : value.slice(0, separatorIndex);
-  return { node, prefix, id: value.slice(separatorIndex + 1) };
+  return { node, value, prefix, id: value.slice(separatorIndex + 1) };
 }
 
 export const readShapeNode = memoizeByElement((node) => {

@@ -16,11 +16,10 @@ export function readDmndi(
   function addShape(node: XmlElement): void {
     const geometry = readShapeNode(node);
     const { reference } = geometry;
-    const localKey = resolver.elementIds.findUnusedKey(reference.id, shapes);
     const elementKey =
-      reference.prefix === undefined && localKey !== undefined
-        ? localKey
-        : (resolver.findPlaceholderKey(resolver.findQualifiedTarget(reference)) ?? localKey);
+      resolver.elementIds.findUnusedKey(reference.value, shapes) ??
+      resolver.findPlaceholderKey(resolver.findQualifiedTarget(reference)) ??
+      resolver.elementIds.findUnusedKey(reference.id, shapes);
     if (elementKey === undefined) return;
     shapes.set(shapes.has(elementKey) ? node.key : elementKey, { elementKey, node, geometry });
   }
@@ -28,8 +27,9 @@ export function readDmndi(
   function addEdge(node: XmlElement): void {
     const geometry = readEdgeNode(node);
     const { reference } = geometry;
-    if (reference.prefix !== undefined && resolver.findQualifiedTarget(reference)) return;
-    const connectionKey = resolver.connectionIds.findUnusedKey(reference.id, edges);
+    const connectionKey =
+      resolver.connectionIds.findUnusedKey(reference.value, edges) ??
+      (resolver.findQualifiedTarget(reference) ? undefined : resolver.connectionIds.findUnusedKey(reference.id, edges));
     if (connectionKey === undefined) return;
     edges.set(edges.has(connectionKey) ? node.key : connectionKey, { connectionKey, node, geometry });
   }

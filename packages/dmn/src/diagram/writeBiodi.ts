@@ -4,6 +4,7 @@ import {
   declareNamespace,
   findParent,
   getElementByKey,
+  inheritNamespace,
   updateElement,
   type ElementTemplate,
   type NodeKey,
@@ -83,14 +84,15 @@ export function writeBiodi({ document, index, source }: DiagramEdit, { shapes, e
       });
     }
   }
+  if (newNodesByOwnerKey.size === 0) return batch.apply(document);
+
+  const declaredDocument = existingNamespace
+    ? document
+    : updateElement(document, document.root.key, (root) => declareNamespace(root, namespace, 'biodi'));
   for (const [ownerKey, nodes] of newNodesByOwnerKey) {
-    batch.add(ownerKey, (owner) =>
-      upsertChild(document, owner, { localName: 'extensionElements' }, (extensions) =>
-        appendChildren(extensions, nodes),
-      ),
-    );
+    const appendNodes = (extensions: XmlElement): XmlElement =>
+      appendChildren(inheritNamespace(extensions, declaredDocument.root, namespace), nodes);
+    batch.add(ownerKey, (owner) => upsertChild(document, owner, { localName: 'extensionElements' }, appendNodes));
   }
-  const needsDeclaration = existingNamespace === undefined && newNodesByOwnerKey.size > 0;
-  if (!needsDeclaration) return batch.apply(document);
-  return batch.apply(updateElement(document, document.root.key, (root) => declareNamespace(root, namespace, 'biodi')));
+  return batch.apply(declaredDocument);
 }

@@ -37,6 +37,8 @@ export class IdIndex {
 /** A `dmnElementRef`, split into its prefix and its ID. */
 export interface QualifiedReference {
   readonly node: XmlElement;
+  /** As written. It is tried as an ID first, because the IDs of invalid files can contain a colon. */
+  readonly value: string;
   readonly prefix: string | undefined;
   readonly id: string;
 }

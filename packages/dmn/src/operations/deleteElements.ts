@@ -1,4 +1,4 @@
-import { findParent, listChildren, removeElements, type NodeKey } from '@terrace/xml';
+import { findChild, findElementByKey, findParent, listChildren, removeElements, type NodeKey } from '@terrace/xml';
 
 import { storeDiagram } from '../diagram/diagramEdit';
 import { findDiagramNodes } from '../diagram/diagramReferences';
@@ -7,11 +7,28 @@ import { hasFeature } from '../document/versions';
 import { findReferences } from '../editing/elementIds';
 import { updateServiceInputs } from '../editing/serviceInputs';
 import { getModelIndex, type ModelIndex } from '../model/modelIndex';
+import { listConnections } from '../model/queries';
+import { getId } from '../model/references';
 import type { Connection } from '../model/types';
 
 export interface DeleteElementsParameters {
   /** Keys of elements, placeholders and connections, dangling ones too. Keys that the model lacks are ignored. */
   readonly elementKeys: readonly NodeKey[];
+}
+
+/** Some files refer to the variable of an element instead of the element. Such a requirement goes with the element. */
+function findVariableRequirementKeys(document: DmnDocument, keys: readonly NodeKey[]): NodeKey[] {
+  const danglingConnections = listConnections(document).filter(({ danglingHref }) => danglingHref !== undefined);
+  if (danglingConnections.length === 0) return [];
+  const variableHrefs = new Set(
+    keys.flatMap((key) => {
+      const node = findElementByKey(document, key);
+      const variable = node && findChild(node, 'variable');
+      const id = variable && getId(variable);
+      return id === undefined ? [] : `#${id}`;
+    }),
+  );
+  return danglingConnections.filter(({ danglingHref = '' }) => variableHrefs.has(danglingHref)).map(({ key }) => key);
 }
 
 /** Adds the connections that end on `keys`, and then the associations that end on those connections. */
@@ -45,7 +62,10 @@ export function deleteElements(originalDocument: DmnDocument, { elementKeys }: D
 
   const document = storeDiagram(originalDocument);
   const index = getModelIndex(document);
-  const deletedKeys = addAttachedConnections(index, existingKeys);
+  const deletedKeys = addAttachedConnections(
+    index,
+    existingKeys.concat(findVariableRequirementKeys(document, existingKeys)),
+  );
   const referenceKeys = omitRequiredOutputs(
     document,
     findReferences(document, deletedKeys).map(({ node }) => node.key),
