@@ -124,3 +124,12 @@ it('delivers an incoming file whose metadata cannot be read', async () => {
 
   expect(await waitForIncomingFile(files)).toEqual({ uri: 'content://mail/17', name: '', location: '' });
 });
+
+it('delivers an incoming file that the system refuses as one that cannot be read', async () => {
+  const { documents, files } = createFixture();
+  jest.spyOn(documents, 'consumeIncomingDocument').mockRejectedValue(createNativeError('ERR_UNEXPECTED'));
+
+  const file = await waitForIncomingFile(files);
+
+  await expect(files.readFile(file)).rejects.toMatchObject({ code: 'permissionDenied' });
+});

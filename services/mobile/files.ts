@@ -7,6 +7,8 @@ import type { NativeDocumentsModule } from './nativeModules';
 /** Android's picker offers any file. This is above the parser's limit, so a cut-off read is refused as too large. */
 const MAX_READ_BYTE_COUNT = 40 * 1024 * 1024;
 
+const INACCESSIBLE_URI = 'about:invalid';
+
 const ERROR_CODES = new Map<unknown, FileErrorCode>([
   ['ERR_NOT_FOUND', 'notFound'],
   ['ERR_PERMISSION_DENIED', 'permissionDenied'],
@@ -58,10 +60,9 @@ export function createMobileFiles(documents: NativeDocumentsModule, keyValues: K
     },
     subscribeToIncomingFiles(listener) {
       async function deliverIncomingFile(): Promise<void> {
-        const uri = await documents.consumeIncomingDocument();
-        if (uri === null) return;
-        // A file without metadata is still delivered, so that opening it tells the user what is wrong.
-        listener(await createReference(uri).catch(() => ({ uri, name: '', location: '' })));
+        // A file that cannot be accessed is still delivered, so that opening it tells the user what is wrong.
+        const uri = await documents.consumeIncomingDocument().catch(() => INACCESSIBLE_URI);
+        if (uri !== null) listener(await createReference(uri).catch(() => ({ uri, name: '', location: '' })));
       }
 
       const subscription = documents.addListener('onIncomingDocument', () => void deliverIncomingFile());

@@ -7,6 +7,8 @@ const WIDTH_PT = 264;
 const HEIGHT_PT = 176;
 const GRID_STEP_PT = 16;
 const MAX_SCALE = 1.5;
+/** Below this, as on a phone in landscape, the drawing would push the buttons out of view. */
+const MIN_SCALE = 0.7;
 /** The window in which the drawing has its own size. */
 const REFERENCE_WINDOW_PT = { width: 350, height: 680 };
 
@@ -27,6 +29,9 @@ export function EmptyIllustration(): ReactNode {
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const scale = Math.min(width / REFERENCE_WINDOW_PT.width, height / REFERENCE_WINDOW_PT.height, MAX_SCALE);
+  if (scale < MIN_SCALE) {
+    return null;
+  }
   const inputStyle = { fill: colors.inputDataFill, stroke: colors.inputDataStroke };
   return (
     <Svg width={WIDTH_PT * scale} height={HEIGHT_PT * scale} viewBox={`0 0 ${WIDTH_PT} ${HEIGHT_PT}`} aria-hidden>
