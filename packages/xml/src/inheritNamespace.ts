@@ -7,6 +7,6 @@ import { copyElement, type XmlElement } from './tree';
  */
 export function inheritNamespace(element: XmlElement, ancestor: XmlElement, namespace: string): XmlElement {
   const prefix = findPrefix(ancestor.scope, namespace);
-  if (!prefix || element.scope.has(prefix)) return element;
-  return copyElement(element, { scope: new Map(element.scope).set(prefix, namespace) });
+  if (!prefix || element.scope.get(prefix) !== undefined) return element;
+  return copyElement(element, { scope: element.scope.bind(prefix, namespace) });
 }

@@ -50,6 +50,13 @@ describe('a stored diagram', () => {
       ]),
     ],
     [
+      'end on the far sides',
+      createEdgeXml('r1', [
+        [0, 20],
+        [400, 20],
+      ]),
+    ],
+    [
       'are reversed',
       createEdgeXml('r1', [
         [300, 20],

@@ -4,6 +4,7 @@ import {
   expandBounds,
   getCenter,
   getDistance,
+  intersectsSegment,
   type Outline,
   type Point,
 } from '@terrace/layout';
@@ -45,17 +46,20 @@ function touchesOutline({ bounds }: Outline, point: Point): boolean {
   return containsPoint(expandBounds(bounds, OUTER_TOLERANCE_PT), point);
 }
 
-function isAnchored(outline: Outline, point: Point): boolean {
+/** An end is anchored if it lies on the outline, and its segment does not reach it through the shape. */
+function isAnchored(outline: Outline, end: Point, neighbor: Point = end): boolean {
   const innerTolerance = INNER_TOLERANCE_PT[outline.kind === 'rectangle' ? 'rectangle' : 'curved'];
-  return touchesOutline(outline, point) && !containsPoint(expandBounds(outline.bounds, -innerTolerance), point);
+  const interior = expandBounds(outline.bounds, -innerTolerance);
+  if (!touchesOutline(outline, end) || containsPoint(interior, end)) return false;
+  return containsPoint(outline.bounds, neighbor) || !intersectsSegment(interior, { start: neighbor, end });
 }
 
-/** Some tools store the ends at the centers of the shapes, leave them behind after a move, or store them reversed. */
+/** Some tools store the ends at the centers or far sides of the shapes, or reversed, or as they were before a move. */
 function repairWaypoints(waypoints: readonly Point[], source: Outline, target: Outline): readonly Point[] {
   const start = waypoints[0];
   const end = waypoints.at(-1);
   if (!start || !end || waypoints.length < 2) return anchorPolyline(waypoints, source, target);
-  if (isAnchored(source, start) && isAnchored(target, end)) return waypoints;
+  if (isAnchored(source, start, waypoints[1]) && isAnchored(target, end, waypoints.at(-2))) return waypoints;
   const isReversed = !touchesOutline(source, start) && touchesOutline(target, start) && touchesOutline(source, end);
   return anchorPolyline(isReversed ? waypoints.slice().reverse() : waypoints, source, target);
 }
