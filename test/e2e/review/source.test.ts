@@ -1,0 +1,70 @@
+import type { Locator, Page } from '@playwright/test';
+import { createDecisionXml, createModelXml, createTableXml, THREE_TABLES_MODEL_XML } from '../../fixtures/reviewModels';
+import { DESKTOP } from '../support/devices';
+import { getSelectedShapes, getShape } from '../support/diagram';
+import { openModel, saveModel } from '../support/files';
+import { chooseFromMoreMenu } from '../support/review';
+import { expect, test } from '../support/test';
+
+const EXTENSION_XML = `<acme:audit owner='R&amp;D'><![CDATA[a < b]]></acme:audit>`;
+const VERSION_1_1_XML = `<?xml version="1.0" encoding="UTF-8"?>
+<definitions xmlns="http://www.omg.org/spec/DMN/20151101/dmn.xsd" xmlns:acme="urn:acme" name="Loans" namespace="urn:loans">
+  <decision id="Risk" name="Risk">
+    <extensionElements>
+      ${EXTENSION_XML}
+    </extensionElements>
+    <informationRequirement><requiredInput href="#Age"/></informationRequirement>
+  </decision>
+  <inputData id="Age" name="Age"/>
+</definitions>
+`;
+
+function getSource(page: Page): Locator {
+  return page.getByRole('region', { name: 'XML source' });
+}
+
+test.describe('in a wide window', () => {
+  test.use({ ...DESKTOP, permissions: ['clipboard-read', 'clipboard-write'] });
+
+  test('acceptance check 8: the XML viewer shows the extension of a saved DMN 1.1 file unchanged', async ({ page }) => {
+    await openModel(page, VERSION_1_1_XML);
+    await expect(getShape(page)).toHaveCount(2);
+    const savedText = await saveModel(page);
+
+    await chooseFromMoreMenu(page, 'XML source');
+
+    await expect(getSource(page)).toContainText(EXTENSION_XML);
+    await page.getByRole('button', { name: 'Copy', exact: true }).click();
+    await expect(page.getByText('XML copied')).toBeVisible();
+    expect([savedText, await page.evaluate(() => navigator.clipboard.readText())]).toEqual([
+      VERSION_1_1_XML,
+      VERSION_1_1_XML,
+    ]);
+  });
+
+  test('Find works from the keyboard alone', async ({ page }) => {
+    await openModel(page, THREE_TABLES_MODEL_XML);
+    await page.keyboard.press('ControlOrMeta+f');
+    await expect(page.getByRole('searchbox', { name: 'Name, ID or cell text' })).toBeFocused();
+
+    await page.keyboard.type('FEE RU');
+    await page.keyboard.press('Enter');
+
+    await expect(getSelectedShapes(page)).toHaveAccessibleName(/^Fee rules, /);
+  });
+});
+
+test('the XML viewer scrolls to the end of a 7 MB file that is a single line', async ({ page }) => {
+  const rules = Array.from({ length: 14_000 }, (_, index) => Array.from({ length: 10 }, () => `${index} + 1000`));
+  const table = createTableXml([...'abcdefghi'], rules);
+  const modelXml = createModelXml(`${createDecisionXml('A', 'Risk', table)}<!--end-->`).replaceAll('\n', '');
+  expect(modelXml.length).toBeGreaterThan(7_000_000);
+  await openModel(page, modelXml);
+  await chooseFromMoreMenu(page, 'XML source');
+  await expect(page.getByText('DMN 1.3 · 1 line')).toBeVisible();
+
+  await getSource(page).evaluate((element) => (element.scrollTop = element.scrollHeight));
+
+  await expect(getSource(page).getByText('<!--end-->', { exact: true })).toBeInViewport();
+  expect(await getSource(page).locator('*').count()).toBeLessThan(10_000);
+});
