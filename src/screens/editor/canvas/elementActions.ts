@@ -14,7 +14,7 @@ import { useDocumentStore } from '../../../store/documentStore';
 import { applyEdit, applyEditWithResult } from '../../../store/history';
 import { startRenaming } from './canvasStore';
 import { findOpenDiagram } from './openDiagram';
-import { getViewCenter, revealKeys } from './viewport/viewportStore';
+import { getViewCenter, revealBesideOrigin, revealKeys } from './viewport/viewportStore';
 
 type AddOperation = (
   document: DmnDocument,
@@ -22,7 +22,7 @@ type AddOperation = (
 ) => { document: DmnDocument; elementKey: NodeKey };
 
 /** Runs `addToDocument` as one undo step, then selects the new element and starts naming it. */
-function addAndRename(kind: ElementKind, addToDocument: AddOperation): void {
+function addAndRename(kind: ElementKind, addToDocument: AddOperation, originKey?: NodeKey): void {
   const { diagramIndex } = useDocumentStore.getState();
   const result = applyEditWithResult('canvas.edits.add', (document) => {
     const name = kind === 'textAnnotation' ? '' : createUniqueName(document, i18n.t(`canvas.newNames.${kind}`));
@@ -30,7 +30,8 @@ function addAndRename(kind: ElementKind, addToDocument: AddOperation): void {
     return { ...addition, selection: [addition.elementKey] };
   });
   if (result === null) return;
-  revealKeys([result.elementKey]);
+  if (originKey === undefined) revealKeys([result.elementKey]);
+  else revealBesideOrigin(result.elementKey, originKey);
   startRenaming(result.elementKey);
 }
 
@@ -42,8 +43,10 @@ export function createElement(kind: ElementKind, center?: Point): void {
 
 /** Adds an element beside the shape of `shapeKey`, connected to it. */
 export function quickCreate(shapeKey: NodeKey, option: QuickCreateOption): void {
-  addAndRename(option.kind, (document, parameters) =>
-    quickCreateElement(document, { ...parameters, shapeKey, option }),
+  addAndRename(
+    option.kind,
+    (document, parameters) => quickCreateElement(document, { ...parameters, shapeKey, option }),
+    shapeKey,
   );
 }
 

@@ -30,7 +30,9 @@ export const SceneLayer = memo(function SceneLayer({ document, diagram, viewport
     <SvgLayer viewport={viewport} area={paintArea}>
       <DotGrid area={area} zoom={viewport.zoom} />
       <GeometryView document={document} geometry={geometry} zoom={viewport.zoom} />
-      {showsDetail(viewport.zoom, geometry.shapes.length) && <ProblemMarkers geometry={geometry} />}
+      {showsDetail(viewport.zoom, geometry.shapes.length) && (
+        <ProblemMarkers geometry={geometry} zoom={viewport.zoom} />
+      )}
     </SvgLayer>
   );
 });

@@ -3,9 +3,11 @@ import { getItem, type Bounds } from '@terrace/layout';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Icon } from '../../../../components/Icon';
 import { IconButton } from '../../../../components/IconButton';
 import { ElementGlyph } from '../../../../components/scene/ElementGlyph';
+import { useEntranceProgress } from '../../../../hooks/useEntranceProgress';
 import { createThemedStyles, RADIUS } from '../../../../theme';
 import { quickCreate } from '../elementActions';
 import { PALETTE_INSET_PT, positionPalettes } from './positionPalettes';
@@ -34,6 +36,26 @@ const QuickCreateButton = memo(function QuickCreateButton({ shapeKey, ...option 
   );
 });
 
+function Palette({
+  bounds: { x, y, width, height },
+  children,
+}: {
+  readonly bounds: Bounds;
+  readonly children: ReactNode;
+}): ReactNode {
+  const styles = useStyles();
+  const progress = useEntranceProgress();
+  const entranceStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  return (
+    <Animated.View
+      testID="quick-create"
+      style={[styles.palette, { left: x, top: y, flexDirection: width > height ? 'row' : 'column' }, entranceStyle]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
 interface QuickCreatePalettesProps {
   readonly document: DmnDocument;
   readonly shape: Shape;
@@ -44,7 +66,6 @@ interface QuickCreatePalettesProps {
 
 /** One button for each kind of element that the shape can require, on its left, or be required by, on its right. */
 export function QuickCreatePalettes({ document, shape, shapeBounds, freeArea }: QuickCreatePalettesProps): ReactNode {
-  const styles = useStyles();
   const allOptions = listQuickCreateOptions(document, shape.elementKey);
   const palettes = (['left', 'right'] as const)
     .map((side) => ({ side, options: allOptions.filter((option) => option.side === side) }))
@@ -52,20 +73,13 @@ export function QuickCreatePalettes({ document, shape, shapeBounds, freeArea }: 
   const requests = palettes.map(({ side, options }) => ({ side, buttonCount: options.length }));
   const positions = positionPalettes(shapeBounds, freeArea, requests);
 
-  return palettes.map(({ side, options }, index) => {
-    const { x, y, width, height } = getItem(positions, index);
-    return (
-      <View
-        key={side}
-        testID="quick-create"
-        style={[styles.palette, { left: x, top: y, flexDirection: width > height ? 'row' : 'column' }]}
-      >
-        {options.map((option) => (
-          <QuickCreateButton key={option.kind} shapeKey={shape.key} {...option} />
-        ))}
-      </View>
-    );
-  });
+  return palettes.map(({ side, options }, index) => (
+    <Palette key={side} bounds={getItem(positions, index)}>
+      {options.map((option) => (
+        <QuickCreateButton key={option.kind} shapeKey={shape.key} {...option} />
+      ))}
+    </Palette>
+  ));
 }
 
 const useStyles = createThemedStyles(({ colors, floatingSurface }) => ({

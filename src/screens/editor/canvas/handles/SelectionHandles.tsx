@@ -1,9 +1,7 @@
 import { intersectsBounds, type Point } from '@terrace/layout';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { View } from 'react-native';
 import { Icon } from '../../../../components/Icon';
-import { useEntranceProgress } from '../../../../hooks/useEntranceProgress';
 import { useDocumentStore } from '../../../../store/documentStore';
 import { createThemedStyles, RADIUS } from '../../../../theme';
 import { selectIsIdle, useCanvasStore } from '../canvasStore';
@@ -29,10 +27,7 @@ function HandleView({ type, center }: { readonly type: Handle['type']; readonly 
 }
 
 function VisibleHandles(openDiagram: OpenDiagram): ReactNode {
-  const styles = useStyles();
   const viewportState = useViewportStore();
-  const progress = useEntranceProgress();
-  const entranceStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const { viewport } = viewportState;
   const freeArea = getFreeArea(viewportState);
   const handles = listHandles(openDiagram, viewport.zoom);
@@ -40,7 +35,7 @@ function VisibleHandles(openDiagram: OpenDiagram): ReactNode {
   const shapeBounds = shape && toViewBounds(viewport, shape.bounds);
 
   return (
-    <Animated.View style={[styles.layer, entranceStyle]}>
+    <>
       {handles.map(({ type, point }, index) => (
         <HandleView key={index} type={type} center={toViewPoint(viewport, point)} />
       ))}
@@ -52,7 +47,7 @@ function VisibleHandles(openDiagram: OpenDiagram): ReactNode {
           freeArea={freeArea}
         />
       )}
-    </Animated.View>
+    </>
   );
 }
 
@@ -71,7 +66,6 @@ function centerSize(width: number, height = width): Record<'width' | 'height' | 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   handle: {
     position: 'absolute',
     pointerEvents: 'none',

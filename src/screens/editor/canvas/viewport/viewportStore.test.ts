@@ -4,6 +4,7 @@ import {
   fitToView,
   focusKey,
   jumpToViewport,
+  revealBesideOrigin,
   revealKeys,
   useViewportStore,
   zoomIn,
@@ -42,6 +43,14 @@ it('does not move for a shape that is in view', () => {
   revealKeys([canvas.getShape('Offer').key]);
 
   expect(useViewportStore.getState().motion).toBe('none');
+});
+
+it('zooms out to keep the origin in view beside a revealed shape', () => {
+  canvas.drag([260, 340], [540, 240]);
+
+  revealBesideOrigin(canvas.getShape('Offer').key, canvas.getShape('Risk').key);
+
+  expect(getViewport()).toEqual({ x: -36, y: 98, zoom: 320 / 540 });
 });
 
 it('focuses a shape at a readable zoom', () => {

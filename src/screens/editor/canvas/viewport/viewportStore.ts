@@ -3,6 +3,7 @@ import {
   containsBounds,
   containsPoint,
   expandBounds,
+  getBoundingBox,
   getCenter,
   intersectsBounds,
   subtractPoints,
@@ -18,6 +19,7 @@ import {
   scrollIntoArea,
   toDiagramPoint,
   toViewBounds,
+  toViewPoint,
   zoomViewport,
   type Insets,
   type Viewport,
@@ -29,6 +31,7 @@ const ZOOM_STEP = 1.25;
 const MINIMUM_ZOOM = 0.2;
 /** An element that a search or a problem leads to is shown at no less than this. */
 const READABLE_ZOOM = 0.75;
+const MINIMUM_PAIR_ZOOM = 0.55;
 /** Space beside a revealed element for its handles. */
 const REVEAL_MARGIN = { width: 80, height: 56 };
 
@@ -153,6 +156,35 @@ export function revealKeys(keys: readonly NodeKey[]): void {
   const isOversized = viewBounds.width > area.width || viewBounds.height > area.height;
   if (isOversized && keys.length > 1 && intersectsBounds(area, viewBounds)) return;
   animateToViewport(scrollIntoArea(state.viewport, addRevealMargin(viewBounds), area));
+}
+
+/**
+ * Reveals the shape of `key` together with half of the shape of `originKey`, so that the user can go on from either.
+ * It zooms out a little for that, and gives the origin up where that is not enough.
+ */
+export function revealBesideOrigin(key: NodeKey, originKey: NodeKey): void {
+  const bounds = findBoundsOnDiagram([key]);
+  const originBounds = findBoundsOnDiagram([originKey]);
+  if (bounds === undefined || originBounds === undefined) return;
+  const state = useViewportStore.getState();
+  const area = getFreeArea(state);
+  const originCenter = getCenter(originBounds);
+  const pairBounds = getBoundingBox([bounds, originCenter]);
+  const zoom = Math.min(
+    state.viewport.zoom,
+    (area.width - REVEAL_MARGIN.width) / pairBounds.width,
+    (area.height - 2 * REVEAL_MARGIN.height) / pairBounds.height,
+  );
+  if (zoom < Math.min(state.viewport.zoom, MINIMUM_PAIR_ZOOM)) {
+    revealKeys([key]);
+    return;
+  }
+  const viewport = zoomViewport(state.viewport, toViewPoint(state.viewport, originCenter), zoom);
+  const viewBounds = getBoundingBox([
+    addRevealMargin(toViewBounds(viewport, bounds)),
+    toViewPoint(viewport, originCenter),
+  ]);
+  animateToViewport(scrollIntoArea(viewport, viewBounds, area));
 }
 
 /** Centers the shape or edge of `key` at a readable zoom, unless it can already be read where it is. */
