@@ -41,7 +41,9 @@ export function createWebviewKeyboard(): KeyboardService {
     if (isCharacterComposition(event) || hasSystemModifier(event)) {
       return;
     }
-    const keyPress = { ...readModifiers(event), key: event.key, code: event.code, focusTarget: getFocusTarget(event) };
+    // WebKitGTK has no key name for Shift+Tab.
+    const key = event.key === 'Unidentified' ? event.code : event.key;
+    const keyPress = { ...readModifiers(event), key, code: event.code, focusTarget: getFocusTarget(event) };
     if (listeners.some((listener) => listener(keyPress))) {
       event.preventDefault();
       event.stopPropagation();

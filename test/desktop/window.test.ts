@@ -1,11 +1,95 @@
-import { expectWindowTitle, pressKeys } from './support/nativeInterface';
-import { test } from './support/test';
+import { readFile } from 'node:fs/promises';
+import {
+  createModelText,
+  expectFieldText,
+  launchWithFile,
+  renameDecision,
+  startRenaming,
+  writeModelFile,
+} from './support/modelFile';
+import { expectWindowTitle, findMenuItem, pressKeys, selectMenuItem, waitUntil } from './support/nativeInterface';
+import { runProgram } from './support/runProgram';
+import { expect, test } from './support/test';
 
-test('opens the command palette from its shortcut', async ({ app }) => {
+function getWindowGeometry(): Promise<string> {
+  return runProgram('xdotool', 'getwindowfocus', 'getwindowgeometry');
+}
+
+test('runs a command from the native menu, which follows its enabled state', async ({ app, homeDirectory }) => {
+  await writeModelFile(homeDirectory);
+  await launchWithFile(app);
+  await waitUntil(async () => {
+    expect(await findMenuItem('Edit', 'Undo')).toMatchObject({ isEnabled: false, accelerator: '<Primary>z' });
+  });
+  await renameDecision(app, 'Score');
+
+  await selectMenuItem('Edit', 'Undo');
+
+  await app.findElement('[aria-label^="Risk, Decision."]');
+});
+
+test('runs a shortcut once, although it is also a menu accelerator', async ({ app, homeDirectory }) => {
+  const path = await writeModelFile(homeDirectory);
+  await launchWithFile(app);
+  await pressKeys('ctrl+a');
+  await waitUntil(async () => expect(await findMenuItem('Edit', 'Duplicate')).toMatchObject({ isEnabled: true }));
+
+  await pressKeys('ctrl+d');
+  await expectWindowTitle('• loans.dmn – Terrace');
+  await pressKeys('ctrl+s');
+  await expectWindowTitle('loans.dmn – Terrace');
+
+  expect((await readFile(path, 'utf8')).match(/<decision /g)).toHaveLength(2);
+});
+
+test('applies the Edit menu to a focused text field', async ({ app, homeDirectory }) => {
+  await writeModelFile(homeDirectory);
+  await launchWithFile(app);
+  await startRenaming(app);
+
+  await selectMenuItem('Edit', 'Cut');
+  await expectFieldText(app, '');
+  await selectMenuItem('Edit', 'Paste');
+
+  await expectFieldText(app, 'Risk');
+});
+
+test('stays open with its changes when closing is cancelled', async ({ app, homeDirectory }) => {
+  const path = await writeModelFile(homeDirectory);
+  await launchWithFile(app);
+  await renameDecision(app, 'Score');
+
+  await pressKeys('alt+F4');
+  await app.expectText('Save changes to “Loans”?');
+  await app.clickControl('Cancel');
+
+  await selectMenuItem('Edit', 'Undo');
+  await expectWindowTitle('loans.dmn – Terrace');
+  expect(await readFile(path, 'utf8')).toBe(createModelText('Risk'));
+});
+
+test('saves before it quits when asked to', async ({ app, homeDirectory }) => {
+  const path = await writeModelFile(homeDirectory);
+  await launchWithFile(app);
+  await renameDecision(app, 'Score');
+
+  await selectMenuItem('File', 'Quit');
+  await app.findElement('[role="dialog"] [aria-label="Save"]:focus');
+  await pressKeys('Return');
+
+  await app.waitForExit();
+  expect(await readFile(path, 'utf8')).toBe(createModelText('Score'));
+});
+
+test('remembers the size of the window', async ({ app }) => {
   await app.launch();
   await expectWindowTitle('Terrace');
+  await runProgram('xdotool', 'getwindowfocus', 'windowsize', '1000', '700');
+  await expect.poll(() => app.driver.executeScript('return innerWidth')).toBe(1000);
+  await selectMenuItem('File', 'Quit');
+  await app.waitForExit();
 
-  await pressKeys('ctrl+k');
+  await app.launch();
 
-  await app.findElement('[role="dialog"][aria-label="Command palette"]');
+  await waitUntil(async () => expect(await getWindowGeometry()).toContain('1000x700'));
 });

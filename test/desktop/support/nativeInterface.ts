@@ -53,3 +53,8 @@ export async function pressKeys(...keys: string[]): Promise<void> {
 export async function typeText(text: string): Promise<void> {
   await runProgram('xdotool', 'type', '--', text);
 }
+
+/** Waits for the save dialog `title`, and confirms it with `fileName`. */
+export async function answerSaveDialog(title: string, fileName: string): Promise<void> {
+  await waitUntil(async () => expect(await callAccessibilityBus('enter-file-name', title, fileName)).toBe(true));
+}

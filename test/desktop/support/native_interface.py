@@ -1,6 +1,6 @@
 """Reads and operates the GTK widgets of Terrace through AT-SPI, because WebDriver sees only the page.
 
-Usage: native_interface.py list-menus | list-dialogs | select-menu-item LABEL...
+Usage: native_interface.py list-menus | select-menu-item LABEL... | enter-file-name DIALOG_TITLE NAME
 """
 
 import json
@@ -43,10 +43,6 @@ def list_menus():
     return describe_entries(find_menu_bar(list_windows()) or [])
 
 
-def list_dialogs():
-    return [window.name for window in list_windows() if window.getRole() != pyatspi.ROLE_FRAME]
-
-
 def select_menu_item(*labels):
     """Returns False if the item at the path `labels` is missing or disabled."""
     widget = find_menu_bar(list_windows())
@@ -55,6 +51,19 @@ def select_menu_item(*labels):
     return widget is not None and widget.queryAction().doAction(0)
 
 
-COMMANDS = {"list-menus": list_menus, "list-dialogs": list_dialogs, "select-menu-item": select_menu_item}
+def enter_file_name(title, name):
+    """Confirms the save dialog `title` with `name`. Returns False until that dialog shows its suggested name."""
+    dialog = next((window for window in list_windows() if window.name == title), None)
+    if dialog is None:
+        return False
+    field = pyatspi.findDescendant(
+        dialog, lambda widget: widget.getRole() == pyatspi.ROLE_TEXT and widget.getState().contains(pyatspi.STATE_FOCUSED)
+    )
+    if field is None or field.queryText().characterCount == 0:
+        return False
+    return field.queryEditableText().setTextContents(name) and field.queryAction().doAction(0)
+
+
+COMMANDS = {"list-menus": list_menus, "select-menu-item": select_menu_item, "enter-file-name": enter_file_name}
 
 print(json.dumps(COMMANDS[sys.argv[1]](*sys.argv[2:])))
