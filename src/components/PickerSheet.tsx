@@ -50,6 +50,7 @@ function OptionRow({ option, isHighlighted, onPress }: OptionRowProps): ReactNod
       label={option.label}
       accessibilityHint={option.description}
       accessibilityState={{ selected: option.isCurrent }}
+      aria-current={option.isCurrent}
       onPress={onPress}
       style={[styles.row, isHighlighted && styles.highlighted]}
     >

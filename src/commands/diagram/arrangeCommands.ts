@@ -81,6 +81,7 @@ function createServiceCommand(action: 'collapseService' | 'expandService', icon:
   return defineDiagramCommand({
     id: `arrange.${action}`,
     labelKey,
+    shortLabelKey: `editor.toolbar.${action}`,
     icon,
     group: 'arrange',
     shortcut,

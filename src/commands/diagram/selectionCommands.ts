@@ -66,10 +66,9 @@ export const selectSeveralCommand = defineDiagramCommand({
   },
 });
 
-export const clearSelectionCommand = defineDiagramCommand({
+const clearSelectionCommand = defineDiagramCommand({
   id: 'diagram.clearSelection',
   labelKey: 'editor.commands.clearSelection',
-  shortLabelKey: 'common.done',
   icon: 'selection-off',
   group: 'edit',
   shortcut: 'Escape',

@@ -1,12 +1,14 @@
 import { intersectsBounds, type Point, type Size } from '@terrace/layout';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { openLogic } from '../../commands/diagram/editCommands';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useServices } from '../../hooks/useServices';
 import { useDocumentStore } from '../../store/documentStore';
+import { createThemedStyles } from '../../theme';
 import { DiagramCanvas } from './canvas/DiagramCanvas';
 import { findOpenDiagram } from './canvas/openDiagram';
 import { toDiagramBounds, type Insets } from './canvas/viewport/viewport';
@@ -25,16 +27,19 @@ function isLandscapePhone({ width, height }: Size): boolean {
   return width > height && width >= DOCKING_MIN_WIDTH_PT;
 }
 
-/** Scrolls the shapes in view out from under a sheet, if they fit beside it. */
-function revealVisibleShapes(): void {
+/** Scrolls the selection, or else the shapes in view if they fit, out from under a sheet or the returning controls. */
+function revealContent(): void {
+  const { selection } = useDocumentStore.getState();
   const { viewport, frame } = useViewportStore.getState();
   const area = toDiagramBounds(viewport, { ...frame, x: 0, y: 0 });
   const shapes = findOpenDiagram()?.diagram.shapes.filter(({ bounds }) => intersectsBounds(area, bounds)) ?? [];
-  revealKeys(shapes.map(({ key }) => key));
+  revealKeys(selection.length > 0 ? selection : shapes.map(({ key }) => key));
 }
 
 /** The canvas with whatever floats above it: the controls, or on a phone the open sheet. */
 export function CanvasArea(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
   const services = useServices();
   const windowSize = useWindowDimensions();
   const isWide = useIsWideLayout();
@@ -58,18 +63,20 @@ export function CanvasArea(): ReactNode {
     return { top, right: 0, bottom: safeAreaBottom + CONTROLS_MARGIN_PT + TOOLBAR_HEIGHT_PT, left: 0 };
   }, [sheet, sheetHeight, keyboardHeight, isDocked, isWide, hasTopControls, safeAreaBottom]);
 
-  // The canvas keeps a selection clear of the sheet by itself.
-  useEffect(() => {
-    if (sheet !== undefined && useDocumentStore.getState().selection.length === 0) {
-      revealVisibleShapes();
-    }
-  }, [sheet, sheetHeight]);
+  // The canvas's effect has applied the new insets by now.
+  useEffect(revealContent, [sheet, sheetHeight]);
 
   const handleContextMenu = useCallback((windowPoint: Point) => showContextMenu(services, windowPoint), [services]);
 
   return (
     <View style={styles.area} onLayout={(event) => setCanvasWidth(event.nativeEvent.layout.width)}>
-      <View ref={canvasRef} tabIndex={-1} style={styles.canvas}>
+      <View
+        ref={canvasRef}
+        role="application"
+        aria-label={t('editor.diagramEditor')}
+        tabIndex={0}
+        style={styles.canvas}
+      >
         <DiagramCanvas
           insets={insets}
           hidesHandles={sheet !== undefined}
@@ -86,7 +93,7 @@ export function CanvasArea(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   area: { flex: 1, overflow: 'hidden' },
-  canvas: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
-});
+  canvas: { flex: 1, outlineColor: colors.selection, outlineOffset: -2 },
+}));

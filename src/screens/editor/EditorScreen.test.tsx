@@ -90,8 +90,8 @@ describe('on a phone', () => {
     await pressControl('Add');
 
     expect(screen.getByRole('button', { name: 'Add group' })).toBeDisabled();
-    expect(screen.getByRole('button', { name: 'Add group' })).toHaveTextContent(/Needs DMN 1\.3/);
-    expect(screen.getByRole('button', { name: 'Add decision service' })).toHaveTextContent(/Needs DMN 1\.2/);
+    expect(screen.getByText('“Group” needs DMN 1.3 or later.')).toBeOnTheScreen();
+    expect(screen.getByText('“Decision service” needs DMN 1.2 or later.')).toBeOnTheScreen();
   });
 
   it('chooses an edge tool from the Connect sheet', async () => {

@@ -1,13 +1,18 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { ElementGlyph } from '../../../components/scene/ElementGlyph';
+import { BAR_MAX_FONT_SCALE, createThemedStyles, RADIUS, SPACING } from '../../../theme';
 import { useLibraryDragStore } from './useLibraryDrag';
 
 /** Large enough to show around a finger. */
-const GLYPH_WIDTH_PT = 96;
+const PREVIEW_SIZE = { width: 132, height: 84 };
 
 /** The element that is being dragged out of the library. Its parent must fill the window. */
 export function DragPreview(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
   const element = useLibraryDragStore((state) => state.element);
   if (element === null) {
     return null;
@@ -15,19 +20,29 @@ export function DragPreview(): ReactNode {
   const { kind, windowPoint, canDrop } = element;
   const transform = [{ translateX: windowPoint.x }, { translateY: windowPoint.y }];
   return (
-    <View aria-hidden style={[styles.preview, { transform, opacity: canDrop ? 0.95 : 0.5 }]}>
-      <ElementGlyph kind={kind} width={GLYPH_WIDTH_PT} />
+    <View aria-hidden style={[styles.preview, canDrop && styles.droppable, { transform }]}>
+      <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        {t(`common.elementKinds.${kind}`)}
+      </AppText>
+      <ElementGlyph kind={kind} width={56} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, floatingSurface }) => ({
   preview: {
+    ...floatingSurface,
+    ...PREVIEW_SIZE,
     position: 'absolute',
-    left: -GLYPH_WIDTH_PT / 2,
-    top: -GLYPH_WIDTH_PT / 2,
-    height: GLYPH_WIDTH_PT,
+    left: -PREVIEW_SIZE.width / 2,
+    top: -PREVIEW_SIZE.height / 2,
+    alignItems: 'center',
     justifyContent: 'center',
+    gap: SPACING.xs,
+    borderWidth: 2,
+    borderRadius: RADIUS.card,
+    opacity: 0.7,
     pointerEvents: 'none',
   },
-});
+  droppable: { borderColor: colors.selection, opacity: 1 },
+}));

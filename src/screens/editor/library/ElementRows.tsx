@@ -39,7 +39,7 @@ export function ElementRow({ element }: ElementRowProps): ReactNode {
 export function AbsentElementRow({ element }: ElementRowProps): ReactNode {
   const { t } = useTranslation();
   const isReadOnly = useDocumentStore(selectIsReadOnly);
-  const { gesture, pressHandlers } = useLibraryDrag({
+  const { gesture, onPress } = useLibraryDrag({
     kind: element.kind,
     direction: 'horizontal',
     isEnabled: !isReadOnly,
@@ -53,7 +53,7 @@ export function AbsentElementRow({ element }: ElementRowProps): ReactNode {
         </View>
         {!isReadOnly && (
           <TextButton
-            {...pressHandlers}
+            onPress={onPress}
             caption={t('editor.library.add')}
             label={t('editor.library.addLabel', { name: getElementLabel(element) })}
           />

@@ -1,18 +1,20 @@
 import type { ConnectionKind, ElementKind } from '@terrace/dmn';
 import type { Point } from '@terrace/layout';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { Command } from '../../../commands/command';
 import { ELEMENT_TOOL_ENTRIES, findMissingVersion } from '../../../commands/diagram/toolCommands';
+import { AppText } from '../../../components/AppText';
 import { ConnectionGlyph } from '../../../components/scene/ConnectionGlyph';
 import { ElementGlyph } from '../../../components/scene/ElementGlyph';
 import { useCommand } from '../../../hooks/useCommand';
+import { useTooltip } from '../../../hooks/useTooltip';
 import { SPACING } from '../../../theme';
 import { SELECT_TOOL, setTool } from '../canvas/canvasStore';
 import { createElement } from '../canvas/elementActions';
-import { ListRow } from '../panels/ListRow';
+import { ListRow, type ListRowProps } from '../panels/ListRow';
 import { Tile, TileGrid } from '../panels/Tile';
 import { useLibraryDrag, type LibraryDrag } from './useLibraryDrag';
 
@@ -26,14 +28,11 @@ interface ElementTool extends LibraryDrag {
   readonly shortLabel: string;
   readonly isEnabled: boolean;
   readonly isActive: boolean | undefined;
-  readonly disabledNote: string | undefined;
 }
 
 /** Unlike its shortcut, which waits for a position, the library adds the element at once. */
 function useElementTool({ kind, command }: ToolProps<ElementKind>, direction: 'horizontal' | 'any'): ElementTool {
-  const { t } = useTranslation();
   const { label, shortLabel, isEnabled, isActive } = useCommand(command);
-  const firstVersion = findMissingVersion(kind);
   const drag = useLibraryDrag({
     kind,
     direction,
@@ -43,47 +42,80 @@ function useElementTool({ kind, command }: ToolProps<ElementKind>, direction: 'h
       createElement(kind, center);
     },
   });
-  const disabledNote = firstVersion && t('editor.library.needsVersion', { firstVersion });
-  return { ...drag, label, shortLabel, isEnabled, isActive, disabledNote };
+  return { ...drag, label, shortLabel, isEnabled, isActive };
 }
 
-export function ElementToolRow(props: ToolProps<ElementKind>): ReactNode {
-  const { gesture, pressHandlers, ...tool } = useElementTool(props, 'horizontal');
+/** Shows the tool's shortcut on hover. */
+function ToolRow({ command, ...rowProps }: ListRowProps & { readonly command: Command }): ReactNode {
+  const viewRef = useRef<View>(null);
+  const { onHoverIn, onHoverOut } = useTooltip(viewRef, rowProps.label, command.shortcut);
+  return <ListRow {...rowProps} ref={viewRef} onHoverIn={onHoverIn} onHoverOut={onHoverOut} onPressIn={onHoverOut} />;
+}
+
+export function ElementToolRow({ kind, command }: ToolProps<ElementKind>): ReactNode {
+  const { t } = useTranslation();
+  const tool = useElementTool({ kind, command }, 'horizontal');
+  const firstVersion = findMissingVersion(kind);
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={tool.gesture} touchAction="pan-y">
       <View collapsable={false}>
-        <ListRow
-          {...pressHandlers}
+        <ToolRow
+          command={command}
           label={tool.label}
           title={tool.shortLabel}
-          note={tool.disabledNote}
-          accessibilityHint={tool.disabledNote}
-          glyph={<ElementGlyph kind={props.kind} />}
+          glyph={<ElementGlyph kind={kind} />}
           isSelected={tool.isActive}
           disabled={!tool.isEnabled}
+          onPress={tool.onPress}
         />
+        {firstVersion && (
+          <AppText variant="caption" color="textSecondary" style={styles.rowNote}>
+            {t('editor.library.needsVersion', { firstVersion })}
+          </AppText>
+        )}
       </View>
     </GestureDetector>
   );
 }
 
-function ElementTile(props: ToolProps<ElementKind>): ReactNode {
-  const { gesture, pressHandlers, ...tool } = useElementTool(props, 'any');
+/** Switches the connection's tool on, and with a second press off. */
+export function ConnectionToolRow({ kind, command }: ToolProps<ConnectionKind>): ReactNode {
+  const { label, shortLabel, isActive, onPress } = useCommand(command);
   return (
-    <GestureDetector gesture={gesture}>
+    <ToolRow
+      command={command}
+      label={label}
+      title={shortLabel}
+      glyph={<ConnectionGlyph kind={kind} />}
+      isSelected={isActive}
+      onPress={isActive ? () => setTool(SELECT_TOOL) : onPress}
+    />
+  );
+}
+
+function ElementTile(props: ToolProps<ElementKind>): ReactNode {
+  const tool = useElementTool(props, 'any');
+  return (
+    <GestureDetector gesture={tool.gesture}>
       <View collapsable={false} style={styles.tile}>
-        <Tile
-          {...pressHandlers}
-          label={tool.label}
-          caption={tool.shortLabel}
-          note={tool.disabledNote}
-          accessibilityHint={tool.disabledNote}
-          disabled={!tool.isEnabled}
-        >
+        <Tile label={tool.label} caption={tool.shortLabel} disabled={!tool.isEnabled} onPress={tool.onPress}>
           <ElementGlyph kind={props.kind} width={40} />
         </Tile>
       </View>
     </GestureDetector>
+  );
+}
+
+function VersionNote({ kind }: { readonly kind: ElementKind }): ReactNode {
+  const { t } = useTranslation();
+  const firstVersion = findMissingVersion(kind);
+  if (firstVersion === undefined) {
+    return null;
+  }
+  return (
+    <AppText variant="caption" color="textSecondary">
+      {t('editor.library.kindNeedsVersion', { kind: t(`common.elementKinds.${kind}`), firstVersion })}
+    </AppText>
   );
 }
 
@@ -95,25 +127,16 @@ export function ElementTiles(): ReactNode {
           <ElementTile key={kind} kind={kind} command={command} />
         ))}
       </TileGrid>
+      {ELEMENT_TOOL_ENTRIES.map(({ kind }) => (
+        <VersionNote key={kind} kind={kind} />
+      ))}
     </View>
   );
 }
 
-/** Switches the connection's tool on, and with a second press off. */
-export function ConnectionToolRow({ kind, command }: ToolProps<ConnectionKind>): ReactNode {
-  const { label, shortLabel, isActive, onPress } = useCommand(command);
-  return (
-    <ListRow
-      label={label}
-      title={shortLabel}
-      glyph={<ConnectionGlyph kind={kind} />}
-      isSelected={isActive}
-      onPress={isActive ? () => setTool(SELECT_TOOL) : onPress}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
-  tiles: { padding: SPACING.sm, paddingBottom: SPACING.xs },
+  tiles: { gap: SPACING.sm, padding: SPACING.sm, paddingBottom: 0 },
   tile: { flexGrow: 1 },
+  // Beneath the row's title, and outside the row so that it is not dimmed with it.
+  rowNote: { marginTop: -SPACING.md, marginLeft: 50, marginBottom: SPACING.xs },
 });

@@ -1,6 +1,7 @@
 import type { ElementKind } from '@terrace/dmn';
 import { containsPoint, subtractPoints, type Point } from '@terrace/layout';
-import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { useRef } from 'react';
+import { Gesture, PointerType, type PanGesture } from 'react-native-gesture-handler';
 import { createStore } from '../../../store/createStore';
 import { convertWindowPoint, getFreeArea, useViewportStore } from '../canvas/viewport/viewportStore';
 import { closeSheet } from '../panels/panelStore';
@@ -26,7 +27,7 @@ interface LibraryDragParameters {
 
 export interface LibraryDrag {
   readonly gesture: PanGesture;
-  readonly pressHandlers: { onPress(): void };
+  onPress(): void;
 }
 
 /** Returns the diagram point under `windowPoint`, unless that is outside the canvas or on a bar or sheet. */
@@ -38,6 +39,8 @@ function findDropPoint(windowPoint: Point): Point | undefined {
 
 /** Lets a library entry add its element with a press, or by being dragged onto the canvas. */
 export function useLibraryDrag({ kind, direction, isEnabled, onAdd }: LibraryDragParameters): LibraryDrag {
+  // A web view ends a mouse drag with a click on the entry, which must not add a second element.
+  const expectsClickRef = useRef(false);
   const addElement = (center?: Point): void => {
     closeSheet();
     onAdd(center);
@@ -46,6 +49,12 @@ export function useLibraryDrag({ kind, direction, isEnabled, onAdd }: LibraryDra
     .enabled(isEnabled)
     .runOnJS(true)
     .maxPointers(1)
+    .onBegin(() => {
+      expectsClickRef.current = false;
+    })
+    .onStart(({ pointerType }) => {
+      expectsClickRef.current = pointerType === PointerType.MOUSE;
+    })
     .onUpdate(({ absoluteX: x, absoluteY: y }) => {
       const canDrop = findDropPoint({ x, y }) !== undefined;
       useLibraryDragStore.setState({ element: { kind, windowPoint: { x, y }, canDrop } });
@@ -62,5 +71,11 @@ export function useLibraryDrag({ kind, direction, isEnabled, onAdd }: LibraryDra
   } else {
     gesture.minDistance(ACTIVATION_DISTANCE_PT);
   }
-  return { gesture, pressHandlers: { onPress: () => addElement() } };
+  const handlePress = (): void => {
+    if (!expectsClickRef.current) {
+      addElement();
+    }
+    expectsClickRef.current = false;
+  };
+  return { gesture, onPress: handlePress };
 }

@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Touchable, type TouchableProps } from '../../../components/Touchable';
 import { createThemedStyles, RADIUS, SPACING, TOUCH_TARGET_PT } from '../../../theme';
 
-interface ListRowProps extends TouchableProps {
+export interface ListRowProps extends TouchableProps {
   readonly glyph: ReactNode;
   readonly title: string;
   readonly note?: string;
@@ -18,6 +18,7 @@ export function ListRow({ glyph, title, note, isSelected, style, children, ...pr
     <Touchable
       {...props}
       accessibilityState={{ selected: isSelected }}
+      aria-current={isSelected}
       style={[styles.row, isSelected && styles.selected, style]}
     >
       {glyph}
@@ -44,6 +45,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: TOUCH_TARGET_PT,
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
+    marginBottom: 1,
     borderRadius: RADIUS.field,
   },
   selected: { backgroundColor: colors.selectionContainer },

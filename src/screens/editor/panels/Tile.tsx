@@ -6,12 +6,10 @@ import { BAR_MAX_FONT_SCALE, createThemedStyles, RADIUS, SPACING } from '../../.
 
 interface TileProps extends TouchableProps {
   readonly caption: string;
-  /** A second line, such as the reason why the tile is disabled. */
-  readonly note?: string;
 }
 
 /** A button with a picture above its caption, for a grid of choices. */
-export function Tile({ caption, note, children, ...touchableProps }: TileProps): ReactNode {
+export function Tile({ caption, children, ...touchableProps }: TileProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable {...touchableProps} style={styles.tile}>
@@ -19,16 +17,6 @@ export function Tile({ caption, note, children, ...touchableProps }: TileProps):
       <AppText variant="label" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} style={styles.caption}>
         {caption}
       </AppText>
-      {note !== undefined && (
-        <AppText
-          variant="label"
-          color="textSecondary"
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-          style={styles.caption}
-        >
-          {note}
-        </AppText>
-      )}
     </Touchable>
   );
 }

@@ -9,6 +9,7 @@ import {
 } from '@terrace/dmn';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SERVICE_COMMANDS } from '../../../commands/diagram/arrangeCommands';
 import { addToDiagramCommand, canHaveLogic } from '../../../commands/diagram/editCommands';
 import { Banner } from '../../../components/Banner';
 import { TypeField } from '../../../components/TypeField';
@@ -17,6 +18,7 @@ import { applyEdit } from '../../../store/history';
 import { TextButton } from '../panels/TextButton';
 import { IdentifierField } from './IdentifierField';
 import { LogicCard } from './LogicCard';
+import { PanelActions } from './PanelActions';
 import { PropertyField } from './PropertyField';
 import { ServiceMemberLists } from './ServiceMemberLists';
 import { StaticField } from './StaticField';
@@ -72,6 +74,7 @@ function EditableFields({ element }: ElementProps): ReactNode {
           }
         />
       )}
+      {element.members && <PanelActions commands={SERVICE_COMMANDS} />}
       {element.members && <ServiceMemberLists members={element.members} />}
       {kind === 'decision' && renderTextField('question')}
       {kind === 'decision' && renderTextField('allowedAnswers')}

@@ -154,7 +154,7 @@ describe('type', () => {
 it.each([
   ['Risk', 'Decision table, Unique · 2 rules'],
   ['Offer', 'Literal expression, Risk * 2'],
-  ['Fee', 'Add logic, A decision table or an expression'],
+  ['Fee', 'Add logic, A table or an expression'],
 ])('summarizes the logic of %s', async (name, expectedLabel) => {
   await renderProperties(LENDING_MODEL_XML, name);
 

@@ -1,5 +1,5 @@
 import type { DmnDocument } from '@terrace/dmn';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DraftTextField } from '../../../components/DraftTextField';
 import { selectIsReadOnly, useDocumentStore } from '../../../store/documentStore';
@@ -14,11 +14,17 @@ interface PropertyFieldProps {
 
 /** A text that a single line would cut off gets several. Approximately what the narrowest field holds. */
 const SINGLE_LINE_MAX_LENGTH = 30;
+const DEFAULT_HEIGHT_PT = 88;
+const MAX_HEIGHT_PT = 220;
+const BORDER_HEIGHT_PT = 4;
 
 /** A text property. One edit of the field is one undo step. */
 export function PropertyField({ property, value, setValue }: PropertyFieldProps): ReactNode {
   const { t } = useTranslation();
   const isReadOnly = useDocumentStore(selectIsReadOnly);
+  // A web view's text area does not grow with its text.
+  const [contentHeight, setContentHeight] = useState(0);
+  const height = Math.min(contentHeight + BORDER_HEIGHT_PT, MAX_HEIGHT_PT);
   const label = t(`editor.properties.${property}`);
   if (isReadOnly) {
     return <StaticField label={label} value={value} />;
@@ -34,7 +40,10 @@ export function PropertyField({ property, value, setValue }: PropertyFieldProps)
       multiline={isProse || isLong}
       autoCorrect={property !== 'name'}
       returnKeyType={isProse ? 'default' : 'done'}
-      submitBehavior={isProse ? 'newline' : 'blurAndSubmit'}
+      // react-native-web does not know submitBehavior.
+      blurOnSubmit={!isProse}
+      onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
+      style={height > DEFAULT_HEIGHT_PT && { minHeight: height, maxHeight: MAX_HEIGHT_PT }}
       onCommit={(text) => applyEdit('editor.commands.editProperty', (document) => setValue(document, text))}
     />
   );

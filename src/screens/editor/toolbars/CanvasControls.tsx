@@ -1,15 +1,15 @@
-import { memo, useSyncExternalStore, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useShallow } from 'zustand/react/shallow';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
-import { subscribeToStores } from '../../../store/createStore';
 import { selectIsReadOnly, useDocumentStore } from '../../../store/documentStore';
 import { SPACING } from '../../../theme';
 import { useIsCanvasBannerVisible } from '../canvas/CanvasBanner';
+import { useDerivedList } from '../useDerivedList';
+import { MultiSelectionHint } from './MultiSelectionHint';
 import { CompactZoomPill, HistoryPill, ZoomPill } from './Pills';
-import { Toolbar } from './Toolbar';
-import { listCompactItems, WIDE_ITEMS, type ToolbarItem } from './toolbarItems';
+import { Toolbar, TOOLBAR_HEIGHT_PT } from './Toolbar';
+import { listCompactItems, WIDE_ITEMS } from './toolbarItems';
 
 export const CONTROLS_MARGIN_PT = SPACING.md;
 
@@ -23,9 +23,7 @@ export function hasSingleControlRow(isWide: boolean, canvasWidth: number): boole
 }
 
 function CompactToolbar({ width }: { readonly width: number }): ReactNode {
-  const listItems = useShallow<undefined, readonly ToolbarItem[]>(listCompactItems);
-  const items = useSyncExternalStore(subscribeToStores, () => listItems(undefined));
-  return <Toolbar items={items} width={width} />;
+  return <Toolbar items={useDerivedList(listCompactItems)} width={width} />;
 }
 
 function TopControls(): ReactNode {
@@ -46,24 +44,27 @@ function TopControls(): ReactNode {
 /** The toolbar and the pills that float above the canvas. */
 export const CanvasControls = memo(function CanvasControls({ canvasWidth }: { canvasWidth: number }): ReactNode {
   const isWide = useIsWideLayout();
-  const bottomRowStyle = [styles.bottomRow, { bottom: useSafeAreaInsets().bottom + CONTROLS_MARGIN_PT }];
+  const bottom = useSafeAreaInsets().bottom + CONTROLS_MARGIN_PT;
   const toolbarWidth = Math.min(MAX_TOOLBAR_WIDTH_PT, canvasWidth - 2 * CONTROLS_MARGIN_PT);
-  if (hasSingleControlRow(isWide, canvasWidth)) {
-    return (
-      <View style={bottomRowStyle}>
-        <View style={styles.start} />
-        <Toolbar items={WIDE_ITEMS} width={toolbarWidth} />
-        <View style={styles.end}>
-          <ZoomPill />
-        </View>
-      </View>
-    );
-  }
+  const isSingleRow = hasSingleControlRow(isWide, canvasWidth);
   return (
     <>
-      <TopControls />
-      <View style={bottomRowStyle}>
-        <CompactToolbar width={toolbarWidth} />
+      {!isSingleRow && <TopControls />}
+      <View style={[styles.bottomRow, { bottom: bottom + TOOLBAR_HEIGHT_PT + SPACING.sm }]}>
+        <MultiSelectionHint width={toolbarWidth} hasDoneButton={isSingleRow} />
+      </View>
+      <View style={[styles.bottomRow, { bottom }]}>
+        {isSingleRow ? (
+          <>
+            <View style={styles.start} />
+            <Toolbar items={WIDE_ITEMS} width={toolbarWidth} />
+            <View style={styles.end}>
+              <ZoomPill />
+            </View>
+          </>
+        ) : (
+          <CompactToolbar width={toolbarWidth} />
+        )}
       </View>
     </>
   );

@@ -8,6 +8,7 @@ import { showMenuAtView } from '../../../components/showMenuAtView';
 import { Touchable } from '../../../components/Touchable';
 import { useCommand } from '../../../hooks/useCommand';
 import { useServices } from '../../../hooks/useServices';
+import { useTooltip } from '../../../hooks/useTooltip';
 import { commitPendingInput } from '../../../store/documentStore';
 import { BAR_MAX_FONT_SCALE, createThemedStyles, RADIUS, SPACING, TEXT_STYLES, TOUCH_TARGET_PT } from '../../../theme';
 import { fitToolbarItems } from './fitToolbarItems';
@@ -23,7 +24,8 @@ function ToolbarButton({ item, baseWidth }: { readonly item: ToolbarItem; readon
   const styles = useStyles();
   const services = useServices();
   const viewRef = useRef<View>(null);
-  const { shortLabel, isEnabled, isActive, onPress } = useCommand(item);
+  const { label, shortLabel, isEnabled, isActive, onPress } = useCommand(item);
+  const { onHoverIn, onHoverOut } = useTooltip(viewRef, label, item.shortcut);
   const color = isActive ? 'onPrimaryContainer' : item.isEmphasized ? 'primary' : 'text';
 
   function activateItem(): void {
@@ -41,6 +43,10 @@ function ToolbarButton({ item, baseWidth }: { readonly item: ToolbarItem; readon
       ref={viewRef}
       label={shortLabel}
       accessibilityState={{ selected: isActive }}
+      aria-pressed={isActive}
+      onHoverIn={item.shortcut === undefined ? undefined : onHoverIn}
+      onHoverOut={onHoverOut}
+      onPressIn={onHoverOut}
       disabled={!isEnabled}
       onPress={activateItem}
       style={[styles.button, { width: baseWidth }, isActive && styles.activeButton]}

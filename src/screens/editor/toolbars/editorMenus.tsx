@@ -38,7 +38,12 @@ import { countSelectedItems, findSoleElement, getResolvedSelection } from '../se
 const GLYPH_WIDTH_PT = 32;
 
 /** The pane toggle, as one of the selection's actions. */
-export const PROPERTIES_ACTION: Command = { ...togglePropertiesCommand, icon: 'tune-variant', isActive: undefined };
+export const SHOW_PROPERTIES_ACTION: Command = {
+  ...togglePropertiesCommand,
+  icon: 'tune-variant',
+  isActive: undefined,
+  isEnabled: () => !isPanelOpen('properties'),
+};
 
 /** Creates a menu of the commands that apply at this moment. */
 function createContextualMenu(title: string, sections: readonly Command[][], services: Services): MenuRequest {
@@ -66,7 +71,7 @@ export function createActionsMenu(services: Services, center?: Point): MenuReque
   const element = findSoleElement(selection);
   const title = element ? getElementLabel(element) : i18n.t('editor.properties.selection', { count });
   const sections = [
-    [openLogicCommand, renameCommand, ...(isPanelOpen('properties') ? [] : [PROPERTIES_ACTION]), addToDiagramCommand],
+    [openLogicCommand, renameCommand, SHOW_PROPERTIES_ACTION, addToDiagramCommand],
     [connectToCommand, quickCreateCommand, ...SERVICE_COMMANDS, straightenCommand],
     [cutCommand, copyCommand, duplicateCommand],
     [...(selection.shapes.length > 1 ? [arrangeCommand] : []), selectSeveralCommand],

@@ -27,7 +27,7 @@ import { selectIsReadOnly, useDocumentStore } from '../../../store/documentStore
 import { showMenu, type MenuRequest } from '../../../store/overlayStore';
 import { useCanvasStore } from '../canvas/canvasStore';
 import { countSelectedItems, findSoleElement, getResolvedSelection } from '../selection';
-import { createActionsMenu, createConnectMenu, createSelectMenu, PROPERTIES_ACTION } from './editorMenus';
+import { createActionsMenu, createConnectMenu, createSelectMenu, SHOW_PROPERTIES_ACTION } from './editorMenus';
 
 /** A command as a toolbar shows it. */
 export interface ToolbarItem extends Command {
@@ -95,7 +95,7 @@ const TOOL_ITEMS = [SELECT_ITEM, ADD_ITEM, CONNECT_ITEM, arrangeCommand, FIND_IT
 const READ_ONLY_ITEMS: readonly ToolbarItem[] = [
   SELECT_ITEM,
   { ...ADD_ITEM, shortLabelKey: 'editor.toolbar.library', icon: 'format-list-bulleted' },
-  PROPERTIES_ACTION,
+  { ...SHOW_PROPERTIES_ACTION, isEnabled: undefined },
   FIND_ITEM,
 ];
 
@@ -130,7 +130,7 @@ function listSelectionItems(): ToolbarItem[] {
     addToDiagramCommand,
     hasSelectedShapes(2) ? arrangeCommand : straightenCommand,
     RENAME_ITEM,
-    PROPERTIES_ACTION,
+    SHOW_PROPERTIES_ACTION,
     DUPLICATE_ITEM,
     deleteCommand,
     ACTIONS_ITEM,
