@@ -3,7 +3,7 @@ import { revealElement } from '../screens/editor/canvas/revealElement';
 import { navigateTo } from './navigation';
 
 /** Where a problem or a search match is. */
-export interface ModelLocation {
+interface ModelLocation {
   readonly tableKey?: NodeKey;
   readonly cell?: CellAddress;
   readonly column?: ColumnAddress;

@@ -12,6 +12,8 @@ const PRINT_FONTS: SvgFonts = {
   monospace: { family: `${FONT_FAMILIES.monospace}, Menlo, monospace`, weight: 400 },
 };
 
+const DATE_FORMAT = { year: 'numeric', month: 'long', day: 'numeric' } as const;
+
 function formatHitPolicy({ hitPolicy, aggregation }: DecisionTable): string {
   const name = i18n.t(`export.document.hitPolicies.${hitPolicy}`);
   return aggregation
@@ -24,7 +26,7 @@ function formatHitPolicy({ hitPolicy, aggregation }: DecisionTable): string {
 
 export function createPrintLabels(document: DmnDocument, title: string): PrintLabels {
   const { t } = i18n;
-  const date = new Date().toLocaleDateString(useSettingsStore.getState().formatLocale, { dateStyle: 'long' });
+  const date = new Date().toLocaleDateString(useSettingsStore.getState().formatLocale, DATE_FORMAT);
   const hasSeveralDiagrams = listDiagrams(document).length > 1;
   return {
     language: i18n.language,

@@ -4,7 +4,7 @@ import type { TextRange } from '@terrace/dmn';
 const LEADING_LENGTH = 24;
 const TRAILING_LENGTH = 160;
 
-export interface Excerpt {
+interface Excerpt {
   readonly before: string;
   readonly match: string;
   readonly after: string;

@@ -6,7 +6,7 @@ const MAX_CYCLE_NAME_COUNT = 3;
 /** Text from the file is cut at this length, so that the sentence around it stays readable. */
 const MAX_QUOTED_LENGTH = 80;
 
-export interface ProblemDescription {
+interface ProblemDescription {
   /** What is wrong. */
   readonly message: string;
   /** What to do about it. */

@@ -8,7 +8,7 @@ import type { PrintBlock } from './types';
 const WIDTH_TOLERANCE_RATIO = 1.03;
 const MAX_HEADING_LINE_COUNT = 3;
 
-export interface WrapParameters {
+interface WrapParameters {
   readonly font: FontRole;
   readonly fontSizePx: number;
   readonly widthPx: number;

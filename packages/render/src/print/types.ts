@@ -32,7 +32,7 @@ export interface PrintLabels {
   formatPageNumber(pageNumber: number, pageCount: number): string;
 }
 
-export type PrintPalette = ScenePalette &
+type PrintPalette = ScenePalette &
   Readonly<Record<'primary' | 'onPrimary' | 'outline' | 'surfaceVariant' | 'canvasGrid', string>>;
 
 export interface PrintOptions {

@@ -15,7 +15,7 @@ export interface FitTextParameters {
   readonly height: number;
 }
 
-export interface FittedText {
+interface FittedText {
   readonly lines: readonly string[];
   readonly fontSize: number;
   readonly isTruncated: boolean;

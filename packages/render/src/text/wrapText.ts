@@ -3,7 +3,7 @@ import { splitCharacters, splitIdentifier, splitWords } from './splitText';
 
 const ELLIPSIS = '…';
 
-export interface WrappedText {
+interface WrappedText {
   readonly lines: readonly string[];
   /** The finest kind of boundary at which a line had to end. */
   readonly breakLevel: BreakLevel;
