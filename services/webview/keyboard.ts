@@ -1,4 +1,5 @@
 import type { KeyboardService, KeyModifiers, KeyPress } from '../keyboard';
+import { moveMenuFocus } from './menuFocus';
 import { getKeyboardConvention, readModifiers } from './modifiers';
 
 /** WebKit ends a composition before it reports the confirming Enter, which then has only this key code as its mark. */
@@ -44,7 +45,7 @@ export function createWebviewKeyboard(): KeyboardService {
     // WebKitGTK has no key name for Shift+Tab.
     const key = event.key === 'Unidentified' ? event.code : event.key;
     const keyPress = { ...readModifiers(event), key, code: event.code, focusTarget: getFocusTarget(event) };
-    if (listeners.some((listener) => listener(keyPress))) {
+    if (listeners.some((listener) => listener(keyPress)) || moveMenuFocus(event)) {
       event.preventDefault();
       event.stopPropagation();
     }

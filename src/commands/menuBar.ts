@@ -5,16 +5,13 @@ import { useFileStore } from '../store/fileStore';
 import { useOverlayStore } from '../store/overlayStore';
 import { isCommandAvailable, listDistinctCommands } from './availability';
 import { runCommand, type Command } from './command';
-import { COMMAND_GROUPS } from './commandGroups';
-import { runAsOpenCommand, settingsCommand } from './fileCommands';
+import { COMMAND_GROUPS, SECTION_START_IDS } from './commandGroups';
+import { closeCommand, runAsOpenCommand, settingsCommand } from './fileCommands';
 import { quitCommand } from './helpCommands';
 
 const RECENT_ITEM_PREFIX = 'recent:';
 const MAX_RECENT_ITEM_COUNT = 10;
 const OPEN_RECENT_COMMAND_ID = 'file.openRecent';
-
-/** A separator precedes each of these commands. */
-export const SECTION_START_IDS: readonly string[] = ['file.quit'];
 
 const TEXT_ACTIONS_BY_SHORTCUT: Record<string, TextAction> = {
   'Mod+Z': 'undo',
@@ -25,7 +22,7 @@ const TEXT_ACTIONS_BY_SHORTCUT: Record<string, TextAction> = {
   'Mod+A': 'selectAll',
 };
 
-/** These close the File menu. On a Mac they form the application menu instead. */
+/** On a Mac these form the application menu. Elsewhere they end the File menu. */
 const APPLICATION_COMMANDS = [settingsCommand, quitCommand];
 
 function isModalOpen(): boolean {
@@ -74,8 +71,9 @@ function createMenu(labelKey: TranslationKey, commands: readonly Command[]): Men
 /** Returns the menu bar for the current language, screen and document. */
 export function createMenuBar(services: Services): MenuEntry[] {
   const isApple = services.keyboard?.convention === 'apple';
-  const otherCommands = listDistinctCommands(services).filter((command) => !APPLICATION_COMMANDS.includes(command));
-  const commands = isApple ? otherCommands : [...otherCommands, ...APPLICATION_COMMANDS];
+  const finalCommands = [closeCommand, ...APPLICATION_COMMANDS];
+  const otherCommands = listDistinctCommands(services).filter((command) => !finalCommands.includes(command));
+  const commands = [...otherCommands, ...(isApple ? [closeCommand] : finalCommands)];
   const menus = COMMAND_GROUPS.map((group) =>
     createMenu(
       `desktop.menus.${group}`,

@@ -1,46 +1,87 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { listDistinctCommands } from '../../commands/availability';
+import type { Command, CommandGroup } from '../../commands/command';
 import { COMMAND_GROUPS } from '../../commands/commandGroups';
 import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme';
 import { AppText } from '../AppText';
+import { Divider } from '../Divider';
 import { Icon } from '../Icon';
-import { Sheet } from '../overlays/Sheet';
+import { IconButton } from '../IconButton';
+import { CenteredCard } from '../overlays/CenteredCard';
+import { ModalLayer } from '../overlays/ModalLayer';
 import { SectionHeader } from '../SectionHeader';
 import { ShortcutKeys } from '../ShortcutKeys';
+import { splitIntoColumns } from './splitIntoColumns';
+
+const MAX_WIDTH_PT = 1180;
+const MIN_COLUMN_WIDTH_PT = 370;
+
+interface ShortcutSectionProps {
+  readonly group: CommandGroup;
+  readonly commands: readonly Command[];
+}
+
+function ShortcutSection({ group, commands }: ShortcutSectionProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader title={t(`desktop.menus.${group}`)} />
+      <View role="list">
+        {commands.map(({ id, icon, labelKey, shortcut }) => (
+          <View key={id} role="listitem" style={styles.row}>
+            <Icon name={icon} size={18} color="textSecondary" />
+            <AppText style={styles.label}>{t(labelKey)}</AppText>
+            <ShortcutKeys shortcut={shortcut} />
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}
 
 /** Lists every shortcut, grouped as in the menu bar. */
 export function ShortcutReference({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const commands = listDistinctCommands(useServices()).filter((command) => command.shortcut !== undefined);
+  const { width } = useWindowDimensions();
+  const commands = listDistinctCommands(useServices());
+  const sections = COMMAND_GROUPS.map((group) => ({
+    group,
+    commands: commands.filter((command) => command.group === group),
+  }));
+  const columnCount = Math.max(1, Math.floor(Math.min(width, MAX_WIDTH_PT) / MIN_COLUMN_WIDTH_PT));
+  const columns = splitIntoColumns(sections, columnCount, (section) => section.commands.length);
+  const title = t('desktop.shortcuts.title');
   return (
-    <Sheet title={t('desktop.shortcuts.title')} isFullHeight onClose={onClose}>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        {COMMAND_GROUPS.map((group) => (
-          <View key={group}>
-            <SectionHeader title={t(`desktop.menus.${group}`)} />
-            <View role="list">
-              {commands
-                .filter((command) => command.group === group)
-                .map(({ id, icon, labelKey, shortcut }) => (
-                  <View key={id} role="listitem" style={styles.row}>
-                    <Icon name={icon} size={20} color="textSecondary" />
-                    <AppText style={styles.label}>{t(labelKey)}</AppText>
-                    <ShortcutKeys shortcut={shortcut} />
-                  </View>
-                ))}
+    <ModalLayer label={title} onClose={onClose}>
+      <CenteredCard maxWidth={MAX_WIDTH_PT}>
+        <View style={styles.header}>
+          <AppText variant="title" role="heading" aria-level={2} style={styles.label}>
+            {title}
+          </AppText>
+          <IconButton icon="close" color="textSecondary" label={t('common.close')} onPress={onClose} />
+        </View>
+        <Divider />
+        <ScrollView role="group" aria-label={title} tabIndex={0} contentContainerStyle={styles.columns}>
+          {columns.map((columnSections, index) => (
+            <View key={index} style={styles.column}>
+              {columnSections.map((section) => (
+                <ShortcutSection key={section.group} {...section} />
+              ))}
             </View>
-          </View>
-        ))}
-      </ScrollView>
-    </Sheet>
+          ))}
+        </ScrollView>
+      </CenteredCard>
+    </ModalLayer>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: 36, paddingHorizontal: SPACING.xs },
+  header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm, paddingLeft: SPACING.xl },
+  columns: { flexDirection: 'row', gap: SPACING.xxl, paddingHorizontal: 20, paddingBottom: SPACING.xl },
+  column: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.xs },
   label: { flex: 1 },
 });
