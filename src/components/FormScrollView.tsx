@@ -2,6 +2,8 @@ import { createContext, useCallback, useRef, type ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SPACING } from '../theme';
 
+const SCROLL_EVENT_INTERVAL_MS = 16;
+
 /** A field reports its view here when it gains the focus, and null when it loses it. */
 export const FocusedFieldContext = createContext<((field: View | null) => void) | null>(null);
 
@@ -10,7 +12,7 @@ interface FormScrollViewProps {
   readonly children: ReactNode;
 }
 
-/** A scroll view that keeps its focused field visible when the keyboard takes height away from it. */
+/** A scroll view that keeps its focused field visible when the keyboard opens or the field's error appears. */
 export function FormScrollView({ contentStyle, children }: FormScrollViewProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
@@ -19,16 +21,35 @@ export function FormScrollView({ contentStyle, children }: FormScrollViewProps):
     focusedFieldRef.current = field;
   }, []);
 
+  const viewportRef = useRef({ top: 0, height: 0 });
+
   const revealFocusedField = (): void => {
-    if (contentRef.current !== null) {
-      focusedFieldRef.current?.measureLayout(contentRef.current, (_x, y) => {
-        scrollViewRef.current?.scrollTo({ y: y - SPACING.sm, animated: false });
-      });
+    if (contentRef.current === null) {
+      return;
     }
+    focusedFieldRef.current?.measureLayout(contentRef.current, (_x, fieldTop, _width, fieldHeight) => {
+      const { top, height } = viewportRef.current;
+      const topShowingFieldEnd = fieldTop + fieldHeight + SPACING.sm - height;
+      if (topShowingFieldEnd > top) {
+        scrollViewRef.current?.scrollTo({ y: Math.min(topShowingFieldEnd, fieldTop), animated: false });
+      }
+    });
   };
 
   return (
-    <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" onLayout={revealFocusedField}>
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+      onScroll={(event) => {
+        viewportRef.current.top = event.nativeEvent.contentOffset.y;
+      }}
+      onLayout={(event) => {
+        viewportRef.current.height = event.nativeEvent.layout.height;
+        revealFocusedField();
+      }}
+      onContentSizeChange={revealFocusedField}
+    >
       <View ref={contentRef} collapsable={false} style={contentStyle}>
         <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
       </View>
