@@ -19,12 +19,18 @@ export function createRoundedBounds(center: Point, size: Size): Bounds {
   return { ...roundPoint(createCenteredBounds(center, size)), width: size.width, height: size.height };
 }
 
-/** Returns `bounds`, or the first position below it that is clear of `shapes`. A group is no obstacle. */
-export function findFreePosition(bounds: Bounds, shapes: readonly Shape[]): Bounds {
+/**
+ * Returns `bounds`, or the first position below it that is clear of `shapes`. Other shapes may lie inside a group, so a
+ * group is an obstacle only if `isForGroup`.
+ */
+export function findFreePosition(bounds: Bounds, shapes: readonly Shape[], isForGroup = false): Bounds {
   const left = bounds.x - FREE_SPACE_GAP_PT;
   const right = bounds.x + bounds.width + FREE_SPACE_GAP_PT;
   const obstacles = shapes
-    .filter((shape) => shape.bounds.x < right && shape.bounds.x + shape.bounds.width > left && shape.kind !== 'group')
+    .filter(
+      (shape) =>
+        shape.bounds.x < right && shape.bounds.x + shape.bounds.width > left && (isForGroup || shape.kind !== 'group'),
+    )
     .map((shape) => shape.bounds);
   const freeBounds = findFreeBounds(bounds, obstacles, FREE_SPACE_GAP_PT);
   return { ...bounds, y: bounds.y + Math.ceil(freeBounds.y - bounds.y) };

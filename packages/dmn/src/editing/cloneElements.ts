@@ -14,9 +14,11 @@ import { createId } from '../document/ids';
 import { getModelIndex, type ModelIndex } from '../model/modelIndex';
 import { isReferenceNode } from '../model/records';
 import { getId, readReference } from '../model/references';
+import { listItemDefinitionNames } from '../model/typeChoices';
 import { createNameAllocator } from '../model/uniqueNames';
 import { convertVersion } from './convertVersion';
 import { renameNode } from './elementUpdate';
+import { listUsedItemDefinitions } from './itemDefinitions';
 
 export interface ClonedElements {
   /** The new children of the target's root. */
@@ -69,7 +71,10 @@ function createPruner(
   return pruneSubtree;
 }
 
-/** Copies all elements of `source`, and the connections between them, with new keys, new IDs and unique names. */
+/**
+ * Copies all elements of `source` and the connections between them, with new keys, new IDs and unique names, and the
+ * item definitions that they use and `target` lacks.
+ */
 export function cloneElements(source: DmnDocument, target: DmnDocument): ClonedElements {
   const { resolver, elementsByKey } = getModelIndex(source);
   const clonedKeys = collectClonedKeys(getModelIndex(source));
@@ -95,8 +100,9 @@ export function cloneElements(source: DmnDocument, target: DmnDocument): ClonedE
     return setAttribute(copy, 'id', isCloned ? getNewId(original.key) : createId(copy.localName));
   }
 
-  const nodes = source.root.children
-    .filter(({ key }) => clonedKeys.has(key))
+  const elementNodes = source.root.children.filter(({ key }) => clonedKeys.has(key));
+  const nodes = listUsedItemDefinitions(source.root, elementNodes, listItemDefinitionNames(target))
+    .concat(elementNodes)
     .map((node) => {
       const copy = cloneElement(convertVersion(pruneSubtree(node), source, target), replaceIdentity);
       const element = elementsByKey.get(node.key);

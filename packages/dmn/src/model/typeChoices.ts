@@ -52,12 +52,27 @@ export function getTypeName(typeRef: string): string {
   return BUILT_IN_TYPE_NAMES.find((name) => DMN_1_1_TYPE_NAMES.get(name) === localName) ?? localName;
 }
 
-function setQualifiedTypeRef(document: DmnDocument, node: XmlElement, typeName: string): XmlElement {
-  const isBuiltIn = BUILT_IN_TYPE_NAMES.includes(typeName);
+/** The parts of a DMN 1.1 `typeRef`. */
+interface QualifiedTypeName {
+  readonly namespace: string;
+  readonly preferredPrefix: string;
+  readonly localName: string;
+}
+
+/** Returns undefined for a name that a DMN 1.1 `typeRef` cannot hold. */
+export function qualifyTypeName(document: DmnDocument, typeName: string): QualifiedTypeName | undefined {
   const localName = DMN_1_1_TYPE_NAMES.get(typeName) ?? typeName;
-  const namespace = isBuiltIn ? document.namespaces.feel : getModelProperties(document).namespace;
+  if (!isNcName(localName)) return undefined;
+  if (BUILT_IN_TYPE_NAMES.includes(typeName))
+    return { namespace: document.namespaces.feel, preferredPrefix: 'feel', localName };
+  return { namespace: getModelProperties(document).namespace, preferredPrefix: 'tns', localName };
+}
+
+function setQualifiedTypeRef(document: DmnDocument, node: XmlElement, typeName: string): XmlElement {
+  const qualifiedName = qualifyTypeName(document, typeName);
+  if (!qualifiedName) throw new RangeError(`typeName "${typeName}" is not valid in DMN 1.1`);
+  const { namespace, preferredPrefix, localName } = qualifiedName;
   if (namespace === '') return setAttribute(node, 'typeRef', localName);
-  const preferredPrefix = isBuiltIn ? 'feel' : 'tns';
   const declaredNode = declareNamespace(node, namespace, preferredPrefix);
   const prefix = findPrefix(declaredNode.scope, namespace, preferredPrefix);
   return setAttribute(declaredNode, 'typeRef', prefix ? `${prefix}:${localName}` : localName);

@@ -31,7 +31,11 @@ export function addElement(
   const edit = beginDiagramEdit(document, diagramIndex);
   const { document: extendedDocument, element } = insertElementNode(edit.document, kind, name);
   const bounds = createDefaultBounds(kind, center);
-  const shape = createShape(element.key, kind, avoidsOverlap ? findFreePosition(bounds, edit.diagram.shapes) : bounds);
+  const shape = createShape(
+    element.key,
+    kind,
+    avoidsOverlap ? findFreePosition(bounds, edit.diagram.shapes, kind === 'group') : bounds,
+  );
   return {
     document: commitDiagramEdit({ ...edit, document: extendedDocument }, { shapes: [shape], edges: [] }),
     elementKey: element.key,

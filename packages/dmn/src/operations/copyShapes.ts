@@ -6,6 +6,7 @@ import { findDiagramRoot, listDiagramNodes } from '../diagram/diagramNodes';
 import { listAttachedEdges } from '../diagram/edgeRouting';
 import { lookUpKeys } from '../diagram/queries';
 import type { DmnDocument } from '../document/DmnDocument';
+import { listUsedItemDefinitions } from '../editing/itemDefinitions';
 import { listMemberKeys } from '../model/queries';
 import type { ShapeSelection } from './moveShapes';
 
@@ -38,7 +39,7 @@ function collectNodeKeys(
 
 /**
  * Returns clipboard text: a DMN document with the selected elements, the contents of selected groups and decision
- * services, and their geometry. Placeholders are left out.
+ * services, their types and their geometry. Placeholders are left out.
  */
 export function copyShapes(document: DmnDocument, { diagramIndex, shapeKeys }: ShapeSelection): string {
   const edit = beginDiagramEdit(document, diagramIndex);
@@ -46,7 +47,8 @@ export function copyShapes(document: DmnDocument, { diagramIndex, shapeKeys }: S
   const listCopiedChildren = ({ children }: XmlElement): XmlElement[] =>
     children.filter(({ key }) => nodeKeys.has(key));
   const { root } = edit.document;
-  const children = listCopiedChildren(root);
+  const elementNodes = listCopiedChildren(root);
+  const children = listUsedItemDefinitions(root, elementNodes).concat(elementNodes);
   const diagramRoot = findDiagramRoot(root);
   const diagramNode = listDiagramNodes(root)[diagramIndex];
   if (diagramRoot && diagramNode)

@@ -13,7 +13,15 @@ import {
   parseServiceModel,
   reopenDocument,
 } from '../../../../test/fixtures/diagramModels';
-import { duplicateShapes, getDiagram, moveShapes, serializeToText, setServiceCollapsed, type DmnDocument } from '..';
+import {
+  duplicateShapes,
+  getDiagram,
+  moveShapes,
+  resolveSelection,
+  serializeToText,
+  setServiceCollapsed,
+  type DmnDocument,
+} from '..';
 
 function duplicateElements(document: DmnDocument, ...labels: string[]): ReturnType<typeof duplicateShapes> {
   return duplicateShapes(document, { diagramIndex: 0, shapeKeys: listKeys(document, ...labels) });
@@ -32,6 +40,16 @@ it('places the copy in the first free position below the original', () => {
     width: 100,
     height: 40,
   });
+});
+
+it('places the copy of a group outside the original', () => {
+  const document = parseBasicModel('<group id="g"/>', createShapeXml('g', [500, 0, 200, 200]));
+
+  const { document: extendedDocument, shapeKeys } = duplicateElements(document, 'g');
+
+  expect(resolveSelection(extendedDocument, { diagramIndex: 0, keys: shapeKeys }).shapes).toMatchObject([
+    { bounds: { x: 500, y: 220 } },
+  ]);
 });
 
 it('gives every copied node a new ID', () => {

@@ -14,6 +14,7 @@ import {
   createDocument,
   getDiagram,
   listElements,
+  listTypeChoices,
   pasteShapes,
   serializeToText,
   setElementType,
@@ -65,6 +66,35 @@ it('converts the geometry and the types of DMN 1.1', () => {
 
   expect(listElements(pastedDocument)[0]?.typeRef).toBe('date and time');
   expect(serializeToText(pastedDocument)).not.toMatch(/biodi|extensionElements/);
+});
+
+describe('with item definitions', () => {
+  const text = copyAll(
+    parseModel(
+      '<itemDefinition name="tAge"><typeRef>number</typeRef></itemDefinition><itemDefinition name="tUnused"/>' +
+        '<itemDefinition name="tPerson"><itemComponent name="age"><typeRef>tAge</typeRef></itemComponent></itemDefinition>' +
+        createElementXml('inputData', 'person', '<variable name="person" typeRef="tPerson"/>'),
+    ),
+  );
+
+  it('adds those that the pasted elements use, at any depth', () => {
+    expect(listTypeChoices(pasteIntoEmptyModel(text, '1.3')).slice(11)).toMatchObject([
+      { name: 'tAge' },
+      { name: 'tPerson' },
+    ]);
+  });
+
+  it('uses the definition that the target already has', () => {
+    const { document } = pasteShapes(parseModel('<itemDefinition name="tPerson"/>'), { diagramIndex: 0, text });
+
+    expect(serializeToText(document).match(/<itemDefinition[^>]*>/g)).toEqual(['<itemDefinition name="tPerson"/>']);
+  });
+
+  it('qualifies their types in DMN 1.1', () => {
+    expect(serializeToText(pasteIntoEmptyModel(text, '1.1'))).toContain(
+      '<typeRef xmlns:tns="urn:model">tns:tAge</typeRef>',
+    );
+  });
 });
 
 it('declares the namespace of a vendor extension and keeps its content', () => {

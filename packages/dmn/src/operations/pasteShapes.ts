@@ -66,6 +66,7 @@ export function pasteShapes(
   const freeBounds = findFreePosition(
     center ? createRoundedBounds(center, copiedBounds) : copiedBounds,
     edit.diagram.shapes,
+    shapes.some(({ kind }) => kind === 'group'),
   );
   const offset = roundPoint(subtractPoints(freeBounds, copiedBounds));
   const change = {
