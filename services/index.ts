@@ -39,3 +39,4 @@ export interface Services {
   readonly mouse?: MouseService;
   readonly shell?: ShellService;
 }
+export { IDLE_INPUT_ID } from './idleInput';
