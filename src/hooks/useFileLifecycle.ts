@@ -13,7 +13,12 @@ export function useFileLifecycle(): void {
   useEffect(() => scheduleRecoveryCopies(services), [services]);
 
   useEffect(() => {
-    void listRecoveryCopies(services.privateFiles).then((recoveryCopies) => useFileStore.setState({ recoveryCopies }));
+    // When Android recreates the activity, the app mounts again with its document, and that one's copy, still in use.
+    void listRecoveryCopies(services.privateFiles).then((copies) =>
+      useFileStore.setState(({ recoveryName }) => ({
+        recoveryCopies: copies.filter((copy) => copy.name !== recoveryName),
+      })),
+    );
   }, [services]);
 
   useEffect(

@@ -51,6 +51,19 @@ it('restores unsaved changes', async () => {
   expect(getOpenState()).toMatchObject({ decisionName: 'Edited', isDirty: true });
 });
 
+it("does not offer the open document's own copy when the app mounts again", async () => {
+  const services = await openLoanFile();
+  renameDecision('Edited');
+  await updateRecoveryCopy(services);
+  await renderApp(services);
+
+  await pressControl('Back');
+  await pressControl("Don't save");
+
+  expect(await screen.findByText('Recent')).toBeOnTheScreen();
+  expect(screen.queryByText('Unsaved changes')).not.toBeOnTheScreen();
+});
+
 it('discards unsaved changes only after a confirmation', async () => {
   const services = await renderApp(await createUsedServices({ hasRecoveryCopy: true }));
   await pressControl('Discard');
