@@ -38,11 +38,13 @@ it('runs the best match on Enter and closes', async () => {
 });
 
 it.each([
-  [['ArrowDown'], 'Open'],
-  [['ArrowUp', 'ArrowDown'], 'New model'],
-  [['PageDown', 'PageUp'], 'New model'],
+  [['ArrowDown'], 'Save as'],
+  [['ArrowUp'], 'Save a copy'],
+  [['ArrowUp', 'ArrowDown'], 'Save'],
+  [['PageDown'], 'Save a copy'],
+  [['ArrowDown', 'PageUp'], 'Save'],
 ])('moves with %j to %s', async (keys, expectedLabel) => {
-  const services = await openPalette('');
+  const services = await openPalette('save');
 
   for (const key of keys) await pressKey(services, { key, focusTarget: 'textField' });
 

@@ -36,6 +36,12 @@ it('lists recent commands first, the latest at the top', () => {
   expect(searchLabels(commands, '', ['Undo', 'Paste'])).toEqual(['Undo', 'Paste', 'Copy']);
 });
 
+it("lists the screen's own commands before general ones", () => {
+  const commands = [createCommand('Save', { routes: ['Start', 'Editor'] }), createCommand('Copy')];
+
+  expect(searchLabels(commands, '')).toEqual(['Copy', 'Save']);
+});
+
 it('ranks a recent command above an equal match', () => {
   const commands = ['Add rule above', 'Add rule below'].map((label) => createCommand(label));
 

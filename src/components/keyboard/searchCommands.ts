@@ -15,6 +15,11 @@ export interface PaletteEntry {
   readonly isRecent: boolean;
 }
 
+/** Puts the commands of one screen before those that every screen has. */
+function compareGenerality(first: PaletteEntry, second: PaletteEntry): number {
+  return Number(first.command.routes.length > 1) - Number(second.command.routes.length > 1);
+}
+
 /** Returns the commands that match `query`, best first. A recent one ranks higher, and an unavailable one last. */
 export function searchCommands(
   commands: readonly Command[],
@@ -37,7 +42,7 @@ export function searchCommands(
 
   const entries =
     query.trim() === ''
-      ? allEntries.sort((first, second) => getRecency(second) - getRecency(first))
+      ? allEntries.sort((first, second) => getRecency(second) - getRecency(first) || compareGenerality(first, second))
       : fuzzysort
           .go(query, allEntries, {
             key: 'label',
