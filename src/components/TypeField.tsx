@@ -43,7 +43,7 @@ export function TypeField({ label, typeRef, readOnly, onChange }: TypeFieldProps
         {fieldLabel}
       </AppText>
       {isReadOnly ? (
-        <View style={styles.box}>{value}</View>
+        <View style={styles.staticValue}>{value}</View>
       ) : (
         <Touchable
           label={t('editor.type.fieldLabel', { label: fieldLabel, type: typeText })}
@@ -71,5 +71,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.field,
     backgroundColor: colors.surfaceVariant,
   },
+  staticValue: { flexDirection: 'row' },
   value: { flex: 1 },
 }));

@@ -1,4 +1,4 @@
-import { intersectsBounds, type Point, type Size } from '@terrace/layout';
+import { intersectsBounds, type Point } from '@terrace/layout';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -15,17 +15,12 @@ import { toDiagramBounds, type Insets } from './canvas/viewport/viewport';
 import { revealKeys, useViewportStore } from './canvas/viewport/viewportStore';
 import { DOCKED_SHEET_WIDTH_PT, PanelSheet } from './panels/PanelSheet';
 import { selectOpenSheet, usePanelStore } from './panels/panelStore';
+import { useIsSheetDocked } from './panels/useIsSheetDocked';
 import { CanvasControls, CONTROLS_MARGIN_PT, hasSingleControlRow } from './toolbars/CanvasControls';
 import { showContextMenu } from './toolbars/editorMenus';
 import { PILL_HEIGHT_PT } from './toolbars/Pills';
 import { TOOLBAR_HEIGHT_PT } from './toolbars/Toolbar';
 import { useDiagramKeys } from './useDiagramKeys';
-
-const DOCKING_MIN_WIDTH_PT = 560;
-
-function isLandscapePhone({ width, height }: Size): boolean {
-  return width > height && width >= DOCKING_MIN_WIDTH_PT;
-}
 
 /** Scrolls the selection, or else the shapes in view if they fit, out from under a sheet or the returning controls. */
 function revealContent(): void {
@@ -51,7 +46,7 @@ export function CanvasArea(): ReactNode {
   const [sheetHeight, setSheetHeight] = useState(0);
   useDiagramKeys(canvasRef);
 
-  const isDocked = isLandscapePhone(windowSize);
+  const isDocked = useIsSheetDocked();
   const hasTopControls = !hasSingleControlRow(isWide, canvasWidth);
   const insets = useMemo((): Insets => {
     if (sheet !== undefined) {
@@ -87,7 +82,7 @@ export function CanvasArea(): ReactNode {
       {sheet === undefined ? (
         <CanvasControls canvasWidth={canvasWidth} />
       ) : (
-        <PanelSheet key={sheet} panel={sheet} isDocked={isDocked} onHeightChange={setSheetHeight} />
+        <PanelSheet key={sheet} panel={sheet} onHeightChange={setSheetHeight} />
       )}
     </View>
   );

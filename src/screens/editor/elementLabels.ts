@@ -31,10 +31,13 @@ function getSortName(element: DmnElement): string {
   return sortName;
 }
 
-/** Sorts by kind, then by name. Compares plain strings, because a collator is slow on Hermes. */
+/** Sorts by kind, then by name, with imported elements last. Compares plain strings, because a collator is slow on Hermes. */
 export function sortElements<Element extends DmnElement>(elements: readonly Element[]): Element[] {
   return elements
-    .map((element) => ({ element, sortKey: `${ELEMENT_KIND_ORDER.indexOf(element.kind)}${getSortName(element)}` }))
+    .map((element) => ({
+      element,
+      sortKey: `${Number(element.isImported)}${ELEMENT_KIND_ORDER.indexOf(element.kind)}${getSortName(element)}`,
+    }))
     .sort((first, second) => Number(first.sortKey > second.sortKey) - Number(first.sortKey < second.sortKey))
     .map(({ element }) => element);
 }

@@ -16,6 +16,7 @@ import { SELECT_TOOL, setTool } from '../canvas/canvasStore';
 import { createElement } from '../canvas/elementActions';
 import { ListRow, type ListRowProps } from '../panels/ListRow';
 import { Tile, TileGrid } from '../panels/Tile';
+import { useIsSheetDocked } from '../panels/useIsSheetDocked';
 import { useLibraryDrag, type LibraryDrag } from './useLibraryDrag';
 
 interface ToolProps<Kind> {
@@ -94,9 +95,11 @@ export function ConnectionToolRow({ kind, command }: ToolProps<ConnectionKind>):
 }
 
 function ElementTile(props: ToolProps<ElementKind>): ReactNode {
-  const tool = useElementTool(props, 'any');
+  // A docked sheet has the canvas beside it, and its tiles may fill the list, which must still scroll.
+  const isDocked = useIsSheetDocked();
+  const tool = useElementTool(props, isDocked ? 'horizontal' : 'any');
   return (
-    <GestureDetector gesture={tool.gesture}>
+    <GestureDetector gesture={tool.gesture} touchAction={isDocked ? 'pan-y' : 'none'}>
       <View collapsable={false} style={styles.tile}>
         <Tile label={tool.label} caption={tool.shortLabel} disabled={!tool.isEnabled} onPress={tool.onPress}>
           <ElementGlyph kind={props.kind} width={40} />
@@ -120,9 +123,10 @@ function VersionNote({ kind }: { readonly kind: ElementKind }): ReactNode {
 }
 
 export function ElementTiles(): ReactNode {
+  const { t } = useTranslation();
   return (
     <View style={styles.tiles}>
-      <TileGrid columnCount={4}>
+      <TileGrid maxColumnCount={4} captions={ELEMENT_TOOL_ENTRIES.map(({ kind }) => t(`common.elementKinds.${kind}`))}>
         {ELEMENT_TOOL_ENTRIES.map(({ kind, command }) => (
           <ElementTile key={kind} kind={kind} command={command} />
         ))}

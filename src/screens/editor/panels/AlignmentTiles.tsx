@@ -32,17 +32,20 @@ function CommandTile({ command, onChoose }: AlignmentTilesProps & { readonly com
 /** The six alignments and the two distributions. */
 export function AlignmentTiles({ onChoose }: AlignmentTilesProps): ReactNode {
   const { t } = useTranslation();
-  const renderTile = (command: Command): ReactNode => (
-    <CommandTile key={command.id} command={command} onChoose={onChoose} />
+  const renderGrid = (commands: readonly Command[], maxColumnCount: number): ReactNode => (
+    <TileGrid
+      maxColumnCount={maxColumnCount}
+      captions={commands.map(({ shortLabelKey, labelKey }) => t(shortLabelKey ?? labelKey))}
+    >
+      {commands.map((command) => (
+        <CommandTile key={command.id} command={command} onChoose={onChoose} />
+      ))}
+    </TileGrid>
   );
   return (
     <>
-      <FieldGroup label={t('editor.arrange.align')}>
-        <TileGrid columnCount={3}>{ALIGN_COMMANDS.map(renderTile)}</TileGrid>
-      </FieldGroup>
-      <FieldGroup label={t('editor.arrange.distribute')}>
-        <TileGrid columnCount={2}>{DISTRIBUTE_COMMANDS.map(renderTile)}</TileGrid>
-      </FieldGroup>
+      <FieldGroup label={t('editor.arrange.align')}>{renderGrid(ALIGN_COMMANDS, 3)}</FieldGroup>
+      <FieldGroup label={t('editor.arrange.distribute')}>{renderGrid(DISTRIBUTE_COMMANDS, 2)}</FieldGroup>
     </>
   );
 }

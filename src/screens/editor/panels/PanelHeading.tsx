@@ -35,6 +35,6 @@ export function PanelHeading({ glyph, title, subtitle }: PanelHeadingProps): Rea
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingTop: SPACING.xs },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.xs },
   texts: { flex: 1 },
 });

@@ -8,13 +8,12 @@ import { PropertiesHeading } from '../properties/PropertiesHeading';
 import { PropertiesPanel } from '../properties/PropertiesPanel';
 import { PanelHeading } from './PanelHeading';
 import { closeSheet, type Panel } from './panelStore';
+import { useIsSheetDocked } from './useIsSheetDocked';
 
 export const DOCKED_SHEET_WIDTH_PT = 360;
 
 interface PanelSheetProps {
   readonly panel: Panel;
-  /** Keeps the sheet at the right edge and at full height, so that a low window shows the diagram beside it. */
-  readonly isDocked: boolean;
   onHeightChange(heightPt: number): void;
 }
 
@@ -28,8 +27,9 @@ function LibraryHeading(): ReactNode {
 }
 
 /** Hosts a panel on a phone. The canvas stays usable beside it. */
-export function PanelSheet({ panel, isDocked, onHeightChange }: PanelSheetProps): ReactNode {
+export function PanelSheet({ panel, onHeightChange }: PanelSheetProps): ReactNode {
   const { t } = useTranslation();
+  const isDocked = useIsSheetDocked();
   const isLibrary = panel === 'library';
   return (
     <View

@@ -56,6 +56,6 @@ const useStyles = createThemedStyles(({ colors }) => {
   return {
     library: { ...pane, width: LIBRARY_WIDTH_PT, borderRightWidth: 1 },
     properties: { ...pane, width: PROPERTIES_WIDTH_PT, borderLeftWidth: 1 },
-    heading: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+    heading: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
   };
 });

@@ -1,8 +1,9 @@
 import type { DmnDocument } from '@terrace/dmn';
-import { useState, type ReactNode } from 'react';
+import { useContext, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { FocusedFieldContext } from '../../../components/FormScrollView';
 import { TextField } from '../../../components/TextField';
 import { useDraftText } from '../../../hooks/useDraftText';
 import { selectIsReadOnly, useDocumentStore } from '../../../store/documentStore';
@@ -31,6 +32,15 @@ interface IdentifierEditorProps extends IdentifierFieldProps {
 function IdentifierEditor(props: IdentifierEditorProps): ReactNode {
   const { fieldId, label, value, rejectedText, findError, setValue, onClose } = props;
   const { t } = useTranslation();
+  const editorRef = useRef<View>(null);
+  const setFocusedField = useContext(FocusedFieldContext);
+
+  // The form then keeps the whole editor in view, with its error and its buttons.
+  useLayoutEffect(() => {
+    setFocusedField?.(editorRef.current);
+    return () => setFocusedField?.(null);
+  }, [setFocusedField]);
+
   const validateText = (text: string, document: DmnDocument | null): string | undefined =>
     document === null || text.trim() === value ? undefined : findError(document, text.trim());
 
@@ -59,7 +69,7 @@ function IdentifierEditor(props: IdentifierEditorProps): ReactNode {
   }
 
   return (
-    <View style={styles.editor}>
+    <View ref={editorRef} collapsable={false} style={styles.editor}>
       <TextField
         label={label}
         value={text}
@@ -67,7 +77,8 @@ function IdentifierEditor(props: IdentifierEditorProps): ReactNode {
         isCode
         autoFocus={rejectedText === undefined}
         returnKeyType="done"
-        submitBehavior="submit"
+        blurOnSubmit={false}
+        onFocus={() => setFocusedField?.(editorRef.current)}
         onChangeText={changeText}
         onSubmitEditing={confirmText}
       />

@@ -1,4 +1,3 @@
-import { measureText } from '@terrace/render';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -7,10 +6,12 @@ import { Icon } from '../../../components/Icon';
 import { showMenuAtView } from '../../../components/showMenuAtView';
 import { Touchable } from '../../../components/Touchable';
 import { useCommand } from '../../../hooks/useCommand';
+import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { useServices } from '../../../hooks/useServices';
 import { useTooltip } from '../../../hooks/useTooltip';
 import { commitPendingInput } from '../../../store/documentStore';
-import { BAR_MAX_FONT_SCALE, createThemedStyles, RADIUS, SPACING, TEXT_STYLES, TOUCH_TARGET_PT } from '../../../theme';
+import { BAR_MAX_FONT_SCALE, createThemedStyles, RADIUS, SPACING, TOUCH_TARGET_PT } from '../../../theme';
+import { measureLabel } from '../measureLabel';
 import { fitToolbarItems } from './fitToolbarItems';
 import type { ToolbarItem } from './toolbarItems';
 
@@ -26,6 +27,7 @@ function ToolbarButton({ item, baseWidth }: { readonly item: ToolbarItem; readon
   const viewRef = useRef<View>(null);
   const { label, shortLabel, isEnabled, isActive, onPress } = useCommand(item);
   const { onHoverIn, onHoverOut } = useTooltip(viewRef, label, item.shortcut);
+  const showsShortcut = useIsWideLayout() && item.shortcut !== undefined;
   const color = isActive ? 'onPrimaryContainer' : item.isEmphasized ? 'primary' : 'text';
 
   function activateItem(): void {
@@ -44,7 +46,7 @@ function ToolbarButton({ item, baseWidth }: { readonly item: ToolbarItem; readon
       label={shortLabel}
       accessibilityState={{ selected: isActive }}
       aria-pressed={isActive}
-      onHoverIn={item.shortcut === undefined ? undefined : onHoverIn}
+      onHoverIn={showsShortcut ? onHoverIn : undefined}
       onHoverOut={onHoverOut}
       onPressIn={onHoverOut}
       disabled={!isEnabled}
@@ -68,10 +70,10 @@ interface ToolbarProps {
 export function Toolbar({ items, width }: ToolbarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const fontSize = TEXT_STYLES.label.fontSize * Math.min(useWindowDimensions().fontScale, BAR_MAX_FONT_SCALE);
+  const { fontScale } = useWindowDimensions();
   const getItemWidth = ({ shortLabelKey, labelKey }: ToolbarItem): number => {
-    const labelWidth = measureText(t(shortLabelKey ?? labelKey), 'semibold') * fontSize;
-    return Math.max(TOUCH_TARGET_PT, Math.ceil(labelWidth) + 2 * LABEL_PADDING_PT);
+    const labelWidth = measureLabel(t(shortLabelKey ?? labelKey), fontScale);
+    return Math.max(TOUCH_TARGET_PT, labelWidth + 2 * LABEL_PADDING_PT);
   };
   const availableWidth = width - FRAME_WIDTH_PT;
   const visibleItems = fitToolbarItems(items, { availableWidth, getItemWidth });
