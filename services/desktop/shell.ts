@@ -1,6 +1,7 @@
 import { getCurrentWindow } from '@tauri-apps/api/window';
 import pLimit from 'p-limit';
 import type { MenuEntry, MenuItemEntry, ShellService } from '../shell';
+import { isTextField } from '../webview/textField';
 import { createAcceleratorFilter } from './acceleratorFilter';
 import { mountMenuBar, type MenuBar } from './menuBar';
 import { createUnsubscribe } from './subscription';
@@ -47,7 +48,7 @@ export function createDesktopShell(): ShellService {
   window.addEventListener('keydown', acceleratorFilter.recordKeyPress, { capture: true });
   // Outside a text field, the web engine's own context menu offers only Back and Reload, which would discard the model.
   document.addEventListener('contextmenu', (event) => {
-    if (event.target !== findFocusedTextField()) {
+    if (!isTextField(event.target)) {
       event.preventDefault();
     }
   });

@@ -1,11 +1,10 @@
 import { readText, writeText } from '@tauri-apps/plugin-clipboard-manager';
 import type { TextAction } from '../shell';
-
-type TextField = HTMLInputElement | HTMLTextAreaElement;
+import { isTextField, type TextField } from '../webview/textField';
 
 export function findFocusedTextField(): TextField | undefined {
   const element = document.activeElement;
-  return element instanceof HTMLInputElement || element instanceof HTMLTextAreaElement ? element : undefined;
+  return isTextField(element) ? element : undefined;
 }
 
 /**

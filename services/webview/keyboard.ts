@@ -1,22 +1,19 @@
 import type { KeyboardService, KeyModifiers, KeyPress } from '../keyboard';
 import { moveMenuFocus } from './menuFocus';
 import { getKeyboardConvention, readModifiers } from './modifiers';
+import { isTextField } from './textField';
 
 /** WebKit ends a composition before it reports the confirming Enter, which then has only this key code as its mark. */
 const COMPOSITION_KEY_CODE = 229;
 const NO_MODIFIERS: KeyModifiers = { hasPrimary: false, hasShift: false, hasAlt: false };
-const TEXT_FIELD_SELECTOR = 'input, textarea';
 const CONTROL_ROLES = ['button', 'link', 'checkbox', 'radio', 'switch', 'tab', 'menuitem', 'option', 'slider'];
 const CONTROL_SELECTOR = ['button', 'a[href]', ...CONTROL_ROLES.map((role) => `[role="${role}"]`)].join(', ');
 
 function getFocusTarget({ target }: KeyboardEvent): KeyPress['focusTarget'] {
-  if (!(target instanceof Element)) {
-    return 'none';
-  }
-  if (target.matches(TEXT_FIELD_SELECTOR)) {
+  if (isTextField(target)) {
     return 'textField';
   }
-  return target.matches(CONTROL_SELECTOR) ? 'control' : 'none';
+  return target instanceof Element && target.matches(CONTROL_SELECTOR) ? 'control' : 'none';
 }
 
 /** Returns whether the key is held with the modifier that the system owns: Control on Apple systems, else Super. */
