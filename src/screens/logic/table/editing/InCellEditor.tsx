@@ -1,0 +1,175 @@
+import { IDLE_INPUT_ID, type KeyPress } from '@terrace/services';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
+import { useRouteStore } from '../../../../navigation/navigation';
+import { useOverlayStore } from '../../../../store/overlayStore';
+import { createThemedStyles, TEXT_STYLES } from '../../../../theme';
+import { FeelInput, type FeelInputHandle } from '../../feel/FeelInput';
+import { requestInputFocus, useLogicStore } from '../../logicStore';
+import { useLogicKeys } from '../../useLogicKeys';
+import { CELL_PADDING_PT, getCellBounds, type GridLayout } from '../grid/gridLayout';
+import type { GridScroll } from '../grid/useGridScroll';
+import { clampPosition, revealPosition, selectPosition, selectRange, type ResolvedSelection } from '../selection';
+import { describePosition } from '../tableLabels';
+import { ensurePosition, findAdjacentPosition } from './cellEditing';
+import { SuggestionList } from './SuggestionList';
+import { useCellDraft } from './useCellDraft';
+
+const BORDER_WIDTH_PT = 2;
+const MIN_WIDTH_PT = 180;
+const MAX_HEIGHT_PT = 240;
+const MAX_LISTED_SUGGESTION_COUNT = 6;
+/** The screen's header, the table's header and the longest list of suggestions. */
+const LOWER_CLEARANCE_PT = 420;
+const NO_SUGGESTION = -1;
+
+interface InCellEditorProps {
+  readonly selection: ResolvedSelection;
+  readonly layout: GridLayout;
+  readonly scroll: GridScroll;
+}
+
+/**
+ * The input that lies on the active cell. While no cell is edited, it is empty and invisible but keeps the focus:
+ * an input method can start a composition only in a focused input.
+ */
+export function InCellEditor({ selection, layout, scroll }: InCellEditorProps): ReactNode {
+  const styles = useStyles();
+  const windowHeight = useWindowDimensions().height;
+  const { table, active, cell } = selection;
+  const isEditing = useLogicStore((state) => state.isEditing) && cell !== undefined;
+  const focusRequestCount = useLogicStore((state) => state.focusRequestCount);
+  const isInFront = useRouteStore((state) => state.routeName === 'Logic');
+  const isCovered = useOverlayStore((state) => state.modalCount > 0);
+  const inputRef = useRef<FeelInputHandle>(null);
+  const draft = useCellDraft(selection, isEditing);
+  const suggestions = draft.suggestions.slice(0, MAX_LISTED_SUGGESTION_COUNT);
+  const [suggestionIndex, setSuggestionIndex] = useState(NO_SUGGESTION);
+  // A row that was filled with Tab continues with Enter below its first cell, as in a spreadsheet.
+  const tabRunRef = useRef<{ startGridIndex: number; ruleIndex: number; gridIndex: number }>(null);
+
+  useEffect(() => {
+    if (isInFront && !isCovered) {
+      inputRef.current?.focus();
+    }
+  }, [isInFront, isCovered, focusRequestCount, table, active.ruleIndex, active.gridIndex]);
+
+  function changeText(text: string): void {
+    if (!isEditing) {
+      selectRange(active, active);
+      revealPosition(active);
+      useLogicStore.setState({ isEditing: true });
+    }
+    setSuggestionIndex(NO_SUGGESTION);
+    draft.changeText(text);
+  }
+
+  function commitAndMove({ key, hasShift }: KeyPress): void {
+    const suggestion = suggestions[suggestionIndex];
+    if (suggestion) {
+      changeText(suggestion.cellText);
+    }
+    const run = tabRunRef.current;
+    const isInRun = run?.ruleIndex === active.ruleIndex && run.gridIndex === active.gridIndex;
+    const startGridIndex = isInRun ? run.startGridIndex : active.gridIndex;
+    const adjacentPosition = key === 'Tab' ? findAdjacentPosition(hasShift ? -1 : 1) : undefined;
+    const position = adjacentPosition
+      ? ensurePosition(adjacentPosition)
+      : clampPosition(table, { ruleIndex: active.ruleIndex + 1, gridIndex: startGridIndex });
+    tabRunRef.current = position.ruleIndex === active.ruleIndex ? { ...position, startGridIndex } : null;
+    selectPosition(position);
+  }
+
+  function handleEditingKey(keyPress: KeyPress): boolean {
+    const { key, hasShift, hasAlt, hasPrimary } = keyPress;
+    const verticalStep = Number(key === 'ArrowDown') - Number(key === 'ArrowUp');
+    if (hasPrimary) {
+      return false;
+    } else if (key === 'Escape') {
+      setSuggestionIndex(NO_SUGGESTION);
+      draft.cancelEditing();
+    } else if (key === 'Enter' && (hasShift || hasAlt)) {
+      inputRef.current?.insertText('\n');
+    } else if (key === 'Enter' || key === 'Tab') {
+      commitAndMove(keyPress);
+    } else if (verticalStep === 0 || hasShift || draft.text.includes('\n')) {
+      return false;
+    } else if (suggestions.length > 0 && suggestionIndex + verticalStep >= NO_SUGGESTION) {
+      setSuggestionIndex(Math.min(suggestionIndex + verticalStep, suggestions.length - 1));
+    } else {
+      selectPosition(clampPosition(table, { ...active, ruleIndex: active.ruleIndex + verticalStep }));
+    }
+    return true;
+  }
+
+  useLogicKeys((keyPress) => {
+    const isControlKey = keyPress.focusTarget === 'control' && ['Enter', ' ', 'Tab', 'Shift'].includes(keyPress.key);
+    if (isControlKey) {
+      return false;
+    }
+    inputRef.current?.focus();
+    return isEditing && handleEditingKey(keyPress);
+  });
+
+  const { x, y, width: cellWidth, height } = getCellBounds(layout, active, active);
+  const width = Math.max(cellWidth, MIN_WIDTH_PT);
+  const { offsetX, offsetY, viewport } = scroll;
+  // The editor stays in view when its cell is scrolled away.
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: clamp(x - offsetX.get(), 0, Math.max(0, viewport.width - width)) },
+      { translateY: clamp(y - offsetY.get(), 0, Math.max(0, viewport.height - height)) },
+    ],
+  }));
+  const opensUpward = y - scroll.getOffset().y + height + LOWER_CLEARANCE_PT > windowHeight;
+  const paddingVertical = (layout.minRowHeight - layout.lineHeight) / 2 - BORDER_WIDTH_PT;
+
+  return (
+    <Animated.View
+      style={[
+        styles.editor,
+        { left: layout.numberWidth + 1, top: layout.headerHeight + 1, width },
+        !isEditing && styles.idle,
+        positionStyle,
+      ]}
+    >
+      <View style={styles.frame}>
+        <FeelInput
+          ref={inputRef}
+          id={isEditing ? undefined : IDLE_INPUT_ID}
+          label={isEditing ? draft.positionLabel : describePosition(table, active)}
+          // Typing starts an edit without a focus request, and so leaves the caret to the input method.
+          subjectKey={String(focusRequestCount)}
+          value={isEditing ? draft.text : ''}
+          dialect={draft.dialect}
+          placeholder={draft.placeholder}
+          readOnly={!table.isEditable || cell === undefined}
+          textStyle={[draft.dialect ? TEXT_STYLES.codeSmall : TEXT_STYLES.caption, styles.text, { paddingVertical }]}
+          frameStyle={{ minHeight: height - 2 * BORDER_WIDTH_PT, maxHeight: Math.max(height, MAX_HEIGHT_PT) }}
+          onChangeText={changeText}
+        />
+      </View>
+      {isEditing && suggestions.length > 0 && (
+        <SuggestionList
+          suggestions={suggestions}
+          dialect={draft.dialect}
+          activeIndex={suggestionIndex}
+          opensUpward={opensUpward}
+          onSelect={({ cellText }) => {
+            changeText(cellText);
+            selectPosition(active);
+            requestInputFocus();
+          }}
+        />
+      )}
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, floatingSurface }) => ({
+  editor: { position: 'absolute' },
+  idle: { opacity: 0, pointerEvents: 'none' },
+  frame: { ...floatingSurface, borderWidth: BORDER_WIDTH_PT, borderColor: colors.selection },
+  text: { paddingHorizontal: CELL_PADDING_PT - BORDER_WIDTH_PT },
+}));

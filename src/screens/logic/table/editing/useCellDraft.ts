@@ -1,0 +1,67 @@
+import { getCellText, setCellText, type FeelDialect } from '@terrace/dmn';
+import { useLayoutEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDraftText } from '../../../../hooks/useDraftText';
+import { applyEdit } from '../../../../store/history';
+import { useLogicStore } from '../../logicStore';
+import type { ResolvedSelection } from '../selection';
+import { getColumnName, getDialect } from '../tableStructure';
+import { filterSuggestions, listColumnValues, type Suggestion } from './suggestions';
+
+/** The input entry that matches everything. It is edited as an empty field, so that typing replaces it. */
+const WILDCARD = '-';
+
+interface CellDraft {
+  readonly text: string;
+  /** The rule and column, as in "Rule 3 · Credit score". */
+  readonly positionLabel: string;
+  readonly placeholder: string | undefined;
+  readonly dialect: FeelDialect | undefined;
+  readonly suggestions: readonly Suggestion[];
+  changeText(text: string): void;
+  cancelEditing(): void;
+}
+
+/** Holds the typed text of the active cell, and publishes it for the grid to display. */
+export function useCellDraft({ table, cell, column, active }: ResolvedSelection, isEditing: boolean): CellDraft {
+  const { t } = useTranslation();
+  const isInput = cell?.kind === 'input';
+  const storedText = (cell && getCellText(table, cell)) ?? '';
+  const value = isInput && storedText === WILDCARD ? '' : storedText;
+  const { text, changeText, discardDraft } = useDraftText(value, (typedText) => {
+    if (cell) {
+      const parameters = { tableKey: table.key, ...cell, text: isInput && typedText === '' ? WILDCARD : typedText };
+      applyEdit('logic.commands.editCell', (document) => setCellText(document, parameters));
+    }
+  });
+  const isTyped = text !== value;
+
+  useLayoutEffect(() => {
+    if (!isTyped) {
+      return undefined;
+    }
+    useLogicStore.setState({ draftText: text });
+    return () => useLogicStore.setState({ draftText: null });
+  }, [isTyped, text]);
+
+  const values = useMemo(
+    () => (isEditing && column && table.isEditable ? listColumnValues(table, column) : []),
+    [isEditing, table, column],
+  );
+
+  return {
+    text,
+    positionLabel: t('logic.cell.position', {
+      ruleNumber: active.ruleIndex + 1,
+      column: column ? getColumnName(table, column) : '',
+    }),
+    placeholder: isInput ? WILDCARD : undefined,
+    dialect: cell && getDialect(cell.kind),
+    suggestions: filterSuggestions(values, text, isTyped),
+    changeText,
+    cancelEditing() {
+      discardDraft();
+      useLogicStore.setState({ isEditing: false });
+    },
+  };
+}

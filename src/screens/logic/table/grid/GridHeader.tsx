@@ -1,0 +1,95 @@
+import { getHitPolicyBadge, type DecisionTable } from '@terrace/dmn';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { IconButton } from '../../../../components/IconButton';
+import { useServices } from '../../../../hooks/useServices';
+import { commitPendingInput } from '../../../../store/documentStore';
+import { createThemedStyles } from '../../../../theme';
+import { HEADER_INDEX, showTableSheet, useLogicStore } from '../../logicStore';
+import { HitPolicyBadge } from '../HitPolicyBadge';
+import { resolveSelection } from '../selection';
+import { describeHitPolicy } from '../tableLabels';
+import { ColumnHeader, ResizeZone } from './ColumnHeader';
+import { createHeaderDrag } from './drags';
+import type { GridLayout, LayoutColumn } from './gridLayout';
+import { useGridDrag } from './useGridDrag';
+import type { GridPresses } from './useGridPresses';
+import type { GridScroll } from './useGridScroll';
+
+const BADGE_SIZE_PT = 34;
+
+interface GridHeaderProps {
+  readonly table: DecisionTable;
+  readonly layout: GridLayout;
+  /** The columns in and near the viewport. */
+  readonly columns: readonly LayoutColumn[];
+  readonly scroll: GridScroll;
+  readonly presses: GridPresses;
+}
+
+function showHitPolicies(): void {
+  commitPendingInput();
+  showTableSheet({ name: 'hitPolicy' });
+}
+
+export function GridHeader({ table, layout, columns, scroll, presses }: GridHeaderProps): ReactNode {
+  const styles = useStyles();
+  const { haptics, mouse } = useServices();
+  const selectedGridIndex = useLogicStore(({ selection }) => {
+    const active = selection && resolveSelection(table, selection).active;
+    return active?.ruleIndex === HEADER_INDEX ? active.gridIndex : undefined;
+  });
+  const { offsetX } = scroll;
+  const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -offsetX.get() }] }));
+  const gesture = useGridDrag(scroll, ({ x, y }, isMouse) =>
+    createHeaderDrag({ layout, scroll, haptics }, { x: x + scroll.getOffset().x, y }, isMouse, table.isEditable),
+  );
+
+  return (
+    <View role="row" style={[styles.header, { height: layout.headerHeight }]}>
+      <View style={[styles.corner, { width: layout.numberWidth }]}>
+        <IconButton
+          label={describeHitPolicy(table)}
+          onPress={showHitPolicies}
+          style={selectedGridIndex === HEADER_INDEX && styles.selectedBadge}
+        >
+          <HitPolicyBadge text={getHitPolicyBadge(table)} size={BADGE_SIZE_PT} />
+        </IconButton>
+      </View>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.viewport}>
+          <Animated.View style={[styles.content, { width: layout.width }, scrollStyle]}>
+            {columns.map((column) => (
+              <ColumnHeader
+                key={column.id}
+                table={table}
+                layout={layout}
+                column={column}
+                isSelected={column.gridIndex === selectedGridIndex}
+                presses={presses}
+              />
+            ))}
+            {mouse && columns.map((column) => <ResizeZone key={column.id} column={column} />)}
+          </Animated.View>
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  header: { flexDirection: 'row' },
+  corner: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRightWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surfaceVariant,
+  },
+  selectedBadge: { borderWidth: 2, borderColor: colors.selection },
+  viewport: { flex: 1, overflow: 'hidden' },
+  content: { flex: 1 },
+}));

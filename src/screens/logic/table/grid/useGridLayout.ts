@@ -1,0 +1,33 @@
+import type { DecisionTable } from '@terrace/dmn';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { shallow } from 'zustand/shallow';
+import { useLogicStore } from '../../logicStore';
+import { createLineCounter, getGridMetrics, layOutColumns, layOutRows, type GridLayout } from './gridLayout';
+
+/** `columns` keeps its identity for as long as no column changes, so that an edit renders only its own row. */
+export function useGridLayout(table: DecisionTable, gridWidth: number): GridLayout {
+  useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const userWidths = useLogicStore((state) => state.columnWidths);
+  const { rules } = table;
+  const metrics = useMemo(() => getGridMetrics(rules.length, fontScale), [rules.length, fontScale]);
+  const currentColumns = layOutColumns(table, { fontScale, availableWidth: gridWidth - metrics.numberWidth, userWidths });
+
+  const [storedColumns, setStoredColumns] = useState(currentColumns);
+  const isUnchanged =
+    storedColumns.length === currentColumns.length &&
+    storedColumns.every((column, gridIndex) => shallow(column, currentColumns[gridIndex]));
+  if (!isUnchanged) {
+    setStoredColumns(currentColumns);
+  }
+  const columns = isUnchanged ? storedColumns : currentColumns;
+
+  const countLines = useMemo(() => createLineCounter(columns, fontScale), [columns, fontScale]);
+  return useMemo(() => {
+    const rowOffsets = layOutRows(rules, metrics, countLines);
+    const width = columns.reduce((sum, column) => sum + column.width, 0);
+    return { ...metrics, columns, rowOffsets, width, height: rowOffsets[rules.length] ?? 0 };
+  }, [rules, metrics, columns, countLines]);
+}

@@ -1,0 +1,161 @@
+import {
+  getColumnTitle,
+  updateColumn,
+  type ColumnChanges,
+  type ColumnKind,
+  type DecisionTable,
+} from '@terrace/dmn';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../../components/AppText';
+import { Button } from '../../../../components/Button';
+import { FormScrollView } from '../../../../components/FormScrollView';
+import { Sheet } from '../../../../components/overlays/Sheet';
+import { TextField, type TextFieldProps } from '../../../../components/TextField';
+import { TypeField } from '../../../../components/TypeField';
+import { useDraftText } from '../../../../hooks/useDraftText';
+import { useServices } from '../../../../hooks/useServices';
+import { commitPendingInput } from '../../../../store/documentStore';
+import { showMenu } from '../../../../store/overlayStore';
+import { SPACING } from '../../../../theme';
+import { NameChips } from '../../feel/NameChips';
+import { straightenTypedQuote } from '../../feel/straightenTypedQuote';
+import { HEADER_INDEX, hideTableSheet } from '../../logicStore';
+import { useEditsInCell } from '../editing/useEditsInCell';
+import { editTable } from '../editTable';
+import { selectPosition } from '../selection';
+import { createColumnMenu } from '../tableMenus';
+import { findGridIndex, isRankingPolicy } from '../tableStructure';
+
+const ALLOWED_VALUES_EXAMPLE = '"High", "Medium", "Low"';
+
+function closeSheet(): void {
+  commitPendingInput();
+  hideTableSheet();
+}
+
+interface ColumnFieldProps extends TextFieldProps {
+  readonly value: string;
+  onCommit(text: string): void;
+}
+
+function ColumnField({ value, onCommit, ...fieldProps }: ColumnFieldProps): ReactNode {
+  const { text, changeText, commitDraft } = useDraftText(value, onCommit);
+  const closesOnSubmit = useEditsInCell();
+  return (
+    <TextField
+      {...fieldProps}
+      value={text}
+      enterKeyHint="done"
+      onChangeText={(typedText) => changeText(fieldProps.isCode ? straightenTypedQuote(text, typedText) : typedText)}
+      onBlur={commitDraft}
+      onSubmitEditing={closesOnSubmit ? closeSheet : commitDraft}
+    />
+  );
+}
+
+interface ColumnSheetProps {
+  readonly table: DecisionTable;
+  readonly kind: ColumnKind;
+  readonly columnIndex: number;
+}
+
+export function ColumnSheet({ table, kind, columnIndex }: ColumnSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const hasKeyboard = useEditsInCell();
+  const [isUnnamed] = useState(getColumnTitle(table, { kind, columnIndex }) === '');
+  const input = kind === 'input' ? table.inputs[columnIndex] : undefined;
+  const output = kind === 'output' ? table.outputs[columnIndex] : undefined;
+  const clause = input ?? output;
+  const readOnly = !table.isEditable;
+  const autoFocus = !readOnly && (isUnnamed || hasKeyboard);
+
+  function changeColumn(changes: ColumnChanges): void {
+    editTable('logic.commands.editColumn', updateColumn, { kind, columnIndex, changes });
+  }
+
+  function showActions(): void {
+    closeSheet();
+    selectPosition({ ruleIndex: HEADER_INDEX, gridIndex: findGridIndex(table, { kind, columnIndex }) });
+    showMenu(createColumnMenu(services));
+  }
+
+  return (
+    <Sheet title={t(`logic.column.titles.${kind}`)} onClose={closeSheet}>
+      <FormScrollView contentStyle={styles.form}>
+        {input ? (
+          <View style={styles.group}>
+            <ColumnField
+              isCode
+              autoFocus={autoFocus}
+              readOnly={readOnly}
+              label={t('logic.column.expression')}
+              value={input.expressionText}
+              multiline={input.expressionText.includes('\n')}
+              onCommit={(expressionText) => changeColumn({ expressionText })}
+            />
+            {!readOnly && isUnnamed && <NameChips onSelect={(expressionText) => changeColumn({ expressionText })} />}
+          </View>
+        ) : (
+          <ColumnField
+            isCode={output !== undefined}
+            autoFocus={autoFocus}
+            readOnly={readOnly}
+            label={t('logic.column.name')}
+            value={(output ?? table.annotations[columnIndex])?.name ?? ''}
+            onCommit={(name) => changeColumn({ name })}
+          />
+        )}
+        {clause && (
+          <>
+            <ColumnField
+              readOnly={readOnly}
+              label={t('logic.column.label')}
+              value={clause.label}
+              onCommit={(label) => changeColumn({ label })}
+            />
+            <TypeField
+              readOnly={readOnly}
+              typeRef={clause.typeRef}
+              onChange={(typeName = '') => changeColumn({ typeName })}
+            />
+            <View style={styles.group}>
+              <ColumnField
+                isCode
+                readOnly={readOnly}
+                label={t('logic.column.allowedValues')}
+                placeholder={readOnly ? undefined : ALLOWED_VALUES_EXAMPLE}
+                value={clause.allowedValues}
+                multiline={clause.allowedValues.includes('\n')}
+                onCommit={(allowedValues) => changeColumn({ allowedValues })}
+              />
+              {!readOnly && (
+                <AppText variant="caption" color="textSecondary">
+                  {t(output && isRankingPolicy(table) ? 'logic.column.rankingHint' : 'logic.column.allowedValuesHint')}
+                </AppText>
+              )}
+            </View>
+          </>
+        )}
+        {!!output?.defaultValue && (
+          <TextField isCode readOnly label={t('logic.column.defaultValue')} value={output.defaultValue} />
+        )}
+        {!readOnly && (
+          <View style={styles.buttons}>
+            <Button variant="secondary" label={t('logic.column.actions')} onPress={showActions} style={styles.button} />
+            <Button label={t('common.done')} onPress={closeSheet} style={styles.button} />
+          </View>
+        )}
+      </FormScrollView>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { padding: 20, paddingTop: SPACING.xs, gap: SPACING.md },
+  group: { gap: 6 },
+  buttons: { flexDirection: 'row', gap: SPACING.sm, marginTop: SPACING.xs },
+  button: { flex: 1 },
+});
