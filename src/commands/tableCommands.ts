@@ -4,4 +4,9 @@ import { COLUMN_COMMANDS } from './table/columnCommands';
 import { LOGIC_COMMANDS } from './table/logicCommands';
 import { RULE_COMMANDS } from './table/ruleCommands';
 
-export const TABLE_COMMANDS: readonly Command[] = [...RULE_COMMANDS, ...COLUMN_COMMANDS, ...CELL_COMMANDS, ...LOGIC_COMMANDS];
+export const TABLE_COMMANDS: readonly Command[] = [
+  ...RULE_COMMANDS,
+  ...COLUMN_COMMANDS,
+  ...CELL_COMMANDS,
+  ...LOGIC_COMMANDS,
+];

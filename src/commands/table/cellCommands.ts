@@ -14,7 +14,13 @@ import { i18n, type TranslationKey } from '../../i18n';
 import { getOpenTable } from '../../screens/logic/logicStore';
 import { editPosition } from '../../screens/logic/table/editing/cellEditing';
 import { editTable } from '../../screens/logic/table/editTable';
-import { getSelectedRange, getSelection, revealPosition, selectRange, selectRules } from '../../screens/logic/table/selection';
+import {
+  getSelectedRange,
+  getSelection,
+  revealPosition,
+  selectRange,
+  selectRules,
+} from '../../screens/logic/table/selection';
 import { findGridIndex, getTableStructure } from '../../screens/logic/table/tableStructure';
 import { applyEditWithResult, offerUndo } from '../../store/history';
 import { showDialog, showSnackbar } from '../../store/overlayStore';
@@ -87,7 +93,9 @@ function pasteRows(rows: readonly (readonly string[])[]): void {
   if (tableKey === undefined || target === undefined) {
     return;
   }
-  const result = applyEditWithResult('editor.commands.paste', (document) => pasteCells(document, { tableKey, ...target, rows }));
+  const result = applyEditWithResult('editor.commands.paste', (document) =>
+    pasteCells(document, { tableKey, ...target, rows }),
+  );
   const table = getOpenTable();
   if (result === null || table === undefined) {
     return;
@@ -167,7 +175,11 @@ export const clearCellsCommand = defineTableCommand({
   executeCommand() {
     const range = getSelectedRange();
     if (range) {
-      clearRange('logic.commands.clearCells', range, i18n.t('logic.messages.clearedCells', { count: countCells(range) }));
+      clearRange(
+        'logic.commands.clearCells',
+        range,
+        i18n.t('logic.messages.clearedCells', { count: countCells(range) }),
+      );
     }
   },
 });

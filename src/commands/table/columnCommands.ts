@@ -60,7 +60,8 @@ function defineAppendCommand(kind: ColumnKind, name: 'Input' | 'Output' | 'Annot
     shortcut: `Mod+Alt+${name.charAt(0)}`,
     isMutation: true,
     isEnabled: () => isKindSupported(kind),
-    getDisabledReason: () => (getOpenTable() && !isKindSupported(kind) ? i18n.t('logic.disabled.annotations') : undefined),
+    getDisabledReason: () =>
+      getOpenTable() && !isKindSupported(kind) ? i18n.t('logic.disabled.annotations') : undefined,
     executeCommand() {
       const table = getOpenTable();
       if (table) {
@@ -77,7 +78,10 @@ export const addAnnotationCommand = defineAppendCommand('annotation', 'Annotatio
 type ColumnCommandDefinition = Omit<Command, 'routes' | 'group' | 'executeCommand'>;
 
 /** Defines a command that acts on the selected column. */
-function defineColumnCommand(definition: ColumnCommandDefinition, changeColumn: (column: TableColumn) => void): Command {
+function defineColumnCommand(
+  definition: ColumnCommandDefinition,
+  changeColumn: (column: TableColumn) => void,
+): Command {
   return defineTableCommand({
     isMutation: true,
     ...definition,

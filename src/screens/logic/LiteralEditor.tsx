@@ -55,7 +55,13 @@ export function LiteralEditor({ literal }: { readonly literal: LiteralExpression
           <SymbolKeys dialect="expression" inputRef={inputRef} />
         </View>
         {isKeyboardVisible && (
-          <IconButton icon="check" color="onPrimary" label={t('common.done')} onPress={finishEditing} style={styles.doneButton} />
+          <IconButton
+            icon="check"
+            color="onPrimary"
+            label={t('common.done')}
+            onPress={finishEditing}
+            style={styles.doneButton}
+          />
         )}
       </View>
     </View>
@@ -114,8 +120,19 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   focusedFrame: { borderColor: colors.selection, boxShadow: `0 0 0 1px ${colors.selection}` },
-  text: { ...TEXT_STYLES.code, lineHeight: 24, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.md },
-  keys: { paddingVertical: SPACING.xs, borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
+  text: {
+    ...TEXT_STYLES.code,
+    lineHeight: 24,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.md,
+  },
+  keys: {
+    paddingVertical: SPACING.xs,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
   symbolRow: { flexDirection: 'row' },
   doneButton: { marginHorizontal: SPACING.sm, backgroundColor: colors.primary },
 }));

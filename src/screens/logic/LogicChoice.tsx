@@ -64,7 +64,14 @@ export function LogicChoice(): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md, padding: SPACING.lg, paddingBottom: 96 },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    paddingBottom: 96,
+  },
   centered: { textAlign: 'center' },
   message: { marginTop: -SPACING.xs, marginBottom: SPACING.md },
   card: {

@@ -84,7 +84,10 @@ export function LogicScreen({ route, navigation }: ScreenProps<'Logic'>): ReactN
     return tables.find((table) => table.key === nestedTableKey) ?? null;
   }, [document, nestedTableKey]);
 
-  const publishSubject = useCallback(() => useLogicStore.setState({ elementKey, nestedTable }), [elementKey, nestedTable]);
+  const publishSubject = useCallback(
+    () => useLogicStore.setState({ elementKey, nestedTable }),
+    [elementKey, nestedTable],
+  );
   useLayoutEffect(publishSubject, [publishSubject]);
   // A nested table opens in a second instance of this screen, which leaves its own subject in the store.
   useFocusEffect(publishSubject);

@@ -25,8 +25,7 @@ export interface ReorderPreview {
 }
 
 export type TableSheet =
-  | { readonly name: 'hitPolicy' }
-  | { readonly name: 'column'; readonly kind: ColumnKind; readonly columnIndex: number };
+  { readonly name: 'hitPolicy' } | { readonly name: 'column'; readonly kind: ColumnKind; readonly columnIndex: number };
 
 interface LogicState {
   readonly elementKey: NodeKey | null;

@@ -23,7 +23,13 @@ export const useBoxStyles = createThemedStyles(({ colors }) => ({
   },
   label: { backgroundColor: colors.surfaceVariant },
   heading: { backgroundColor: colors.bkmFill },
-  button: { justifyContent: 'flex-start', borderRadius: 0, borderTopWidth: 1, borderLeftWidth: 1, borderColor: colors.divider },
+  button: {
+    justifyContent: 'flex-start',
+    borderRadius: 0,
+    borderTopWidth: 1,
+    borderLeftWidth: 1,
+    borderColor: colors.divider,
+  },
 }));
 
 /** The name of a context entry, a binding or a relation column, above its type. */

@@ -224,5 +224,7 @@ function ExpressionRows({ expression }: { readonly expression: Expression }): Re
 /** An expression in the standard's boxed notation, with those nested in it. */
 export function ExpressionBox({ expression }: { readonly expression: Expression | undefined }): ReactNode {
   const styles = useBoxStyles();
-  return <View style={styles.stack}>{expression ? <ExpressionRows expression={expression} /> : <TextBox text="" />}</View>;
+  return (
+    <View style={styles.stack}>{expression ? <ExpressionRows expression={expression} /> : <TextBox text="" />}</View>
+  );
 }

@@ -26,7 +26,12 @@ export function MismatchBanner({ table }: { readonly table: DecisionTable }): Re
   const gridIndex = findGridIndex(table, { kind: columnKind, columnIndex: Math.min(entryCount, columnCount) });
   const messageKey = entryCount < columnCount ? 'logic.mismatch.missing' : 'logic.mismatch.extra';
   return (
-    <Banner icon={SEVERITY_ICONS.error} tone="error" message={t(messageKey, { ruleNumber: ruleIndex + 1 })} style={styles.banner}>
+    <Banner
+      icon={SEVERITY_ICONS.error}
+      tone="error"
+      message={t(messageKey, { ruleNumber: ruleIndex + 1 })}
+      style={styles.banner}
+    >
       <Button
         variant="text"
         label={t(repair.isEnabled ? 'logic.mismatch.repair' : 'logic.mismatch.show')}

@@ -54,7 +54,8 @@ export function TableEditor({ table, isCompact }: TableEditorProps): ReactNode {
   const isWide = useIsWideLayout();
   const { bottom } = useSafeAreaInsets();
   const isEditingCell = useLogicStore(
-    ({ isEditing, selection }) => isEditing && selection !== null && resolveSelection(table, selection).cell !== undefined,
+    ({ isEditing, selection }) =>
+      isEditing && selection !== null && resolveSelection(table, selection).cell !== undefined,
   );
   const showsInputBar = isEditingCell && !editsInCell;
 
@@ -85,7 +86,9 @@ export function TableEditor({ table, isCompact }: TableEditorProps): ReactNode {
   return (
     <View style={styles.editor}>
       {!isCompact && <MismatchBanner table={table} />}
-      <View style={[styles.editor, isWide && table.isEditable && { marginBottom: Math.max(0, clearance - SPACING.lg) }]}>
+      <View
+        style={[styles.editor, isWide && table.isEditable && { marginBottom: Math.max(0, clearance - SPACING.lg) }]}
+      >
         <TableGrid
           table={table}
           editsInCell={editsInCell}

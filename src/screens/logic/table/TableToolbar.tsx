@@ -22,11 +22,19 @@ const MAX_WIDTH_PT = 480;
 /** The height that the toolbar covers, above the bottom safe area. */
 export const TOOLBAR_CLEARANCE_PT = TOOLBAR_HEIGHT_PT + 2 * SPACING.md;
 
-function createItem(labelKey: TranslationKey, icon: IconName, executeCommand: ToolbarItem['executeCommand']): ToolbarItem {
+function createItem(
+  labelKey: TranslationKey,
+  icon: IconName,
+  executeCommand: ToolbarItem['executeCommand'],
+): ToolbarItem {
   return { id: labelKey, labelKey, icon, group: 'table', routes: ['Logic'], executeCommand };
 }
 
-function createMenuItem(labelKey: TranslationKey, icon: IconName, createMenu: (services: Services) => MenuRequest): ToolbarItem {
+function createMenuItem(
+  labelKey: TranslationKey,
+  icon: IconName,
+  createMenu: (services: Services) => MenuRequest,
+): ToolbarItem {
   return { ...createItem(labelKey, icon, (services) => showMenu(createMenu(services))), createMenu };
 }
 
@@ -56,7 +64,9 @@ export function TableToolbar({ isEditable, editsInCell }: { isEditable: boolean;
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const windowWidth = useWindowDimensions().width;
-  const hasSelectedCells = useLogicStore(({ selection }) => (selection?.active.ruleIndex ?? HEADER_INDEX) !== HEADER_INDEX);
+  const hasSelectedCells = useLogicStore(
+    ({ selection }) => (selection?.active.ruleIndex ?? HEADER_INDEX) !== HEADER_INDEX,
+  );
   const showsSelectionItems = hasSelectedCells && !editsInCell;
   if (!isEditable && !showsSelectionItems) {
     return null;

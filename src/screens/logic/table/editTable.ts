@@ -50,6 +50,10 @@ export function moveColumnTo(fromGridIndex: number, toGridIndex: number): void {
     return;
   }
   const { kind, columnIndex: fromIndex } = column;
-  editTable('logic.edits.moveColumn', moveColumn, { kind, fromIndex, toIndex: fromIndex + toGridIndex - fromGridIndex });
+  editTable('logic.edits.moveColumn', moveColumn, {
+    kind,
+    fromIndex,
+    toIndex: fromIndex + toGridIndex - fromGridIndex,
+  });
   selectPosition({ ruleIndex: getSelection()?.active.ruleIndex ?? HEADER_INDEX, gridIndex: toGridIndex });
 }

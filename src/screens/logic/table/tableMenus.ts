@@ -37,7 +37,9 @@ function describeSelectedRules(): string {
   const selection = getSelection();
   const first = (selection?.topLeft.ruleIndex ?? 0) + 1;
   const last = (selection?.bottomRight.ruleIndex ?? 0) + 1;
-  return first === last ? i18n.t('logic.grid.rule', { ruleNumber: first }) : i18n.t('logic.grid.ruleRange', { first, last });
+  return first === last
+    ? i18n.t('logic.grid.rule', { ruleNumber: first })
+    : i18n.t('logic.grid.ruleRange', { first, last });
 }
 
 function createMenu(title: string, sections: readonly (readonly Command[])[], services: Services): MenuRequest {

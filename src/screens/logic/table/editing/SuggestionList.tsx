@@ -21,7 +21,11 @@ export function SuggestionList(props: SuggestionListProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View role="menu" aria-label={t('logic.cell.suggestions')} style={[styles.list, opensUpward ? styles.above : styles.below]}>
+    <View
+      role="menu"
+      aria-label={t('logic.cell.suggestions')}
+      style={[styles.list, opensUpward ? styles.above : styles.below]}
+    >
       {suggestions.map((suggestion, index) => (
         <Touchable
           key={suggestion.label}

@@ -14,7 +14,12 @@ import { MOUSE_RESIZE_WIDTH_PT } from './drags';
 import { CELL_PADDING_PT, type GridLayout, type LayoutColumn } from './gridLayout';
 import type { GridPresses } from './useGridPresses';
 
-const BAND_LABELS = { input: 'inputs', output: 'outputs', annotation: 'annotations', description: 'annotations' } as const;
+const BAND_LABELS = {
+  input: 'inputs',
+  output: 'outputs',
+  annotation: 'annotations',
+  description: 'annotations',
+} as const;
 
 /** The title of a column, above its expression and type. */
 export function ColumnTitle({ table, column }: { table: DecisionTable; column: LayoutColumn }): ReactNode {
@@ -45,7 +50,9 @@ export function ResizeZone({ column }: { readonly column: LayoutColumn }): React
       mouse?.setCursor(viewRef.current, 'col-resize');
     }
   }, [mouse]);
-  return <View ref={viewRef} style={[styles.resizeZone, { left: column.x + column.width - MOUSE_RESIZE_WIDTH_PT / 2 }]} />;
+  return (
+    <View ref={viewRef} style={[styles.resizeZone, { left: column.x + column.width - MOUSE_RESIZE_WIDTH_PT / 2 }]} />
+  );
 }
 
 interface ColumnHeaderProps {
@@ -65,7 +72,8 @@ export function ColumnHeader({ table, layout, column, isSelected, presses }: Col
   const position = { ruleIndex: HEADER_INDEX, gridIndex };
   const neighbors = [layout.columns[gridIndex - 1], layout.columns[gridIndex + 1]];
   const isFirstOfBand = !neighbors[0] || BAND_LABELS[neighbors[0].kind] !== BAND_LABELS[kind];
-  const hasGrip = table.isEditable && !column.isExtra && neighbors.some((other) => other?.kind === kind && !other.isExtra);
+  const hasGrip =
+    table.isEditable && !column.isExtra && neighbors.some((other) => other?.kind === kind && !other.isExtra);
   const backgroundColor = colors[column.isExtra ? 'errorContainer' : HEADER_FILLS[kind]];
   return (
     <Touchable

@@ -83,7 +83,9 @@ export function SelectionHandle({ table, layout, scroll }: LayerProps & { readon
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} testID="selection-handle" style={[styles.handle, { left, top }]}>
-        <View style={[styles.dot, { left: x - left - HANDLE_DIAMETER_PT / 2, top: y - top - HANDLE_DIAMETER_PT / 2 }]} />
+        <View
+          style={[styles.dot, { left: x - left - HANDLE_DIAMETER_PT / 2, top: y - top - HANDLE_DIAMETER_PT / 2 }]}
+        />
       </View>
     </GestureDetector>
   );

@@ -75,7 +75,8 @@ export function TableGrid({ table, editsInCell, showsHeader, footer }: TableGrid
     }
   });
   useEffect(
-    () => (gridRef.current ? mouse?.subscribeToContextMenu(gridRef.current, (point) => showContextMenu(point)) : undefined),
+    () =>
+      gridRef.current ? mouse?.subscribeToContextMenu(gridRef.current, (point) => showContextMenu(point)) : undefined,
     [mouse],
   );
 
@@ -90,7 +91,9 @@ export function TableGrid({ table, editsInCell, showsHeader, footer }: TableGrid
         }
         style={[styles.grid, isWide ? styles.card : styles.area]}
       >
-        {showsHeader && <GridHeader table={table} layout={layout} columns={columns} scroll={scroll} presses={presses} />}
+        {showsHeader && (
+          <GridHeader table={table} layout={layout} columns={columns} scroll={scroll} presses={presses} />
+        )}
         <GridBody
           table={table}
           layout={layout}

@@ -14,7 +14,7 @@ const MAX_COLUMN_WIDTH_PT = 1200;
 export interface DragContext {
   readonly layout: GridLayout;
   readonly scroll: GridScroll;
-  readonly haptics: HapticsService;
+  readonly haptics: HapticsService | undefined;
 }
 
 export function createRangeDrag(layout: GridLayout, origin: Point): Drag {
@@ -37,7 +37,7 @@ function createReorderDrag({ layout, haptics }: DragContext, origin: Point, subj
       }
       if (index !== toIndex) {
         toIndex = index;
-        haptics.playHaptic('snap');
+        haptics?.playHaptic('snap');
         useLogicStore.setState({ reorderPreview: { subject, fromIndex, toIndex } });
       }
     },

@@ -147,7 +147,11 @@ export function createLineCounter(columns: readonly LayoutColumn[], fontScale: n
   };
 }
 
-export function layOutRows(rules: readonly Rule[], metrics: GridMetrics, countLines: (rule: Rule) => number): Float64Array {
+export function layOutRows(
+  rules: readonly Rule[],
+  metrics: GridMetrics,
+  countLines: (rule: Rule) => number,
+): Float64Array {
   const rowOffsets = new Float64Array(rules.length + 1);
   let offset = 0;
   rules.forEach((rule, ruleIndex) => {

@@ -38,7 +38,8 @@ function ignoreFollowingPress(): void {
 
 /** Grows with the depth of `position` in an edge of the viewport, and is 0 unless the pointer has moved toward it. */
 function getScrollStep(position: number, viewportLength: number, distance: number): number {
-  const depth = distance < 0 ? Math.min(0, position - EDGE_WIDTH_PT) : Math.max(0, position - viewportLength + EDGE_WIDTH_PT);
+  const depth =
+    distance < 0 ? Math.min(0, position - EDGE_WIDTH_PT) : Math.max(0, position - viewportLength + EDGE_WIDTH_PT);
   return Math.abs(distance) < EDGE_WIDTH_PT / 2 ? 0 : Math.round(depth * SCROLL_STEP_PER_PT);
 }
 

@@ -13,7 +13,11 @@ export function useGridLayout(table: DecisionTable, gridWidth: number): GridLayo
   const userWidths = useLogicStore((state) => state.columnWidths);
   const { rules } = table;
   const metrics = useMemo(() => getGridMetrics(rules.length, fontScale), [rules.length, fontScale]);
-  const currentColumns = layOutColumns(table, { fontScale, availableWidth: gridWidth - metrics.numberWidth, userWidths });
+  const currentColumns = layOutColumns(table, {
+    fontScale,
+    availableWidth: gridWidth - metrics.numberWidth,
+    userWidths,
+  });
 
   const [storedColumns, setStoredColumns] = useState(currentColumns);
   const isUnchanged =

@@ -92,7 +92,7 @@ export function useGridPresses(editsInCell: boolean): GridPresses {
         if (editsInCell) {
           return;
         }
-        services.haptics.playHaptic('snap');
+        services.haptics?.playHaptic('snap');
         if (position.ruleIndex === HEADER_INDEX) {
           showContextMenu(position);
         } else {

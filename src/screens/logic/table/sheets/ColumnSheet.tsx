@@ -1,10 +1,4 @@
-import {
-  getColumnTitle,
-  updateColumn,
-  type ColumnChanges,
-  type ColumnKind,
-  type DecisionTable,
-} from '@terrace/dmn';
+import { getColumnTitle, updateColumn, type ColumnChanges, type ColumnKind, type DecisionTable } from '@terrace/dmn';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -67,7 +67,9 @@ function AggregationChoice({ table }: { readonly table: DecisionTable }): ReactN
       <View role="radiogroup" aria-label={t('logic.hitPolicy.combineWith')} style={styles.aggregations}>
         {[undefined, ...AGGREGATIONS].map((aggregation) => {
           const isSelected = table.aggregation === aggregation;
-          const label = t(aggregation ? `export.document.aggregations.${aggregation}` : 'logic.hitPolicy.noAggregation');
+          const label = t(
+            aggregation ? `export.document.aggregations.${aggregation}` : 'logic.hitPolicy.noAggregation',
+          );
           return (
             <Touchable
               key={aggregation ?? 'none'}
