@@ -1,5 +1,5 @@
 import { IDLE_INPUT_ID, type KeyPress } from '@terrace/services';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { useRouteStore } from '../../../../navigation/navigation';
@@ -122,7 +122,12 @@ export function InCellEditor({ selection, layout, scroll }: InCellEditorProps): 
       { translateY: clamp(y - offsetY.get(), 0, Math.max(0, viewport.height - height)) },
     ],
   }));
-  const opensUpward = y - scroll.getOffset().y + height + LOWER_CLEARANCE_PT > windowHeight;
+  const [opensUpward, setOpensUpward] = useState(false);
+  useLayoutEffect(() => {
+    if (isEditing) {
+      setOpensUpward(y - offsetY.get() + height + LOWER_CLEARANCE_PT > windowHeight);
+    }
+  }, [isEditing, y, offsetY, height, windowHeight]);
   const paddingVertical = (layout.minRowHeight - layout.lineHeight) / 2 - BORDER_WIDTH_PT;
 
   return (

@@ -23,10 +23,10 @@ const SAMPLED_TEXT_LENGTH = 120;
 /** The editor shows the rest of a longer cell. */
 const MAX_LINE_COUNT = 12;
 const FONT_SIZE_PT = TEXT_STYLES.codeSmall.fontSize;
-const CHARACTER_WIDTH_EM = { code: 0.6, prose: 0.52, fullWidth: 1 };
+const CODE_CHARACTER_WIDTH_EM = 0.6;
 /** Wrapping at spaces leaves part of each line unused. */
 const WRAPPED_LINE_FILL = 0.85;
-const FULL_WIDTH_PATTERN = /[\u2E80-\uFFEF]/;
+const ASCII_PATTERN = /^[ -~]*$/;
 
 export interface LayoutColumn extends GridColumn {
   readonly gridIndex: number;
@@ -75,9 +75,17 @@ export function getGridMetrics(ruleCount: number, fontScale: number): GridMetric
   };
 }
 
+/** Returns the width in ems. Monospaced ASCII, which is most of a large table, needs only its length. */
+function measureLine(line: string, isCode: boolean): number {
+  if (isCode && ASCII_PATTERN.test(line)) {
+    return line.length * CODE_CHARACTER_WIDTH_EM;
+  }
+  return measureText(line, isCode ? 'monospace' : 'regular');
+}
+
 /** Returns the width of the widest line of the header and of the first rules, at font scale 1. */
 function measureColumn(table: DecisionTable, column: GridColumn): number {
-  const font = getDialect(column.kind) ? 'monospace' : 'regular';
+  const isCode = getDialect(column.kind) !== undefined;
   let width = measureText(getColumnName(table, column), 'semibold') * FONT_SIZE_PT;
   for (const detail of listColumnDetails(table, column)) {
     width = Math.max(width, measureText(detail, 'monospace') * TEXT_STYLES.codeTiny.fontSize);
@@ -85,7 +93,7 @@ function measureColumn(table: DecisionTable, column: GridColumn): number {
   const texts = new Set(table.rules.slice(0, SAMPLED_RULE_COUNT).map((rule) => getEntryText(rule, column) ?? ''));
   for (const text of texts) {
     for (const line of text.slice(0, SAMPLED_TEXT_LENGTH).split('\n')) {
-      width = Math.max(width, measureText(line, font) * FONT_SIZE_PT);
+      width = Math.max(width, measureLine(line, isCode) * FONT_SIZE_PT);
     }
   }
   return width;
@@ -113,15 +121,16 @@ export function layOutColumns(table: DecisionTable, options: ColumnOptions): Lay
   });
 }
 
-/** Estimates, rather than measures, so that the height of a rule is known without mounting it. */
-function estimateLineCount(text: string, widthEm: number, characterWidthEm: number): number {
+/** Estimates the wrapping, so that the height of a rule is known without mounting it. */
+function estimateLineCount(text: string, widthEm: number, isCode: boolean): number {
+  // No character is wider than 1 em.
   if (text.length <= widthEm && !text.includes('\n')) {
     return 1;
   }
-  const capacity = widthEm / (FULL_WIDTH_PATTERN.test(text) ? CHARACTER_WIDTH_EM.fullWidth : characterWidthEm);
   let lineCount = 0;
-  for (const { length } of text.trim().split('\n', MAX_LINE_COUNT)) {
-    lineCount += length <= capacity ? 1 : Math.ceil(length / (capacity * WRAPPED_LINE_FILL));
+  for (const line of text.trim().split('\n', MAX_LINE_COUNT)) {
+    const lineWidthEm = measureLine(line, isCode);
+    lineCount += lineWidthEm <= widthEm ? 1 : Math.ceil(lineWidthEm / (widthEm * WRAPPED_LINE_FILL));
   }
   return Math.min(lineCount, MAX_LINE_COUNT);
 }
@@ -132,14 +141,14 @@ export function createLineCounter(columns: readonly LayoutColumn[], fontScale: n
   const measures = columns.map((column) => ({
     column,
     widthEm: (column.width - CELL_FRAME_WIDTH_PT) / (FONT_SIZE_PT * fontScale),
-    characterWidthEm: getDialect(column.kind) ? CHARACTER_WIDTH_EM.code : CHARACTER_WIDTH_EM.prose,
+    isCode: getDialect(column.kind) !== undefined,
   }));
   return (rule) => {
     let lineCount = lineCounts.get(rule);
     if (lineCount === undefined) {
       lineCount = 1;
-      for (const { column, widthEm, characterWidthEm } of measures) {
-        lineCount = Math.max(lineCount, estimateLineCount(getEntryText(rule, column) ?? '', widthEm, characterWidthEm));
+      for (const { column, widthEm, isCode } of measures) {
+        lineCount = Math.max(lineCount, estimateLineCount(getEntryText(rule, column) ?? '', widthEm, isCode));
       }
       lineCounts.set(rule, lineCount);
     }

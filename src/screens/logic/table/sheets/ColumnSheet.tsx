@@ -22,8 +22,6 @@ import { selectPosition } from '../selection';
 import { createColumnMenu } from '../tableMenus';
 import { findGridIndex, isRankingPolicy } from '../tableStructure';
 
-const ALLOWED_VALUES_EXAMPLE = '"High", "Medium", "Low"';
-
 function closeSheet(): void {
   commitPendingInput();
   hideTableSheet();
@@ -120,7 +118,6 @@ export function ColumnSheet({ table, kind, columnIndex }: ColumnSheetProps): Rea
                 isCode
                 readOnly={readOnly}
                 label={t('logic.column.allowedValues')}
-                placeholder={readOnly ? undefined : ALLOWED_VALUES_EXAMPLE}
                 value={clause.allowedValues}
                 multiline={clause.allowedValues.includes('\n')}
                 onCommit={(allowedValues) => changeColumn({ allowedValues })}
