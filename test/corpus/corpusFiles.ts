@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { DmnParseError, parseDocument, type DmnDocument } from '@terrace/dmn';
 
-export interface CorpusFile {
+interface CorpusFile {
   /** The path below the corpus directory. */
   readonly name: string;
   readonly bytes: Uint8Array;
@@ -15,11 +15,11 @@ export function getDirectory(variableName: 'DMN_CORPUS_DIRECTORY' | 'DMN_SCHEMA_
   return path.resolve(directory);
 }
 
-export function readCorpusFile(name: string): CorpusFile {
+function readCorpusFile(name: string): CorpusFile {
   return { name, bytes: new Uint8Array(readFileSync(path.join(getDirectory('DMN_CORPUS_DIRECTORY'), name))) };
 }
 
-export function listCorpusFiles(): CorpusFile[] {
+function listCorpusFiles(): CorpusFile[] {
   const names = readdirSync(getDirectory('DMN_CORPUS_DIRECTORY'), { recursive: true, encoding: 'utf8' });
   return names
     .filter((name) => name.endsWith('.dmn'))
@@ -37,7 +37,7 @@ function parseSupportedFile({ bytes }: CorpusFile): DmnDocument | undefined {
   }
 }
 
-export interface CorpusModel extends CorpusFile {
+interface CorpusModel extends CorpusFile {
   readonly document: DmnDocument;
 }
 

@@ -9,7 +9,7 @@ import type { RandomEdits } from './randomEdit';
 /** Every operation that the seeded sequences apply. */
 export const RANDOM_EDITS: RandomEdits = { ...DIAGRAM_EDITS, ...PROPERTY_EDITS, ...LOGIC_EDITS };
 
-export interface EditStep {
+interface EditStep {
   readonly editName: string;
   readonly document: DmnDocument;
 }

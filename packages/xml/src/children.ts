@@ -72,7 +72,8 @@ export function mapChildren(parent: XmlElement, mapChild: (child: XmlElement) =>
   if (!hasChanged) return parent;
   const trailingMarkup = orphanedMarkup + parent.trailingMarkup;
   if (children.length === 0 && isWhitespace(trailingMarkup)) return collapseElement(parent);
-  return replaceContent(parent, children, trailingMarkup);
+  // The copy drops the spare capacity that `push` allocated, which the undo history would retain.
+  return replaceContent(parent, children.slice(), trailingMarkup);
 }
 
 export function removeChildren(parent: XmlElement, shouldRemove: (child: XmlElement) => boolean): XmlElement {

@@ -15,12 +15,12 @@ import { readDmndi } from './readDmndi';
 import type { Diagram } from './types';
 
 /** A diagram and the XML nodes that it was read from. */
-export interface DiagramEntry {
+interface DiagramEntry {
   readonly diagram: Diagram;
   readonly source: DiagramSource;
 }
 
-export interface DiagramIndex {
+interface DiagramIndex {
   readonly entries: readonly DiagramEntry[];
   readonly diagrams: readonly Diagram[];
   /** What the file stores in the format of its version, even if a generated layout is shown instead. */

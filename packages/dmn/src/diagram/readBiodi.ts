@@ -27,7 +27,7 @@ export function getEdgeSourceAttributeName(edgeNode: XmlElement): string {
   return getAttribute(edgeNode, 'source') === undefined ? 'target' : 'source';
 }
 
-export const readBiodiRecord = memoizeByElement((owner): BiodiRecord => {
+const readBiodiRecord = memoizeByElement((owner): BiodiRecord => {
   const nodes = findChild(owner, 'extensionElements')?.children.filter(isBiodiGeometry) ?? [];
   return {
     shapes: nodes

@@ -20,7 +20,7 @@ import { convertVersion } from './convertVersion';
 import { renameNode } from './elementUpdate';
 import { listUsedItemDefinitions } from './itemDefinitions';
 
-export interface ClonedElements {
+interface ClonedElements {
   /** The new children of the target's root. */
   readonly nodes: readonly XmlElement[];
   /** The key of each copied element and connection, by its key in the source. */

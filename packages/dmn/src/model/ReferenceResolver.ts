@@ -16,7 +16,7 @@ import type { DmnElement, ElementKind } from './types';
 const FILE_NAME_PATTERN = /^[^:/]+\.(dmn|xml)$/i;
 
 /** The keys that have each ID. A duplicated ID resolves to its first key. */
-export class IdIndex {
+class IdIndex {
   readonly firstKeys = new Map<string, NodeKey>();
   private readonly laterKeys = new Map<string, NodeKey[]>();
 

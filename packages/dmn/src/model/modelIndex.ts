@@ -47,18 +47,22 @@ function resolveEnd(resolver: ReferenceResolver, reference: Reference | undefine
   return target && resolver.addPlaceholder(target, REFERENCED_KINDS.get(reference.node.localName) ?? 'decision');
 }
 
+/** Only an association can refer to a connection. */
+function resolveSource(resolver: ReferenceResolver, { kind, source }: ConnectionRecord): NodeKey | undefined {
+  const key = resolveEnd(resolver, source);
+  const isConnection = source !== undefined && key === resolver.connectionIds.firstKeys.get(source.id);
+  return isConnection && kind !== 'association' ? undefined : key;
+}
+
 function resolveConnection(
   record: ConnectionRecord,
-  { resolver, elementsByKey }: Pick<ModelIndex, 'resolver' | 'elementsByKey'>,
+  resolver: ReferenceResolver,
   previous: Connection | undefined,
 ): Connection {
   const { key, id, kind, source, target } = record;
-  const referencedKey = resolveEnd(resolver, source);
-  // Only an association can refer to a connection.
-  const isElement =
-    referencedKey !== undefined &&
-    (elementsByKey.has(referencedKey) || resolver.targetsByPlaceholderKey.has(referencedKey));
-  const sourceKey = isElement || kind === 'association' ? referencedKey : undefined;
+  // Nearly every reference is `#id` of an element, which needs one lookup.
+  const elementKey = source?.namespace === '' ? resolver.elementIds.firstKeys.get(source.id) : undefined;
+  const sourceKey = elementKey ?? resolveSource(resolver, record);
   const targetKey = record.ownerKey ?? resolveEnd(resolver, target);
   let danglingHref: string | undefined;
   if (sourceKey === undefined) danglingHref = source?.href ?? '';
@@ -121,9 +125,8 @@ function buildModelIndex(document: DmnDocument, previous: ModelIndex | undefined
   );
   for (const service of services) elementsByKey.set(service.key, service);
   const connectionsByKey = new Map<NodeKey, Connection>();
-  const partialIndex = { resolver, elementsByKey };
   connectionRecords.forEach((record) => {
-    const connection = resolveConnection(record, partialIndex, previous?.connectionsByKey.get(record.key));
+    const connection = resolveConnection(record, resolver, previous?.connectionsByKey.get(record.key));
     connectionsByKey.set(record.key, connection);
   });
   addDiagramPlaceholders(document, resolver, false);

@@ -8,7 +8,7 @@ import { commitDiagramEdit } from '../editing/geometryChange';
 import { insertElementNode } from '../editing/modelNodes';
 import type { ElementKind } from '../model/types';
 
-export interface AddElementParameters {
+interface AddElementParameters {
   readonly diagramIndex: number;
   readonly kind: ElementKind;
   readonly name: string;

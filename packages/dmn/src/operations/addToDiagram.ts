@@ -10,7 +10,7 @@ import type { DmnDocument } from '../document/DmnDocument';
 import { ensureReferenceableIds } from '../editing/elementIds';
 import { getElement, listMemberKeys } from '../model/queries';
 
-export interface AddToDiagramParameters {
+interface AddToDiagramParameters {
   readonly diagramIndex: number;
   readonly elementKey: NodeKey;
   /** If another shape is in the way, the first free position below it is used. */

@@ -1,4 +1,4 @@
-import { containsBounds, getBoundingBox } from '@terrace/layout';
+import { containsBounds, type Bounds } from '@terrace/layout';
 
 import {
   BASIC_CONTENT,
@@ -11,7 +11,7 @@ import {
 } from '../../../../test/fixtures/diagramModels';
 import { applyAutoLayout, type DmnDocument } from '..';
 
-function getBounds(document: DmnDocument, label: string): ReturnType<typeof getBoundingBox> {
+function getBounds(document: DmnDocument, label: string): Bounds {
   const shape = findShape(document, label);
   if (!shape) throw new Error(`label ${label} has no shape`);
   return shape.bounds;

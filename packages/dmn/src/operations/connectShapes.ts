@@ -8,7 +8,7 @@ import { commitDiagramEdit } from '../editing/geometryChange';
 import { insertConnectionNode } from '../editing/modelNodes';
 import { checkConnection, getAllowedKind, type ConnectionParameters } from '../rules/checkConnection';
 
-export interface AddedConnection {
+interface AddedConnection {
   readonly document: DmnDocument;
   /** Also the key of the new edge. */
   readonly connectionKey: NodeKey;

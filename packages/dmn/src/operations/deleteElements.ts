@@ -11,7 +11,7 @@ import { listConnections } from '../model/queries';
 import { getId } from '../model/references';
 import type { Connection } from '../model/types';
 
-export interface DeleteElementsParameters {
+interface DeleteElementsParameters {
   /** Keys of elements, placeholders and connections, dangling ones too. Keys that the model lacks are ignored. */
   readonly elementKeys: readonly NodeKey[];
 }

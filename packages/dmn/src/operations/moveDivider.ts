@@ -8,7 +8,7 @@ import { applyGeometryChange } from '../editing/geometryChange';
 
 const MINIMUM_COMPARTMENT_HEIGHT_PT = 20;
 
-export interface MoveDividerParameters {
+interface MoveDividerParameters {
   readonly diagramIndex: number;
   readonly shapeKey: NodeKey;
   readonly dividerY: number;

@@ -16,7 +16,7 @@ export interface ShapeSelection {
   readonly shapeKeys: readonly NodeKey[];
 }
 
-export interface MoveShapesParameters extends ShapeSelection {
+interface MoveShapesParameters extends ShapeSelection {
   /** Rounded to whole points. */
   readonly delta: Point;
 }

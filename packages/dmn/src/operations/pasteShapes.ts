@@ -14,7 +14,7 @@ import { insertNodes } from '../editing/modelNodes';
 import { PasteError } from '../editing/PasteError';
 import { listElements } from '../model/queries';
 
-export interface PasteShapesParameters {
+interface PasteShapesParameters {
   readonly diagramIndex: number;
   /** The result of `copyShapes`, or any DMN document. */
   readonly text: string;

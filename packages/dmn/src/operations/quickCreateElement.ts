@@ -25,7 +25,7 @@ export interface QuickCreateOption {
   readonly side: 'left' | 'right';
 }
 
-export interface QuickCreateParameters {
+interface QuickCreateParameters {
   readonly diagramIndex: number;
   readonly shapeKey: NodeKey;
   readonly option: QuickCreateOption;

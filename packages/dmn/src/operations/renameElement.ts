@@ -4,7 +4,7 @@ import { setChildText } from '../document/childElements';
 import type { DmnDocument } from '../document/DmnDocument';
 import { renameNode, updateElementNode } from '../editing/elementUpdate';
 
-export interface RenameElementParameters {
+interface RenameElementParameters {
   readonly elementKey: NodeKey;
   readonly name: string;
 }

@@ -9,7 +9,7 @@ import type { DmnDocument } from '../document/DmnDocument';
 import { applyGeometryChange } from '../editing/geometryChange';
 import { clampDivider } from './moveDivider';
 
-export interface ResizeShapeParameters {
+interface ResizeShapeParameters {
   readonly diagramIndex: number;
   readonly shapeKey: NodeKey;
   /** Bounds below the minimum size, negative ones too, are enlarged from the sides that did not move. */

@@ -8,7 +8,7 @@ import { isNcName } from '../model/xmlNames';
 
 export type IdProblem = 'empty' | 'invalid' | 'duplicate';
 
-export interface SetElementIdParameters {
+interface SetElementIdParameters {
   readonly elementKey: NodeKey;
   readonly id: string;
 }

@@ -6,7 +6,7 @@ import { updateElementNode } from '../editing/elementUpdate';
 
 export type ElementTextProperty = 'description' | 'question' | 'allowedAnswers';
 
-export interface SetElementTextParameters {
+interface SetElementTextParameters {
   readonly elementKey: NodeKey;
   /** Only a decision has a question and allowed answers. */
   readonly property: ElementTextProperty;

@@ -7,7 +7,7 @@ import { createVariableNode } from '../editing/modelNodes';
 import { hasVariable } from '../model/queries';
 import { setTypeRef } from '../model/typeChoices';
 
-export interface SetElementTypeParameters {
+interface SetElementTypeParameters {
   readonly elementKey: NodeKey;
   /** The name of a type choice, or undefined to remove the type. */
   readonly typeName: string | undefined;

@@ -13,7 +13,7 @@ import type { DmnDocument } from '../document/DmnDocument';
 import { removeShapeNodes } from '../editing/removal';
 import { getElement, listMemberKeys } from '../model/queries';
 
-export interface SetServiceCollapsedParameters {
+interface SetServiceCollapsedParameters {
   readonly diagramIndex: number;
   readonly shapeKey: NodeKey;
   readonly isCollapsed: boolean;

@@ -9,7 +9,7 @@ import type { GeometryChange } from '../diagram/types';
 import type { DmnDocument } from '../document/DmnDocument';
 import { applyGeometryChange } from '../editing/geometryChange';
 
-export interface SetWaypointsParameters {
+interface SetWaypointsParameters {
   readonly diagramIndex: number;
   readonly edgeKey: NodeKey;
   /** The whole route. Its two ends are moved onto the outlines of their shapes. */

@@ -51,10 +51,22 @@ export function listOutlineSegments(outline: Outline): Segment[] {
   return listSegments(polygon);
 }
 
+const curvedSegmentsByBounds = new WeakMap<Bounds, { readonly kind: OutlineKind; readonly segments: Segment[] }>();
+
+/** A dragged shape anchors each of its edges on the same bounds, and flattening a curve costs more than the test. */
+function getCachedSegments(outline: Outline): readonly Segment[] {
+  if (outline.kind === 'rectangle') return listOutlineSegments(outline);
+  const cached = curvedSegmentsByBounds.get(outline.bounds);
+  if (cached?.kind === outline.kind) return cached.segments;
+  const segments = listOutlineSegments(outline);
+  curvedSegmentsByBounds.set(outline.bounds, { kind: outline.kind, segments });
+  return segments;
+}
+
 /** Returns where the ray from `ray.start` through `ray.end` first meets the outline, or undefined if it misses. */
 export function findOutlineIntersection(outline: Outline, ray: Segment): Point | undefined {
   let firstRatio = Infinity;
-  for (const segment of listOutlineSegments(outline)) {
+  for (const segment of getCachedSegments(outline)) {
     const ratio = findIntersectionRatio(ray, segment);
     if (ratio !== undefined && ratio >= 0 && ratio < firstRatio) firstRatio = ratio;
   }
