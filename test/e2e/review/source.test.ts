@@ -68,3 +68,14 @@ test('the XML viewer scrolls to the end of a 7 MB file that is a single line', a
   await expect(getSource(page).getByText('<!--end-->', { exact: true })).toBeInViewport();
   expect(await getSource(page).locator('*').count()).toBeLessThan(10_000);
 });
+
+test('Find opens a long table at the matching cell', async ({ page }) => {
+  const rules = Array.from({ length: 300 }, (_, index) => ['-', '-', '-', index === 250 ? '"Refer"' : '"Accept"']);
+  await openModel(page, createModelXml(createDecisionXml('A', 'Risk', createTableXml([...'abc'], rules))));
+  await page.getByRole('toolbar').getByRole('button', { name: 'Find' }).click();
+  await page.getByRole('searchbox').fill('refer');
+
+  await page.getByRole('button', { name: 'Rule 251 · Result: "Refer"' }).click();
+
+  await expect(page.getByRole('cell', { name: 'Rule 251, Result: "Refer"' })).toBeInViewport();
+});
