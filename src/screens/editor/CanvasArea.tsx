@@ -72,12 +72,14 @@ export function CanvasArea(): ReactNode {
         tabIndex={0}
         style={styles.canvas}
       >
-        <DiagramCanvas
-          insets={insets}
-          hidesHandles={sheet !== undefined}
-          onOpenLogic={openLogic}
-          onContextMenu={handleContextMenu}
-        />
+        <View style={styles.drawing}>
+          <DiagramCanvas
+            insets={insets}
+            hidesHandles={sheet !== undefined}
+            onOpenLogic={openLogic}
+            onContextMenu={handleContextMenu}
+          />
+        </View>
       </View>
       {sheet === undefined ? (
         <CanvasControls canvasWidth={canvasWidth} />
@@ -91,4 +93,6 @@ export function CanvasArea(): ReactNode {
 const useStyles = createThemedStyles(({ colors }) => ({
   area: { flex: 1, overflow: 'hidden' },
   canvas: { flex: 1, outlineColor: colors.selection, outlineOffset: -2 },
+  // Lies beneath its parent's keyboard focus ring.
+  drawing: { flex: 1, zIndex: -1 },
 }));

@@ -54,7 +54,14 @@ function ToolbarButton({ item, baseWidth }: { readonly item: ToolbarItem; readon
       style={[styles.button, { width: baseWidth }, isActive && styles.activeButton]}
     >
       <Icon name={item.icon} color={color} />
-      <AppText variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+      <AppText
+        variant="label"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={1 / BAR_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+      >
         {shortLabel}
       </AppText>
     </Touchable>
