@@ -3,6 +3,7 @@ import 'intl-pluralrules';
 import { createInstance, type ParseKeys } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from './locales/en';
+import { ja } from './locales/ja';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -15,7 +16,7 @@ export type TranslationKey = ParseKeys;
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: { en: { translation: en } },
+  resources: { en: { translation: en }, ja: { translation: ja } },
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
