@@ -9,5 +9,6 @@ export const SECTION_START_IDS: readonly string[] = [
   ...['diagram.cut', 'diagram.removeFromDiagram', 'diagram.openLogic', 'diagram.selectAll', 'edit.find'],
   ...['insert.decision', 'insert.connect', 'insert.connectTo'],
   ...['arrange.align.left', 'arrange.distribute.horizontal', 'arrange.straighten', 'arrange.move.left'],
+  ...['table.addInput', 'table.editColumn', 'table.editCell', 'table.hitPolicy'],
   ...['view.library', 'view.nextDiagram', 'view.problems'],
 ];

@@ -19,19 +19,30 @@ import { splitIntoColumns } from './splitIntoColumns';
 const MAX_WIDTH_PT = 1180;
 const MIN_COLUMN_WIDTH_PT = 370;
 
+type ShortcutRow = Pick<Command, 'labelKey' | 'icon' | 'group' | 'shortcut'>;
+
+/** Keys that the canvas and the table handle themselves, because their meaning depends on the tool or the edit. */
+const SCREEN_KEY_ROWS: readonly ShortcutRow[] = [
+  { group: 'insert', icon: 'plus', labelKey: 'desktop.shortcuts.placeElement', shortcut: 'Enter' },
+  { group: 'table', icon: 'keyboard-tab', labelKey: 'desktop.shortcuts.nextCell', shortcut: 'Tab' },
+  { group: 'table', icon: 'keyboard-return', labelKey: 'desktop.shortcuts.nextRule', shortcut: 'Enter' },
+  { group: 'table', icon: 'wrap', labelKey: 'desktop.shortcuts.newLine', shortcut: 'Shift+Enter' },
+  { group: 'table', icon: 'select-drag', labelKey: 'desktop.shortcuts.extendSelection', shortcut: 'Shift+ArrowDown' },
+];
+
 interface ShortcutSectionProps {
   readonly group: CommandGroup;
-  readonly commands: readonly Command[];
+  readonly rows: readonly ShortcutRow[];
 }
 
-function ShortcutSection({ group, commands }: ShortcutSectionProps): ReactNode {
+function ShortcutSection({ group, rows }: ShortcutSectionProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
       <SectionHeader title={t(`desktop.menus.${group}`)} />
       <View role="list">
-        {commands.map(({ id, icon, labelKey, shortcut }) => (
-          <View key={id} role="listitem" style={styles.row}>
+        {rows.map(({ icon, labelKey, shortcut }) => (
+          <View key={labelKey} role="listitem" style={styles.row}>
             <Icon name={icon} size={18} color="textSecondary" />
             <AppText style={styles.label}>{t(labelKey)}</AppText>
             <ShortcutKeys shortcut={shortcut} />
@@ -46,13 +57,13 @@ function ShortcutSection({ group, commands }: ShortcutSectionProps): ReactNode {
 export function ShortcutReference({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
-  const commands = listDistinctCommands(useServices());
+  const rows = [...listDistinctCommands(useServices()), ...SCREEN_KEY_ROWS];
   const sections = COMMAND_GROUPS.map((group) => ({
     group,
-    commands: commands.filter((command) => command.group === group),
+    rows: rows.filter((row) => row.group === group),
   }));
   const columnCount = Math.max(1, Math.floor(Math.min(width, MAX_WIDTH_PT) / MIN_COLUMN_WIDTH_PT));
-  const columns = splitIntoColumns(sections, columnCount, (section) => section.commands.length);
+  const columns = splitIntoColumns(sections, columnCount, (section) => section.rows.length);
   const title = t('desktop.shortcuts.title');
   return (
     <ModalLayer label={title} onClose={onClose}>
