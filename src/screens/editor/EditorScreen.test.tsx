@@ -18,7 +18,7 @@ import { setSelection, useDocumentStore } from '../../store/documentStore';
 import { useCanvasStore } from './canvas/canvasStore';
 
 function listToolbarLabels(): string[] {
-  return within(screen.getByLabelText('Diagram tools'))
+  return within(screen.getByLabelText('Tools'))
     .getAllByRole('button')
     .map((button) => button.props.accessibilityLabel);
 }

@@ -5,12 +5,12 @@ import { commitPendingInput, useDocumentStore } from '../../../store/documentSto
 export type Panel = 'library' | 'properties';
 
 /** `onePane` is for windows in which two panes would leave too little canvas. */
-export type PanelLayout = 'sheets' | 'onePane' | 'twoPanes';
+type PanelLayout = 'sheets' | 'onePane' | 'twoPanes';
 
-export type EditorModal = { readonly type: 'arrange' } | { readonly type: 'connectTo'; readonly shapeKey: NodeKey };
+type EditorModal = { readonly type: 'arrange' } | { readonly type: 'connectTo'; readonly shapeKey: NodeKey };
 
 /** Typed text that failed validation. It outlives its field, which a change of layout mounts again. */
-export interface RejectedInput {
+interface RejectedInput {
   readonly fieldId: string;
   readonly text: string;
 }
