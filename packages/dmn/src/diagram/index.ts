@@ -1,3 +1,3 @@
 export { getDiagram, getEdgeEnd, listDiagrams, listElementsNotOnDiagram, resolveSelection } from './queries';
-export { DEFAULT_SIZES, getOutline, getOutlineKind, isContainerShape, MINIMUM_SIZES } from './shapeGeometry';
+export { getOutline, getOutlineKind, isContainerShape } from './shapeGeometry';
 export type * from './types';

@@ -1,4 +1,4 @@
-export type PasteFailureReason =
+type PasteFailureReason =
   /** The text is not a DMN document with at least one element. */
   | 'notDiagramContent'
   /** The text holds something that the DMN version of the target model lacks. */

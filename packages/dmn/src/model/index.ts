@@ -10,7 +10,7 @@ export {
   listElements,
   listImportedElements,
 } from './queries';
-export { getTypeName, listTypeChoices, type TypeChoice } from './typeChoices';
+export { getTypeName, listTypeChoices } from './typeChoices';
 export type * from './types';
 export { createUniqueName } from './uniqueNames';
 export { ELEMENT_KINDS } from './vocabulary';

@@ -4,7 +4,7 @@ import type { DmnDocument } from '../document/DmnDocument';
 import { getModelProperties } from './queries';
 import { isNcName } from './xmlNames';
 
-export interface TypeChoice {
+interface TypeChoice {
   readonly name: string;
   readonly isBuiltIn: boolean;
 }

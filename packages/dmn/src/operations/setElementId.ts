@@ -6,7 +6,7 @@ import { replaceElementId } from '../editing/elementIds';
 import { getEditableElement } from '../editing/elementUpdate';
 import { isNcName } from '../model/xmlNames';
 
-export type IdProblem = 'empty' | 'invalid' | 'duplicate';
+type IdProblem = 'empty' | 'invalid' | 'duplicate';
 
 interface SetElementIdParameters {
   readonly elementKey: NodeKey;

@@ -4,7 +4,7 @@ import { setOptionalChildText } from '../document/childElements';
 import type { DmnDocument } from '../document/DmnDocument';
 import { updateElementNode } from '../editing/elementUpdate';
 
-export type ElementTextProperty = 'description' | 'question' | 'allowedAnswers';
+type ElementTextProperty = 'description' | 'question' | 'allowedAnswers';
 
 interface SetElementTextParameters {
   readonly elementKey: NodeKey;

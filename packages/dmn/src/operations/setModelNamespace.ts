@@ -13,7 +13,7 @@ import { getModelIndex } from '../model/modelIndex';
 import { formatHref } from '../model/placeholders';
 import { listSubtreeReferences } from '../model/references';
 
-export type NamespaceProblem = 'empty' | 'invalid';
+type NamespaceProblem = 'empty' | 'invalid';
 
 /** A URI without a fragment, because an `href` appends `#` and an ID to it. */
 const NAMESPACE_PATTERN = /^(?:[a-z][a-z\d+.-]*:|(?![^/?]*:))(?:\/\/[^/?:]*(?::\d*)?(?=[/?]|$)|(?!\/\/))/i;
