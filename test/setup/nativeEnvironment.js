@@ -14,3 +14,6 @@ globalThis.Buffer = NodeBuffer;
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(() => require('../../src/store/createStore').resetStores());
+
+// React Native's mock of TextInput lacks this method.
+require('react-native').TextInput.prototype.setSelection = () => undefined;

@@ -61,6 +61,7 @@ export const removeLogicCommand = defineLogicCommand({
 export const hitPolicyCommand = defineTableCommand({
   id: 'table.hitPolicy',
   labelKey: 'logic.commands.hitPolicy',
+  shortLabelKey: 'logic.toolbar.hitPolicy',
   icon: 'target',
   shortcut: 'Mod+Shift+H',
   executeCommand: () => showTableSheet({ name: 'hitPolicy' }),

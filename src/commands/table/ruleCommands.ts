@@ -40,6 +40,7 @@ function addRuleForTyping(ruleIndex: number): void {
 export const addRuleCommand = defineTableCommand({
   id: 'table.addRule',
   labelKey: 'logic.commands.addRule',
+  shortLabelKey: 'logic.toolbar.addRule',
   icon: 'plus',
   shortcut: 'Mod+Alt+Enter',
   isMutation: true,

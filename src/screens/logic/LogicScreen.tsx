@@ -34,7 +34,7 @@ import { useDocumentStore } from '../../store/documentStore';
 import { BoxedView } from './boxed/BoxedView';
 import { LiteralEditor } from './LiteralEditor';
 import { LogicChoice } from './LogicChoice';
-import { getOpenTable, HEADER_INDEX, resetTableView, useLogicStore } from './logicStore';
+import { getOpenTable, HEADER_INDEX, resetTableView, setTouchInput, useLogicStore } from './logicStore';
 import { ParameterList } from './ParameterList';
 import { selectPosition } from './table/selection';
 import { TableEditor } from './table/TableEditor';
@@ -162,7 +162,12 @@ export function LogicScreen({ route, navigation }: ScreenProps<'Logic'>): ReactN
           {logic && logic.parameters.length > 0 && <ParameterList parameters={logic.parameters} />}
         </>
       )}
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.content}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        automaticOffset
+        onPointerDownCapture={({ nativeEvent }) => setTouchInput(nativeEvent.pointerType !== 'mouse')}
+        style={styles.content}
+      >
         {renderContent()}
       </KeyboardAvoidingView>
     </Screen>

@@ -1,7 +1,7 @@
 import type { Variable } from '@terrace/dmn';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { createThemedStyles, SPACING } from '../../theme';
 
@@ -14,18 +14,23 @@ export function ParameterList({ parameters }: { readonly parameters: readonly Va
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.strip}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.content}>
-        <AppText variant="captionStrong">{t('logic.parameters')}</AppText>
-        <AppText variant="codeSmall" selectable>
-          {formatParameters(parameters)}
-        </AppText>
-      </ScrollView>
-    </View>
+    <ScrollView style={styles.strip} contentContainerStyle={styles.content}>
+      <AppText variant="codeSmall" selectable>
+        <AppText variant="captionStrong">{t('logic.parameters')} </AppText>
+        {formatParameters(parameters)}
+      </AppText>
+    </ScrollView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  strip: { borderBottomWidth: 1, borderColor: colors.divider, backgroundColor: colors.bkmFill },
-  content: { alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  strip: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: 88,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.bkmFill,
+  },
+  content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 }));

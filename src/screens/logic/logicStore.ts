@@ -1,4 +1,5 @@
 import { getLogic, type ColumnKind, type DecisionTable, type Logic, type NodeKey } from '@terrace/dmn';
+import type { Point } from '@terrace/layout';
 import { createStore } from '../../store/createStore';
 import { useDocumentStore } from '../../store/documentStore';
 
@@ -37,6 +38,10 @@ interface LogicState {
   readonly draftText: string | null;
   readonly sheet: TableSheet | null;
   readonly reorderPreview: ReorderPreview | null;
+  /** Where a drag started. The view there stays mounted, because the drag would end with it. */
+  readonly dragOrigin: Point | null;
+  /** The column in which a run of Tab presses began. Enter continues below it, as in a spreadsheet. */
+  readonly tabStartGridIndex: number | null;
   /** The widths that the user has set, by column ID. */
   readonly columnWidths: Readonly<Record<string, number>>;
   /** Whether the latest pointer on the grid was a finger or a pen. */
@@ -57,6 +62,8 @@ export const useLogicStore = createStore<LogicState>({
   draftText: null,
   sheet: null,
   reorderPreview: null,
+  dragOrigin: null,
+  tabStartGridIndex: null,
   columnWidths: {},
   isTouchInput: false,
   editsInCell: false,
@@ -89,6 +96,14 @@ export function hideTableSheet(): void {
 
 export function setColumnWidth(columnId: string, width: number): void {
   useLogicStore.setState(({ columnWidths }) => ({ columnWidths: { ...columnWidths, [columnId]: width } }));
+}
+
+/** The first touch also drops the active cell that a keyboard always has, unless it is being edited. */
+export function setTouchInput(isTouchInput: boolean): void {
+  const { isTouchInput: wasTouchInput, editsInCell, isEditing, selection } = useLogicStore.getState();
+  if (isTouchInput !== wasTouchInput) {
+    useLogicStore.setState({ isTouchInput, selection: editsInCell && !isEditing ? null : selection });
+  }
 }
 
 export function requestInputFocus(): void {

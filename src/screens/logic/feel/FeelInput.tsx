@@ -1,5 +1,5 @@
 import type { FeelDialect } from '@terrace/dmn';
-import { useImperativeHandle, useLayoutEffect, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import {
   Platform,
   ScrollView,
@@ -15,6 +15,7 @@ import { BaseTextInput, type BaseTextInputProps } from '../../../components/Base
 import { createThemedStyles } from '../../../theme';
 import { FeelSpans } from './FeelText';
 import { straightenTypedQuote } from './straightenTypedQuote';
+import { useCaret } from './useCaret';
 
 /** Gives an empty last line its height. */
 const ZERO_WIDTH_SPACE = '\u200B';
@@ -36,7 +37,7 @@ interface FeelInputProps extends Omit<BaseTextInputProps, 'ref' | 'style'> {
   /** The limits of the height, beyond which the text scrolls. */
   readonly frameStyle: StyleProp<ViewStyle>;
   /** The caret moves to the end when this changes. */
-  readonly subjectKey?: string;
+  readonly subjectKey: string;
   readonly ref: Ref<FeelInputHandle>;
   onChangeText(text: string): void;
 }
@@ -46,24 +47,11 @@ export function FeelInput(props: FeelInputProps): ReactNode {
   const { value, dialect, textStyle, frameStyle, subjectKey, ref, onChangeText, ...inputProps } = props;
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
-  const selectionRef = useRef({ start: value.length, end: value.length });
-  // Controlled for one render after a programmatic change, so that it never interrupts an input method.
-  const [requestedSelection, setRequestedSelection] = useState<{ start: number; end: number }>();
-  const [previousSubjectKey, setPreviousSubjectKey] = useState<string>();
-  if (subjectKey !== previousSubjectKey) {
-    setPreviousSubjectKey(subjectKey);
-    setRequestedSelection({ start: value.length, end: value.length });
-  }
-  useLayoutEffect(() => {
-    if (requestedSelection) {
-      selectionRef.current = requestedSelection;
-      setRequestedSelection(undefined);
-    }
-  }, [requestedSelection]);
+  const caret = useCaret(inputRef, value, subjectKey);
 
   function setTextAroundCaret(leadingText: string, trailingText: string): void {
     onChangeText(leadingText + trailingText);
-    setRequestedSelection({ start: leadingText.length, end: leadingText.length });
+    caret.moveCaret(leadingText.length);
     inputRef.current?.focus();
   }
 
@@ -71,7 +59,7 @@ export function FeelInput(props: FeelInputProps): ReactNode {
     focus: () => inputRef.current?.focus(),
     blur: () => inputRef.current?.blur(),
     insertText(text, closingText = '') {
-      const { start, end } = selectionRef.current;
+      const { start, end } = caret.getSelection();
       setTextAroundCaret(value.slice(0, start) + text, closingText + value.slice(end));
     },
     replaceText: (text) => setTextAroundCaret(text, ''),
@@ -82,16 +70,12 @@ export function FeelInput(props: FeelInputProps): ReactNode {
     ref: inputRef,
     multiline: true,
     isCode: dialect !== undefined,
-    selection: requestedSelection,
-    onSelectionChange({ nativeEvent }) {
-      selectionRef.current = nativeEvent.selection;
-    },
+    ...caret.inputProps,
     onChangeText(typedText) {
       const text = dialect ? straightenTypedQuote(value, typedText) : typedText;
       onChangeText(text);
       if (text !== typedText) {
-        const caretIndex = text.length - (value.length - selectionRef.current.end);
-        setRequestedSelection({ start: caretIndex, end: caretIndex });
+        caret.moveCaret(text.split('').findIndex((character, index) => character !== typedText[index]) + 1);
       }
     },
   };

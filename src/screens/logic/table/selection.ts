@@ -76,7 +76,12 @@ export function getSelectedRange(): CellRange | undefined {
 /** Selects a range without scrolling to it. */
 export function selectRange(active: GridPosition, extent: GridPosition): void {
   commitPendingInput();
-  useLogicStore.setState({ selection: { active, extent }, isEditing: false });
+  useLogicStore.setState({
+    selection: { active, extent },
+    isEditing: false,
+    revealRequest: null,
+    tabStartGridIndex: null,
+  });
 }
 
 export function revealPosition(position: GridPosition): void {
@@ -86,6 +91,14 @@ export function revealPosition(position: GridPosition): void {
 export function selectPosition(position: GridPosition): void {
   selectRange(position, position);
   revealPosition(position);
+}
+
+/** Like `selectPosition`, but remembers where in the rule the run of Tab presses began. */
+export function tabToPosition(position: GridPosition): void {
+  const active = getSelection()?.active;
+  const startGridIndex = useLogicStore.getState().tabStartGridIndex ?? active?.gridIndex ?? 0;
+  selectPosition(position);
+  useLogicStore.setState({ tabStartGridIndex: position.ruleIndex === active?.ruleIndex ? startGridIndex : null });
 }
 
 export function extendSelection(extent: GridPosition): void {
@@ -101,7 +114,7 @@ export function selectRules(activeRuleIndex: number, extentRuleIndex = activeRul
 
 export function clearSelection(): void {
   commitPendingInput();
-  useLogicStore.setState({ selection: null, isEditing: false });
+  useLogicStore.setState({ selection: null, isEditing: false, revealRequest: null });
 }
 
 export function isPositionSelected({ ruleIndex, gridIndex }: GridPosition): boolean {

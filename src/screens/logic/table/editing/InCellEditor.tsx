@@ -10,7 +10,7 @@ import { requestInputFocus, useLogicStore } from '../../logicStore';
 import { useLogicKeys } from '../../useLogicKeys';
 import { CELL_PADDING_PT, getCellBounds, type GridLayout } from '../grid/gridLayout';
 import type { GridScroll } from '../grid/useGridScroll';
-import { clampPosition, revealPosition, selectPosition, selectRange, type ResolvedSelection } from '../selection';
+import { clampPosition, revealPosition, selectPosition, tabToPosition, type ResolvedSelection } from '../selection';
 import { describePosition } from '../tableLabels';
 import { ensurePosition, findAdjacentPosition } from './cellEditing';
 import { SuggestionList } from './SuggestionList';
@@ -46,8 +46,6 @@ export function InCellEditor({ selection, layout, scroll }: InCellEditorProps): 
   const draft = useCellDraft(selection, isEditing);
   const suggestions = draft.suggestions.slice(0, MAX_LISTED_SUGGESTION_COUNT);
   const [suggestionIndex, setSuggestionIndex] = useState(NO_SUGGESTION);
-  // A row that was filled with Tab continues with Enter below its first cell, as in a spreadsheet.
-  const tabRunRef = useRef<{ startGridIndex: number; ruleIndex: number; gridIndex: number }>(null);
 
   useEffect(() => {
     if (isInFront && !isCovered) {
@@ -57,9 +55,8 @@ export function InCellEditor({ selection, layout, scroll }: InCellEditorProps): 
 
   function changeText(text: string): void {
     if (!isEditing) {
-      selectRange(active, active);
+      useLogicStore.setState({ isEditing: true, selection: { active, extent: active } });
       revealPosition(active);
-      useLogicStore.setState({ isEditing: true });
     }
     setSuggestionIndex(NO_SUGGESTION);
     draft.changeText(text);
@@ -70,15 +67,13 @@ export function InCellEditor({ selection, layout, scroll }: InCellEditorProps): 
     if (suggestion) {
       changeText(suggestion.cellText);
     }
-    const run = tabRunRef.current;
-    const isInRun = run?.ruleIndex === active.ruleIndex && run.gridIndex === active.gridIndex;
-    const startGridIndex = isInRun ? run.startGridIndex : active.gridIndex;
     const adjacentPosition = key === 'Tab' ? findAdjacentPosition(hasShift ? -1 : 1) : undefined;
-    const position = adjacentPosition
-      ? ensurePosition(adjacentPosition)
-      : clampPosition(table, { ruleIndex: active.ruleIndex + 1, gridIndex: startGridIndex });
-    tabRunRef.current = position.ruleIndex === active.ruleIndex ? { ...position, startGridIndex } : null;
-    selectPosition(position);
+    if (adjacentPosition) {
+      tabToPosition(ensurePosition(adjacentPosition));
+    } else {
+      const gridIndex = useLogicStore.getState().tabStartGridIndex ?? active.gridIndex;
+      selectPosition(clampPosition(table, { ruleIndex: active.ruleIndex + 1, gridIndex }));
+    }
   }
 
   function handleEditingKey(keyPress: KeyPress): boolean {

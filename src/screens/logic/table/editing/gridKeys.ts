@@ -7,6 +7,7 @@ import {
   isSamePosition,
   revealPosition,
   selectPosition,
+  tabToPosition,
   type ResolvedSelection,
 } from '../selection';
 import { editPosition, findAdjacentPosition } from './cellEditing';
@@ -53,7 +54,7 @@ function selectAdjacentCell({ table }: ResolvedSelection, step: 1 | -1): boolean
   if (position === undefined || position.ruleIndex < HEADER_INDEX || position.ruleIndex >= table.rules.length) {
     return false;
   }
-  selectPosition(position);
+  tabToPosition(position);
   return true;
 }
 

@@ -5,6 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedScrollHandler } from 'react-native-reanimated';
 import { useServices } from '../../../../hooks/useServices';
 import { createThemedStyles } from '../../../../theme';
+import { useLogicStore } from '../../logicStore';
 import { createRangeDrag, createRuleDrag } from './drags';
 import { findRuleIndex, getLineCount, type GridLayout, type LayoutColumn } from './gridLayout';
 import { RuleNumber } from './RuleNumber';
@@ -40,6 +41,7 @@ export function GridBody(props: GridBodyProps): ReactNode {
   const { haptics } = useServices();
   const windowHeight = useWindowDimensions().height;
   const [steppedOffsetY, setSteppedOffsetY] = useState(0);
+  const draggedIndex = useLogicStore(({ dragOrigin }) => dragOrigin && findRuleIndex(layout, dragOrigin.y));
   const { offsetX, offsetY } = scroll;
   const handleHorizontalScroll = useAnimatedScrollHandler(({ contentOffset }) => offsetX.set(contentOffset.x));
   const ruleGesture = useGridDrag(
@@ -57,10 +59,15 @@ export function GridBody(props: GridBodyProps): ReactNode {
   const top = Math.min(steppedOffsetY, Math.max(0, layout.height - windowHeight));
   const firstIndex = findRuleIndex(layout, top - OVERSCAN_PT);
   const lastIndex = findRuleIndex(layout, top + windowHeight + Math.min(top, OVERSCAN_PT));
-  const rows = table.rules.slice(firstIndex, lastIndex + 1).map((rule, index) => {
-    const ruleIndex = firstIndex + index;
+  const ruleIndexes = Array.from({ length: lastIndex - firstIndex + 1 }, (_, index) => firstIndex + index);
+  if (draggedIndex !== null && !ruleIndexes.includes(draggedIndex)) {
+    ruleIndexes.splice(draggedIndex < firstIndex ? 0 : ruleIndexes.length, 0, draggedIndex);
+  }
+  const rows = ruleIndexes.flatMap((ruleIndex) => {
+    const rule = table.rules[ruleIndex];
     const rowTop = layout.rowOffsets[ruleIndex] ?? 0;
-    return { rule, position: { ruleIndex, top: rowTop, height: (layout.rowOffsets[ruleIndex + 1] ?? 0) - rowTop } };
+    const height = (layout.rowOffsets[ruleIndex + 1] ?? 0) - rowTop;
+    return rule ? { rule, position: { ruleIndex, top: rowTop, height } } : [];
   });
 
   return (

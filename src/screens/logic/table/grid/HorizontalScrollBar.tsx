@@ -14,11 +14,15 @@ export function HorizontalScrollBar({ layout, scroll }: { layout: GridLayout; sc
   const thumbWidth = Math.max(TOUCH_TARGET_PT, viewport.width ** 2 / layout.width);
   const ratio = (viewport.width - thumbWidth) / (layout.width - viewport.width);
   const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() * ratio }] }));
-  const gesture = useGridDrag(scroll, (origin) => {
+  const gesture = useGridDrag(scroll, (pressedPoint) => {
     const thumbX = scroll.getOffset().x * ratio;
-    const isOnThumb = origin.x >= thumbX && origin.x <= thumbX + thumbWidth;
-    const startX = isOnThumb ? thumbX : origin.x - thumbWidth / 2;
-    return { origin, scrollAxes: [], onMove: (_point, { x }) => scroll.scrollTo({ x: (startX + x) / ratio }) };
+    const isOnThumb = pressedPoint.x >= thumbX && pressedPoint.x <= thumbX + thumbWidth;
+    const startX = isOnThumb ? thumbX : pressedPoint.x - thumbWidth / 2;
+    return {
+      origin: scroll.getOffset(),
+      scrollAxes: [],
+      onMove: (_point, { x }) => scroll.scrollTo({ x: (startX + x) / ratio }),
+    };
   });
   return (
     <View style={[styles.bar, { paddingLeft: layout.numberWidth }]}>

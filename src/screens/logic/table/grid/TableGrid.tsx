@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWideLayout } from '../../../../hooks/useIsWideLayout';
 import { useServices } from '../../../../hooks/useServices';
 import { createThemedStyles, RADIUS, SPACING } from '../../../../theme';
-import { HEADER_INDEX, useLogicStore } from '../../logicStore';
+import { HEADER_INDEX } from '../../logicStore';
 import { InCellEditor } from '../editing/InCellEditor';
 import { useSelection } from '../selection';
 import { GridBody } from './GridBody';
@@ -86,9 +86,6 @@ export function TableGrid({ table, editsInCell, showsHeader, footer }: TableGrid
         ref={gridRef}
         role="table"
         aria-label={t('editor.expressionKinds.decisionTable')}
-        onPointerDownCapture={({ nativeEvent }) =>
-          useLogicStore.setState({ isTouchInput: nativeEvent.pointerType !== 'mouse' })
-        }
         style={[styles.grid, isWide ? styles.card : styles.area]}
       >
         {showsHeader && (

@@ -1,7 +1,7 @@
 import type { Point } from '@terrace/layout';
 import { useEffect, useLayoutEffect, useMemo, useRef } from 'react';
 import { Gesture, PointerType, type PanGesture } from 'react-native-gesture-handler';
-import { requestInputFocus } from '../../logicStore';
+import { requestInputFocus, useLogicStore } from '../../logicStore';
 import type { GridScroll } from './useGridScroll';
 
 /** Less than the distance at which a scroll view takes a touch. */
@@ -97,6 +97,7 @@ export function useGridDrag(scroll: GridScroll, createDrag: DragFactory, isEnabl
       })
       .onStart(({ pointerType }) => {
         state.drag = latestRef.current.createDrag(state.pressedPoint, pointerType === PointerType.MOUSE);
+        useLogicStore.setState({ dragOrigin: state.drag?.origin ?? null });
         scrollAtEdges();
       })
       .onUpdate(({ absoluteX, absoluteY }) => {
@@ -107,6 +108,7 @@ export function useGridDrag(scroll: GridScroll, createDrag: DragFactory, isEnabl
         cancelAnimationFrame(frameIdRef.current);
         state.drag?.onEnd?.(isCompleted);
         state.drag = undefined;
+        useLogicStore.setState({ dragOrigin: null });
         ignoreFollowingPress();
         requestInputFocus();
       });

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useLogicStore } from '../../logicStore';
 import { findPosition, type GridLayout, type LayoutColumn } from './gridLayout';
 import type { GridScroll } from './useGridScroll';
 
@@ -19,7 +20,9 @@ export function useMountedColumns(layout: GridLayout, { offsetX, viewport }: Gri
     },
   );
   const x = Math.min(stepCount * SCROLL_STEP_PT, Math.max(0, layout.width - viewport.width));
-  const firstIndex = findPosition(layout, { x: x - SCROLL_STEP_PT, y: 0 }).gridIndex;
-  const lastIndex = findPosition(layout, { x: x + viewport.width + 2 * SCROLL_STEP_PT, y: 0 }).gridIndex;
+  const dragX = useLogicStore((state) => state.dragOrigin?.x) ?? x;
+  const findGridIndex = (contentX: number): number => findPosition(layout, { x: contentX, y: 0 }).gridIndex;
+  const firstIndex = findGridIndex(Math.min(dragX, x - SCROLL_STEP_PT));
+  const lastIndex = findGridIndex(Math.max(dragX, x + viewport.width + 2 * SCROLL_STEP_PT));
   return useMemo(() => layout.columns.slice(firstIndex, lastIndex + 1), [layout.columns, firstIndex, lastIndex]);
 }

@@ -15,16 +15,19 @@ import { showMenu } from '../../../../store/overlayStore';
 import { SPACING } from '../../../../theme';
 import { NameChips } from '../../feel/NameChips';
 import { straightenTypedQuote } from '../../feel/straightenTypedQuote';
-import { HEADER_INDEX, hideTableSheet } from '../../logicStore';
+import { HEADER_INDEX, hideTableSheet, useLogicStore } from '../../logicStore';
 import { useEditsInCell } from '../editing/useEditsInCell';
 import { editTable } from '../editTable';
-import { selectPosition } from '../selection';
+import { clearSelection, selectPosition } from '../selection';
 import { createColumnMenu } from '../tableMenus';
 import { findGridIndex, isRankingPolicy } from '../tableStructure';
 
 function closeSheet(): void {
   commitPendingInput();
   hideTableSheet();
+  if (!useLogicStore.getState().editsInCell) {
+    clearSelection();
+  }
 }
 
 interface ColumnFieldProps extends TextFieldProps {
