@@ -39,8 +39,8 @@ export function lookUpKeys<Value>(valuesByKey: ReadonlyMap<NodeKey, Value>, keys
 
 /** Lists the elements and placeholders that have no shape on the diagram. */
 export function listElementsNotOnDiagram(document: DmnDocument, diagramIndex: number): DmnElement[] {
-  const visibleKeys = new Set(getDiagram(document, diagramIndex).shapes.map(({ elementKey }) => elementKey));
-  return Array.from(getModelIndex(document).elementsByKey.values()).filter(({ key }) => !visibleKeys.has(key));
+  const { shapesByKey } = getDiagram(document, diagramIndex);
+  return Array.from(getModelIndex(document).elementsByKey.values()).filter(({ key }) => !shapesByKey.has(key));
 }
 
 interface ResolveSelectionParameters {
