@@ -92,3 +92,17 @@ export async function quickCreate(page: Page, buttonLabel: string, name: string)
   await page.getByTestId('quick-create').getByRole('button', { name: buttonLabel, exact: true }).click();
   await enterName(page, name);
 }
+
+export function offsetPoint({ x, y }: Point, deltaX: number, deltaY: number): Point {
+  return { x: x + deltaX, y: y + deltaY };
+}
+
+/** Returns the stored bounds of the element with `elementId` in the saved text `modelText`. */
+export function readShapeBounds(modelText: string, elementId: string): Box {
+  const attributes = new RegExp(`dmnElementRef="${escapePattern(elementId)}"[^>]*>\\s*<dc:Bounds([^>]*)>`).exec(
+    modelText,
+  )?.[1];
+  if (attributes === undefined) throw new Error(`modelText has no shape for elementId ${elementId}`);
+  const readNumber = (name: string): number => Number(new RegExp(` ${name}="([^"]*)"`).exec(attributes)?.[1]);
+  return { x: readNumber('x'), y: readNumber('y'), width: readNumber('width'), height: readNumber('height') };
+}

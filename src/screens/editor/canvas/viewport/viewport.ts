@@ -13,7 +13,9 @@ export interface Insets {
   readonly left: number;
 }
 
-export const MAXIMUM_ZOOM = 4;
+const MAXIMUM_ZOOM = 4;
+/** Android takes a view's transform as singular below a scale of about 0.003. */
+const MINIMUM_FIT_ZOOM = 0.005;
 
 /** How far the painted scene reaches beyond each side of the view. */
 export const OVERSCAN_PT = 128;
@@ -63,7 +65,7 @@ export function zoomViewport(viewport: Viewport, viewPoint: Point, zoom: number)
 /** Centers `content` in `area`, which is in view coordinates, at no more than `maximumZoom`. */
 export function fitViewport(content: Bounds, area: Bounds, maximumZoom: number): Viewport {
   const zoom = Math.min(maximumZoom, area.width / content.width, area.height / content.height);
-  return alignViewport(getCenter(content), getCenter(area), zoom);
+  return alignViewport(getCenter(content), getCenter(area), Math.max(zoom, MINIMUM_FIT_ZOOM));
 }
 
 /** Returns the shortest shift that brings an interval into the area, or that centers one which is too long. */

@@ -1,0 +1,139 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { parseDocumentText } from '@terrace/dmn';
+import { loadAsync } from 'expo-font';
+import { CANVAS_MODEL_XML } from '../../../../test/fixtures/canvasModel';
+import { getOpenModelText, renderComponent } from '../../../../test/support/renderApp';
+import { ICON_FONT_ASSETS } from '../../../components/Icon';
+import { openDocument } from '../../../store/documentStore';
+import { undoEdit } from '../../../store/history';
+import { DiagramCanvas } from './DiagramCanvas';
+
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+
+function renderCanvas(modelText = CANVAS_MODEL_XML): void {
+  openDocument({ document: parseDocumentText(modelText), file: null });
+  renderComponent(<DiagramCanvas insets={NO_INSETS} onOpenLogic={jest.fn()} onContextMenu={jest.fn()} />);
+  fireEvent(screen.getByTestId('canvas'), 'layout', { nativeEvent: { layout: { width: 390, height: 700 } } });
+}
+
+function getShape(name: string) {
+  return screen.getByRole('button', { name: new RegExp(`^${name}, `) });
+}
+
+function performAction(name: string, actionName: string): void {
+  fireEvent(getShape(name), 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
+function createRowModelText(inputCount: number): string {
+  const inputs = Array.from({ length: inputCount }, (_, index) => `<inputData id="i${index}" name="Input ${index}"/>`);
+  return `<definitions xmlns="https://www.omg.org/spec/DMN/20191111/MODEL/" name="Inputs" namespace="urn:inputs">${inputs.join('')}</definitions>`;
+}
+
+beforeAll(() => loadAsync(ICON_FONT_ASSETS));
+beforeEach(() => jest.useFakeTimers());
+
+describe('for a screen reader', () => {
+  it.each([
+    'Risk, Decision. Requires Score.',
+    'Score, Input data. Required by Risk.',
+    'Offer, Decision. Has a warning.',
+    'Information requirement from Score to Risk',
+  ])('announces “%s”', (name) => {
+    renderCanvas();
+
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  it('selects', () => {
+    renderCanvas();
+
+    performAction('Risk', 'activate');
+
+    expect(getShape('Risk')).toBeSelected();
+  });
+
+  it('connects without dragging', () => {
+    renderCanvas();
+
+    performAction('Income', 'connect');
+    performAction('Offer', 'activate');
+
+    expect(screen.getByRole('button', { name: 'Information requirement from Income to Offer' })).toBeOnTheScreen();
+  });
+
+  it('gives the reason for a refusal', () => {
+    renderCanvas();
+
+    performAction('Score', 'connect');
+    performAction('Risk', 'activate');
+
+    expect(screen.getByText(/These two elements already have this connection/)).toBeOnTheScreen();
+  });
+
+  it('moves without dragging', () => {
+    renderCanvas();
+
+    performAction('Offer', 'moveUp');
+
+    expect(getOpenModelText()).toContain('x="200" y="260"');
+  });
+
+  it('deletes', () => {
+    renderCanvas();
+
+    performAction('Offer', 'delete');
+
+    expect(getOpenModelText()).not.toContain('Offer');
+  });
+
+  it('offers no edit of a read-only model', () => {
+    renderCanvas(CANVAS_MODEL_XML.replace('20191111/MODEL', '20240513/MODEL'));
+
+    expect(getShape('Score').props.accessibilityActions).toEqual([
+      { name: 'activate', label: 'Select' },
+      { name: 'showMenu', label: 'More actions' },
+    ]);
+  });
+
+  it('has a bounded number of elements', () => {
+    renderCanvas(createRowModelText(400));
+
+    expect(screen.getAllByTestId('diagram-shape')).toHaveLength(50);
+  });
+});
+
+describe('renaming in place', () => {
+  it('commits the trimmed name on submit', () => {
+    renderCanvas();
+    performAction('Income', 'rename');
+
+    fireEvent.changeText(screen.getByLabelText('Name on the diagram'), ' Salary ');
+    fireEvent(screen.getByLabelText('Name on the diagram'), 'submitEditing');
+
+    expect(getOpenModelText()).toContain('name="Salary"');
+    expect(screen.queryByLabelText('Name on the diagram')).toBeNull();
+  });
+
+  it('ends when an undo removes the element', () => {
+    renderCanvas(createRowModelText(0));
+    fireEvent.press(screen.getByRole('button', { name: 'Add a decision' }));
+    expect(screen.getByLabelText('Name on the diagram')).toHaveDisplayValue('New decision');
+
+    act(undoEdit);
+
+    expect(screen.queryByLabelText('Name on the diagram')).toBeNull();
+    expect(screen.getByRole('heading', { name: 'Start with a decision' })).toBeOnTheScreen();
+  });
+});
+
+it('offers one quick-create button for each permitted kind', () => {
+  renderCanvas();
+
+  performAction('Score', 'activate');
+
+  expect(screen.getAllByRole('button', { name: /^Add / }).map((button) => button.props.accessibilityLabel)).toEqual([
+    'Add after: Decision',
+    'Add after: Knowledge source',
+    'Add a note',
+  ]);
+});
