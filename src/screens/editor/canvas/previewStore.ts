@@ -13,6 +13,8 @@ export interface RubberBand {
 /** What an unfinished gesture or a transition shows. None of it is in the document. */
 export interface Preview {
   readonly geometry?: GeometryChange;
+  /** Shapes and edges at their old positions, which all move by `offset`. The same `geometry` throughout a drag. */
+  readonly carried?: { readonly geometry: GeometryChange; readonly offset: Point };
   /** The selection that the gesture would leave. */
   readonly selection?: readonly NodeKey[];
   readonly guides?: readonly Segment[];
@@ -35,9 +37,10 @@ interface PreviewState {
 
 export const usePreviewStore = createStore<PreviewState>({ preview: null, hiddenKeys: new Set(), hoveredKey: null });
 
-function listReplacedKeys({ geometry, rubberBand }: Preview): NodeKey[] {
-  if (geometry) return [...geometry.shapes, ...geometry.edges].map(({ key }) => key);
-  return rubberBand?.replacedEdgeKey === undefined ? [] : [rubberBand.replacedEdgeKey];
+function listReplacedKeys({ geometry, carried, rubberBand }: Preview): NodeKey[] {
+  if (rubberBand?.replacedEdgeKey !== undefined) return [rubberBand.replacedEdgeKey];
+  const parts = [geometry, carried?.geometry].filter((part) => part !== undefined);
+  return parts.flatMap(({ shapes, edges }) => [...shapes, ...edges].map(({ key }) => key));
 }
 
 export function setPreview(preview: Preview | null): void {

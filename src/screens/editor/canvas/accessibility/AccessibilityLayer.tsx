@@ -1,8 +1,17 @@
-import { findElement, type Diagram, type DmnDocument, type DmnElement, type NodeKey } from '@terrace/dmn';
+import {
+  findElement,
+  listConnections,
+  listElements,
+  type Diagram,
+  type DmnDocument,
+  type DmnElement,
+  type NodeKey,
+} from '@terrace/dmn';
 import { containsPoint, createCenteredBounds, getPolylineMidpoint } from '@terrace/layout';
 import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { useProblems, type ProblemReport } from '../../../../hooks/useProblems';
 import { useDocumentStore } from '../../../../store/documentStore';
 import { TOUCH_TARGET_PT } from '../../../../theme';
@@ -42,6 +51,15 @@ function limitItems<Item extends { key: NodeKey }>(
   return items.filter(({ key }, index) => index < count || key === selectedKey);
 }
 
+function createTextCache<Key>(): (key: Key, createText: () => string) => string {
+  const texts = new Map<Key, string>();
+  return (key, createText) => {
+    const text = texts.get(key) ?? createText();
+    texts.set(key, text);
+    return text;
+  };
+}
+
 interface AccessibilityLayerProps {
   readonly document: DmnDocument;
   readonly diagram: Diagram;
@@ -59,6 +77,15 @@ interface ItemsProps extends AccessibilityLayerProps {
 const AccessibleItems = memo(function AccessibleItems(props: ItemsProps): ReactNode {
   const { document, diagram, effects, selection, severityByKey, viewport, width, height } = props;
   const { t } = useTranslation();
+  const getActionLabel = useMemo(() => {
+    const getText = createTextCache<ActionName>();
+    return (name: ActionName) => getText(name, () => t(`canvas.accessibility.actions.${name}`));
+  }, [t]);
+  // Translating is most of this component's work, and moving or panning changes no label.
+  const labelInputs = { elements: listElements(document), connections: listConnections(document), severityByKey, t };
+  const [labelCache, setLabelCache] = useState(() => ({ labelInputs, getLabel: createTextCache<NodeKey>() }));
+  if (!shallow(labelCache.labelInputs, labelInputs)) setLabelCache({ labelInputs, getLabel: createTextCache() });
+  const { getLabel } = labelCache;
   const view = { x: 0, y: 0, width, height };
   const area = toDiagramBounds(viewport, view);
   const { shapes, edges } = cullGeometry(diagram, area);
@@ -72,9 +99,10 @@ const AccessibleItems = memo(function AccessibleItems(props: ItemsProps): ReactN
           key={shape.key}
           itemKey={shape.key}
           testID="diagram-shape"
-          label={describeElement(document, element, severityByKey.get(element.key), t)}
+          label={getLabel(shape.key, () => describeElement(document, element, severityByKey.get(element.key), t))}
           isSelected={selectedKeys.has(shape.key)}
           actionNames={listActionNames(element, document.isReadOnly)}
+          getActionLabel={getActionLabel}
           effects={effects}
           {...clipBounds(toViewBounds(viewport, shape.bounds), view)}
         />
@@ -89,9 +117,10 @@ const AccessibleItems = memo(function AccessibleItems(props: ItemsProps): ReactN
           key={edge.key}
           itemKey={edge.key}
           testID="diagram-edge"
-          label={describeEdge(document, edge, t)}
+          label={getLabel(edge.key, () => describeEdge(document, edge, t))}
           isSelected={selectedKeys.has(edge.key)}
           actionNames={document.isReadOnly ? READ_ACTIONS : EDGE_ACTIONS}
+          getActionLabel={getActionLabel}
           effects={effects}
           {...clipBounds(createCenteredBounds(toViewPoint(viewport, midpoint), EDGE_ITEM_SIZE), view)}
         />

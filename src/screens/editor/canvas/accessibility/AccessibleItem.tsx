@@ -1,7 +1,6 @@
 import type { NodeKey } from '@terrace/dmn';
 import type { Bounds } from '@terrace/layout';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import type { CanvasEffects } from '../gestures/types';
 import { performAction, type ActionName } from './performAction';
@@ -13,13 +12,13 @@ interface AccessibleItemProps extends Bounds {
   readonly isSelected: boolean;
   /** One of a few constant lists, so that an unchanged item is not rendered again. */
   readonly actionNames: readonly ActionName[];
+  getActionLabel(name: ActionName): string;
   readonly effects: CanvasEffects;
 }
 
 /** An invisible button over a shape or an edge. Touches pass through it to the canvas. */
 export const AccessibleItem = memo(function AccessibleItem(props: AccessibleItemProps): ReactNode {
-  const { itemKey, testID, label, isSelected, actionNames, effects, x, y, width, height } = props;
-  const { t } = useTranslation();
+  const { itemKey, testID, label, isSelected, actionNames, getActionLabel, effects, x, y, width, height } = props;
   const activate = (): void => performAction('activate', itemKey, effects);
   return (
     <Pressable
@@ -28,7 +27,7 @@ export const AccessibleItem = memo(function AccessibleItem(props: AccessibleItem
       aria-label={label}
       aria-selected={isSelected}
       tabIndex={-1}
-      accessibilityActions={actionNames.map((name) => ({ name, label: t(`canvas.accessibility.actions.${name}`) }))}
+      accessibilityActions={actionNames.map((name) => ({ name, label: getActionLabel(name) }))}
       style={[styles.item, { left: x, top: y, width, height }]}
       onPress={activate}
       onAccessibilityTap={activate}

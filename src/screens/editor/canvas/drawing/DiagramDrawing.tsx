@@ -6,6 +6,7 @@ import { useLayoutAnimation } from '../layoutAnimation';
 import type { LiveViewport } from '../viewport/useLiveViewport';
 import { OVERSCAN_PT } from '../viewport/viewport';
 import { useViewportStore } from '../viewport/viewportStore';
+import { CarriedLayer } from './CarriedLayer';
 import { OverlayLayer } from './OverlayLayer';
 import { SceneLayer } from './SceneLayer';
 import { Underlay } from './Underlay';
@@ -34,6 +35,7 @@ export function DiagramDrawing({ document, diagram, live }: DiagramDrawingProps)
           <Underlay key={diagramIndex} diagram={diagram} />
           <PaintedFrame viewport={viewport}>
             <SceneLayer {...layerProps} />
+            <CarriedLayer {...layerProps} />
             <OverlayLayer {...layerProps} />
           </PaintedFrame>
         </>

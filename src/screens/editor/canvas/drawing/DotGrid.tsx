@@ -10,7 +10,7 @@ const DOT_DIAMETER_PT = 2;
 /** A dash that takes this share of the spacing is a dot, with its round caps. */
 const DASH_SHARE = 0.001;
 
-/** The canvas's ground over the diagram area `area`. It is opaque, to hide the underlay. */
+/** The canvas's background over the diagram area `area`. It is opaque, to hide the underlay. */
 export const DotGrid = memo(function DotGrid({
   area,
   zoom,

@@ -23,7 +23,7 @@ function createEvent(xs: readonly number[]): GestureTouchEvent {
 /** `modeAfterPress` is what the JavaScript thread answers to a press. */
 function createHarness(modeAfterPress: PointerMode) {
   const values = renderHook(() => ({
-    live: { x: useSharedValue(0), y: useSharedValue(0), zoom: useSharedValue(1) },
+    live: { x: useSharedValue(0), y: useSharedValue(0), zoom: useSharedValue(1), isHeld: useSharedValue(false) },
     tracking: useSharedValue(NO_TRACKING),
     mode: useSharedValue<PointerMode>('none'),
     flingAxisCount: useSharedValue(0),

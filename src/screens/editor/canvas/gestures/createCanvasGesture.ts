@@ -108,6 +108,7 @@ export function createCanvasGesture(values: GestureValues, listeners: PointerLis
         canFling = !isMouse;
         scheduleOnRN(onViewportGesture);
       }
+      live.isHeld.set(true);
       writeLiveViewport(live, followTouches(readLiveViewport(live), previousTouches, touches, minimumZoom.get()));
       tracking.set({ ...state, owner: 'viewport', touches, canFling, moveTimeMs: Date.now() });
     })
@@ -116,12 +117,14 @@ export function createCanvasGesture(values: GestureValues, listeners: PointerLis
       const state = tracking.get();
       const touches = state.touches.filter(({ id }) => !changedTouches.some((touch) => touch.id === id));
       tracking.set({ ...state, touches, owner: touches.length === 0 ? 'none' : state.owner });
+      if (touches.length === 0) live.isHeld.set(false);
       const [touch] = changedTouches;
       if (touch && state.owner === 'pointer') scheduleOnRN(onRelease, createSample(live, touch, state.isMouse));
     })
     .onTouchesCancelled(() => {
       'worklet';
       tracking.set(NO_TRACKING);
+      live.isHeld.set(false);
       scheduleOnRN(onCancel);
     })
     .onEnd(({ velocityX, velocityY }) => {

@@ -1,6 +1,7 @@
-import { findElement } from '@terrace/dmn';
+import { addElement, findElement } from '@terrace/dmn';
 import { CONTAINER_MODEL_XML } from '../../../../../test/fixtures/canvasModel';
 import { CanvasDriver } from '../../../../../test/support/CanvasDriver';
+import { applyEdit } from '../../../../store/history';
 
 it('moves a shape to the grid as one undo step, and selects it', () => {
   const canvas = new CanvasDriver().press([260, 340]).moveTo([280, 370]).moveTo([293, 402]).release();
@@ -59,6 +60,24 @@ it('adds no undo step for a shape that returns to its position', () => {
 
 it('pans from a shape that is too small to aim at', () => {
   expect(new CanvasDriver({ zoom: 0.1 }).press([260, 340]).mode).toBe('pan');
+});
+
+it('previews a large selection as one picture, and stretches the edges that leave it', () => {
+  const canvas = new CanvasDriver();
+  const addedNames = Array.from({ length: 12 }, (_, index) => `Added ${index}`);
+  for (const name of addedNames) {
+    const parameters = { diagramIndex: 0, kind: 'decision', name, center: { x: 900, y: 900 } } as const;
+    applyEdit('canvas.edits.add', (document) => addElement(document, parameters).document);
+  }
+
+  canvas
+    .select('Risk', ...addedNames)
+    .press([60, 240])
+    .moveTo([60, 440]);
+
+  expect(canvas.preview?.carried?.geometry.shapes).toHaveLength(13);
+  expect(canvas.preview?.carried?.offset).toEqual({ x: 0, y: 200 });
+  expect(canvas.preview?.geometry?.edges.map(({ waypoints }) => waypoints.at(-1))).toEqual([{ x: 60, y: 400 }]);
 });
 
 describe('a container', () => {

@@ -1,6 +1,6 @@
 import { intersectsBounds, type Point } from '@terrace/layout';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../../components/Icon';
 import { useDocumentStore } from '../../../../store/documentStore';
 import { createThemedStyles, RADIUS } from '../../../../theme';
@@ -26,7 +26,7 @@ function HandleView({ type, center }: { readonly type: Handle['type']; readonly 
   );
 }
 
-function VisibleHandles(openDiagram: OpenDiagram): ReactNode {
+function HandleSet(openDiagram: OpenDiagram): ReactNode {
   const viewportState = useViewportStore();
   const { viewport } = viewportState;
   const freeArea = getFreeArea(viewportState);
@@ -51,14 +51,22 @@ function VisibleHandles(openDiagram: OpenDiagram): ReactNode {
   );
 }
 
-/** The handles of the selection, at a constant size. They step aside while the view or a drag is moving. */
+/** The handles of the selection, at a constant size. They are hidden while the view or a drag is moving. */
 export function SelectionHandles(props: Omit<OpenDiagram, 'selection'>): ReactNode {
   const selection = useDocumentStore((state) => state.selection);
   const isIdle = useCanvasStore(selectIsIdle);
   const hasPreview = usePreviewStore(({ preview }) => preview !== null);
   const isAtRest = useViewportStore(({ motion }) => motion === 'none');
-  const isVisible = selection.length === 1 && isIdle && isAtRest && !hasPreview;
-  return isVisible && <VisibleHandles {...props} selection={selection} />;
+  const styles = useStyles();
+  // Hidden, not unmounted, so that a drop does not have to build the buttons again.
+  return (
+    selection.length === 1 &&
+    isIdle && (
+      <View style={[styles.layer, (hasPreview || !isAtRest) && styles.hidden]}>
+        <HandleSet {...props} selection={selection} />
+      </View>
+    )
+  );
 }
 
 function centerSize(width: number, height = width): Record<'width' | 'height' | 'marginLeft' | 'marginTop', number> {
@@ -66,6 +74,8 @@ function centerSize(width: number, height = width): Record<'width' | 'height' | 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  hidden: { display: 'none' },
   handle: {
     position: 'absolute',
     pointerEvents: 'none',

@@ -9,7 +9,7 @@ export const CONNECT_HANDLE_RADIUS_PT = 16;
 /** From the bottom of a shape to the center of its connect handle, on screen. */
 export const CONNECT_HANDLE_OFFSET_PT = 32;
 /** On a shape that is smaller than this on screen, the corner handles would leave nothing to drag it by. */
-const MINIMUM_RESIZABLE_WIDTH_PT = 36;
+const MINIMUM_RESIZABLE_WIDTH_PT = 48;
 const MINIMUM_BENDABLE_LENGTH_PT = 40;
 
 /** 0 is the left or top side, and 1 the right or bottom side. */

@@ -21,6 +21,13 @@ it('lays a palette above the shape where its side has no space', () => {
   expect(left).toEqual({ x: 4, y: 230, width: 224, height: 48 });
 });
 
+it('docks the palettes at the bottom for a tiny shape, one above the other where they must', () => {
+  expect(positionPalettes({ x: 160, y: 300, width: 40, height: 20 }, SMALL_PHONE_AREA, REQUESTS)).toEqual([
+    { x: 4, y: 544, width: 224, height: 48 },
+    { x: 220, y: 492, width: 136, height: 48 },
+  ]);
+});
+
 it('keeps both palettes on a small phone, apart and off the shape, wherever the shape is', () => {
   const shapes = fc.record({
     x: fc.integer({ min: -100, max: 340 }),

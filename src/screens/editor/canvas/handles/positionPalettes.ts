@@ -20,14 +20,22 @@ const BORDER_GAP_PT = 4;
 /** How much further from the shape a lying palette may be, to clear the other one. */
 const ROW_DISTANCES_PT = [0, 16, 32, 56, 88, 128, 176, 232];
 
-export type Side = 'left' | 'right';
+/** Beside a narrower shape than this, the palettes would hide its neighbors and take the taps meant for them. */
+const DOCKING_SHAPE_WIDTH_PT = 52;
+/** In a wider area than this, the bottom corners are too far from the shape. */
+const DOCKING_AREA_WIDTH_PT = 500;
 
-export interface PaletteRequest {
+type Side = 'left' | 'right';
+
+interface PaletteRequest {
   readonly side: Side;
   readonly buttonCount: number;
 }
 
-/** Lists the positions of a palette in order of preference: upright beside the shape, else lying above or below. */
+/**
+ * Lists the positions of a palette in order of preference: upright beside the shape, else lying above or below it.
+ * On a phone that is zoomed far out, the palette's bottom corner comes before those.
+ */
 function listCandidates(shape: Bounds, area: Bounds, { side, buttonCount }: PaletteRequest): Bounds[] {
   const length = buttonCount * TOUCH_TARGET_PT + 2 * PALETTE_INSET_PT;
   const thickness = TOUCH_TARGET_PT + 2 * PALETTE_INSET_PT;
@@ -42,7 +50,14 @@ function listCandidates(shape: Bounds, area: Bounds, { side, buttonCount }: Pale
   const rows = ROW_DISTANCES_PT.flatMap(listRowYs).map((y) =>
     createCenteredBounds({ x: center.x, y }, { width: length, height: thickness }),
   );
-  return [upright, ...rows].map((candidate) => clampBounds(candidate, area));
+  const isDocked = shape.width < DOCKING_SHAPE_WIDTH_PT && area.width < DOCKING_AREA_WIDTH_PT;
+  const dockedRows = (isDocked ? [1, 2] : []).map((rowCount) => ({
+    x: side === 'left' ? area.x : area.x + area.width - length,
+    y: area.y + area.height - rowCount * (thickness + PALETTE_GAP_PT),
+    width: length,
+    height: thickness,
+  }));
+  return [...dockedRows, upright, ...rows].map((candidate) => clampBounds(candidate, area));
 }
 
 /**
@@ -61,15 +76,19 @@ export function positionPalettes(shape: Bounds, freeArea: Bounds, requests: read
   const isFree = (candidate: Bounds, obstacles: readonly Bounds[]): boolean =>
     containsBounds(freeArea, candidate) && !obstacles.some((obstacle) => intersectsBounds(obstacle, candidate));
 
-  // Upright palettes keep their positions, and the others fit around them.
-  const positions = candidateLists.map(([upright]) =>
-    upright && isFree(upright, shapeObstacles) ? upright : undefined,
+  const positions: (Bounds | undefined)[] = [];
+  const listPalettes = (): Bounds[] =>
+    positions.flatMap((position) => (position ? [expandBounds(position, PALETTE_GAP_PT)] : []));
+  const findFree = (candidates: readonly Bounds[]): Bounds | undefined =>
+    candidates.find((candidate) => isFree(candidate, [...shapeObstacles, ...listPalettes()]));
+
+  // A palette whose first choice is free takes it, and the others fit around those.
+  for (const candidates of candidateLists) positions.push(findFree(candidates.slice(0, 1)));
+  return candidateLists.map(
+    (candidates, index) =>
+      (positions[index] ??=
+        findFree(candidates) ??
+        candidates.find((candidate) => isFree(candidate, listPalettes())) ??
+        getItem(candidates, 0)),
   );
-  return candidateLists.map((candidates, index) => {
-    const palettes = positions.flatMap((position) => (position ? [expandBounds(position, PALETTE_GAP_PT)] : []));
-    return (positions[index] ??=
-      candidates.find((candidate) => isFree(candidate, [...shapeObstacles, ...palettes])) ??
-      candidates.find((candidate) => isFree(candidate, palettes)) ??
-      getItem(candidates, 0));
-  });
 }

@@ -5,13 +5,16 @@ import { MOTION_DURATION_MS } from '../../../../theme';
 import { coversView, isSameViewport, type Viewport } from './viewport';
 import { useViewportStore } from './viewportStore';
 
-/** The view counts as at rest after this long without a change. */
-const SETTLE_DELAY_MS = 80;
+/** The view counts as at rest after this long without a change. The notches of a wheel are closer together. */
+const SETTLE_DELAY_MS = 150;
 
 const TRANSITION_TIMING = { duration: MOTION_DURATION_MS, easing: Easing.out(Easing.cubic) };
 
 /** The viewport on screen. Gestures change it on the UI thread, without a React render. */
-export type LiveViewport = Readonly<Record<keyof Viewport, SharedValue<number>>>;
+export interface LiveViewport extends Readonly<Record<keyof Viewport, SharedValue<number>>> {
+  /** True while touches pan or pinch. The view is not at rest then, however still they are. */
+  readonly isHeld: SharedValue<boolean>;
+}
 
 export function readLiveViewport(live: LiveViewport): Viewport {
   'worklet';
@@ -48,7 +51,8 @@ export function useLiveViewport(): LiveViewport {
   const x = useSharedValue(initialState.viewport.x);
   const y = useSharedValue(initialState.viewport.y);
   const zoom = useSharedValue(initialState.viewport.zoom);
-  const live = useMemo(() => ({ x, y, zoom }), [x, y, zoom]);
+  const isHeld = useSharedValue(false);
+  const live = useMemo(() => ({ x, y, zoom, isHeld }), [x, y, zoom, isHeld]);
   const painted = useSharedValue({ viewport: initialState.viewport, frame: initialState.frame });
   const isRepaintPending = useSharedValue(false);
   const settleTimer = useSharedValue<ReturnType<typeof setTimeout> | null>(null);
@@ -73,23 +77,23 @@ export function useLiveViewport(): LiveViewport {
   }
 
   useAnimatedReaction(
-    () => ({ x: x.get(), y: y.get(), zoom: zoom.get() }),
-    (viewport, previousViewport) => {
-      if (previousViewport === null) return;
+    () => ({ viewport: { x: x.get(), y: y.get(), zoom: zoom.get() }, isTouched: isHeld.get() }),
+    ({ viewport, isTouched }, previous) => {
+      if (previous === null) return;
       const timer = settleTimer.get();
       if (timer !== null) clearTimeout(timer);
       const { viewport: paintedViewport, frame } = painted.get();
-      if (timer === null && !isSameViewport(viewport, paintedViewport)) scheduleOnRN(startMotion);
+      const isPainted = isSameViewport(viewport, paintedViewport);
+      if (timer === null && !previous.isTouched && (isTouched || !isPainted)) scheduleOnRN(startMotion);
       if (!isRepaintPending.get() && !coversView(paintedViewport, viewport, frame.width, frame.height)) {
         isRepaintPending.set(true);
         scheduleOnRN(repaintScene, viewport);
       }
-      settleTimer.set(
-        setTimeout(() => {
-          settleTimer.set(null);
-          scheduleOnRN(endMotion, viewport);
-        }, SETTLE_DELAY_MS),
-      );
+      const settle = (): void => {
+        settleTimer.set(null);
+        scheduleOnRN(endMotion, viewport);
+      };
+      settleTimer.set(isTouched ? null : setTimeout(settle, isPainted ? 0 : SETTLE_DELAY_MS));
     },
     [],
   );
