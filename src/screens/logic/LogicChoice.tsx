@@ -73,7 +73,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingBottom: 96,
   },
   centered: { textAlign: 'center' },
-  message: { marginTop: -SPACING.xs, marginBottom: SPACING.md },
+  message: { marginTop: -SPACING.xs, marginBottom: SPACING.md, maxWidth: 260 },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -22,6 +22,8 @@ export const useBoxStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.divider,
   },
   label: { backgroundColor: colors.surfaceVariant },
+  // At the top, where it is in view as a tall row begins.
+  rowLabel: { justifyContent: 'flex-start', paddingVertical: SPACING.md },
   heading: { backgroundColor: colors.bkmFill },
   button: {
     justifyContent: 'flex-start',
@@ -59,7 +61,7 @@ export function LabelledRow({ label, labelWidth, children }: LabelledRowProps): 
   const styles = useBoxStyles();
   return (
     <View style={styles.row}>
-      <View style={[styles.box, styles.label, { width: labelWidth }]}>{label}</View>
+      <View style={[styles.box, styles.label, styles.rowLabel, { width: labelWidth }]}>{label}</View>
       {children}
     </View>
   );
