@@ -1,11 +1,19 @@
 import { getCurrentWindow } from '@tauri-apps/api/window';
 import type { AppearanceService } from '../appearance';
 
+/** WebKit's own focus ring ignores a control's outline colour and offset, so that a card clips it. */
+const FOCUS_RING_STYLE = `:where(:is(button, [role='radio'], [role='menuitem'], [role='tab']):focus-visible) {
+  outline-style: solid;
+  outline-width: 2px;
+}`;
+
 export function createDesktopAppearance(): AppearanceService {
   const appWindow = getCurrentWindow();
+  document.head.append(Object.assign(document.createElement('style'), { textContent: FOCUS_RING_STYLE }));
   return {
     applyAppearance({ colorScheme, followsSystem, backgroundColor }) {
-      document.documentElement.style.colorScheme = colorScheme;
+      // On the root element, a dark colour scheme would also darken printed pages.
+      document.body.style.colorScheme = colorScheme;
       document.documentElement.style.backgroundColor = backgroundColor;
       void appWindow.setTheme(followsSystem ? null : colorScheme);
     },

@@ -1,4 +1,5 @@
 import { confirmCloseDocument } from '../files/closeDocument';
+import { navigateBack } from '../navigation/navigation';
 import { ALL_ROUTES } from '../navigation/routes';
 import { showKeyboardPanel } from '../store/keyboardPanelStore';
 import type { Command } from './command';
@@ -13,7 +14,7 @@ export const showPaletteCommand: Command = {
   executeCommand: () => showKeyboardPanel('palette'),
 };
 
-export const showShortcutsCommand: Command = {
+const showShortcutsCommand: Command = {
   id: 'help.shortcuts',
   labelKey: 'desktop.shortcuts.title',
   icon: 'keyboard-outline',
@@ -22,6 +23,16 @@ export const showShortcutsCommand: Command = {
   shortcut: 'Mod+/',
   alternateShortcut: 'F1',
   executeCommand: () => showKeyboardPanel('shortcuts'),
+};
+
+const leaveSettingsCommand: Command = {
+  id: 'view.leaveSettings',
+  labelKey: 'common.back',
+  icon: 'chevron-left',
+  group: 'view',
+  routes: ['Settings', 'Licenses'],
+  shortcut: 'Escape',
+  executeCommand: navigateBack,
 };
 
 export const quitCommand: Command = {
@@ -38,4 +49,9 @@ export const quitCommand: Command = {
   },
 };
 
-export const HELP_COMMANDS: readonly Command[] = [showPaletteCommand, showShortcutsCommand, quitCommand];
+export const HELP_COMMANDS: readonly Command[] = [
+  leaveSettingsCommand,
+  showPaletteCommand,
+  showShortcutsCommand,
+  quitCommand,
+];

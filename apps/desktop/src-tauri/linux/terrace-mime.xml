@@ -5,7 +5,7 @@
     <comment xml:lang="de">DMN-Entscheidungsmodell</comment>
     <comment xml:lang="es">Modelo de decisión DMN</comment>
     <comment xml:lang="fr">Modèle de décision DMN</comment>
-    <comment xml:lang="ja">DMN 意思決定モデル</comment>
+    <comment xml:lang="ja">DMN デシジョンモデル</comment>
     <comment xml:lang="pt">Modelo de decisão DMN</comment>
     <comment xml:lang="uk">Модель рішень DMN</comment>
     <acronym>DMN</acronym>
