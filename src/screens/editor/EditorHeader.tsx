@@ -1,6 +1,7 @@
 import type { DmnVersion } from '@terrace/dmn';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { Command } from '../../commands/command';
 import {
   modelPropertiesCommand,
@@ -16,6 +17,8 @@ import { selectIsDirty, selectIsReadOnly, useDocumentStore, type DocumentState }
 import { formatVersion } from './formatVersion';
 
 const MENU_SECTIONS = [[modelPropertiesCommand]];
+/** In a narrower window, the save status and the version do not both fit beside the problem counts. */
+const VERSION_MIN_WINDOW_WIDTH_PT = 380;
 
 function selectSaveStatus(state: DocumentState): 'readOnly' | 'edited' | 'notSaved' | 'saved' {
   if (selectIsReadOnly(state)) {
@@ -46,7 +49,11 @@ export function EditorHeader({ version }: { readonly version: DmnVersion }): Rea
   const isWide = useIsWideLayout();
   const title = useDocumentStore(({ document, file }) => (document === null ? '' : getDocumentTitle(document, file)));
   const saveStatus = useDocumentStore(selectSaveStatus);
-  const subtitle = t(`editor.header.${saveStatus}`, { version: formatVersion(version) });
+  const showsVersion = useWindowDimensions().width >= VERSION_MIN_WINDOW_WIDTH_PT;
+  const status = t(`editor.header.${saveStatus}`);
+  const subtitle = showsVersion
+    ? t('editor.header.statusWithVersion', { status, version: formatVersion(version) })
+    : status;
   return (
     <DocumentHeader title={title} subtitle={subtitle} menuSections={MENU_SECTIONS}>
       {isWide && <PaneToggle command={toggleLibraryCommand} />}

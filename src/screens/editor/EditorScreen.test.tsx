@@ -44,6 +44,14 @@ describe('on a phone', () => {
     expect(screen.getByText('Edited · DMN 1.3')).toBeOnTheScreen();
   });
 
+  it('shows the save status without the version at a width of 360 pt', async () => {
+    setWindowSize(360, 740);
+
+    await renderAppWithModel(LENDING_MODEL_XML);
+
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
+  });
+
   it.each([
     [[], ['Select', 'Add', 'Connect', 'Arrange', 'Find']],
     [['Risk'], ['Open table', 'Rename', 'Properties', 'Duplicate', 'Delete', 'Actions']],
