@@ -9,7 +9,7 @@ import { navigateBack } from '../../navigation/navigation';
 import { useSettingsStore } from '../../store/settingsStore';
 import { yieldToInterface } from './runTask';
 
-const CANCELLED_MESSAGE = 'Cancelled. Nothing was exported or printed.';
+const CANCELLED_MESSAGE = 'Canceled. Nothing was exported or printed.';
 
 it('says what the PDF will contain', async () => {
   await renderReviewScreen('Export', THREE_TABLES_MODEL_XML);

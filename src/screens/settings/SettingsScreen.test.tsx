@@ -66,7 +66,7 @@ it('says so when a setting cannot be stored', async () => {
 
 it("shows a package's licence text", async () => {
   await renderSettings();
-  await pressControl('Open-source licences');
+  await pressControl('Open-source licenses');
 
   await pressControl('zustand');
 
