@@ -12,7 +12,7 @@ import { DiagramDrawing } from './drawing/DiagramDrawing';
 import { EmptyCanvasHint } from './EmptyCanvasHint';
 import type { CanvasEffects } from './gestures/types';
 import { useCanvasGesture } from './gestures/useCanvasGesture';
-import { useMouse } from './gestures/useMouse';
+import { useMouse, useWheel } from './gestures/useMouse';
 import { SelectionHandles } from './handles/SelectionHandles';
 import { RenameField } from './RenameField';
 import { useCanvasModes } from './useCanvasModes';
@@ -60,6 +60,7 @@ function suppressClick(event: GestureResponderEvent): void {
 /** The current diagram of the open document, with everything that drawing on it needs. It fills its parent. */
 export function DiagramCanvas({ insets, hidesHandles = false, ...callbacks }: DiagramCanvasProps): ReactNode {
   const styles = useStyles();
+  const canvasRef = useRef<View>(null);
   const surfaceRef = useRef<View>(null);
   const document = useDocumentStore((state) => state.document);
   const diagramIndex = useDocumentStore((state) => state.diagramIndex);
@@ -69,10 +70,11 @@ export function DiagramCanvas({ insets, hidesHandles = false, ...callbacks }: Di
   useCanvasModes();
   const gesture = useCanvasGesture(live, effects);
   const hoverProps = useMouse(surfaceRef, live, effects);
+  useWheel(canvasRef, live);
   const content = document && { document, diagram: getDiagram(document, diagramIndex) };
 
   return (
-    <View style={styles.canvas}>
+    <View ref={canvasRef} style={styles.canvas}>
       <GestureDetector gesture={gesture}>
         <View
           ref={surfaceRef}

@@ -14,7 +14,7 @@ import { useDocumentStore } from '../../../store/documentStore';
 import { applyEdit, applyEditWithResult } from '../../../store/history';
 import { startRenaming } from './canvasStore';
 import { findOpenDiagram } from './openDiagram';
-import { getViewCenter, revealBesideOrigin, revealKeys } from './viewport/viewportStore';
+import { getViewCenter, revealBesideOrigin, revealKeys, revealNewShape } from './viewport/viewportStore';
 
 type AddOperation = (
   document: DmnDocument,
@@ -30,7 +30,7 @@ function addAndRename(kind: ElementKind, addToDocument: AddOperation, originKey?
     return { ...addition, selection: [addition.elementKey] };
   });
   if (result === null) return;
-  if (originKey === undefined) revealKeys([result.elementKey]);
+  if (originKey === undefined) revealNewShape(result.elementKey);
   else revealBesideOrigin(result.elementKey, originKey);
   startRenaming(result.elementKey);
 }

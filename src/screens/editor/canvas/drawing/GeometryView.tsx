@@ -4,8 +4,10 @@ import type { ReactNode } from 'react';
 import { SceneItemView } from '../../../../components/scene/SceneItemView';
 import { ScenePaths } from '../../../../components/scene/ScenePaths';
 
-/** Below this zoom, no label can be read. */
+/** Below this zoom, labels and arrowheads are hard to make out. */
 const MINIMUM_DETAIL_ZOOM = 0.24;
+/** A model that is drawn by hand keeps its labels further out, so that they are there when it is fitted to a phone. */
+const SMALL_DIAGRAM = { shapeCount: 80, minimumLabelZoom: 0.14 };
 /** Beyond these counts, shapes or edges are merged into a few paths, without labels and arrowheads. */
 const MAXIMUM_DETAILED_SHAPE_COUNT = 300;
 const MAXIMUM_DETAILED_EDGE_COUNT = 450;
@@ -13,6 +15,7 @@ const MAXIMUM_DETAILED_EDGE_COUNT = 450;
 const MINIMUM_STROKE_WIDTH_PT = 0.6;
 
 export function showsDetail(zoom: number, shapeCount: number): boolean {
+  if (shapeCount <= SMALL_DIAGRAM.shapeCount) return zoom >= SMALL_DIAGRAM.minimumLabelZoom;
   return zoom >= MINIMUM_DETAIL_ZOOM && shapeCount <= MAXIMUM_DETAILED_SHAPE_COUNT;
 }
 
@@ -51,7 +54,7 @@ export function GeometryView({ document, geometry: { shapes, edges }, zoom, isOv
   return (
     <>
       {hasDetail ? containers.map(renderContainer) : renderMerged({ shapes: containers }, isOverlay)}
-      {hasDetail && edges.length <= MAXIMUM_DETAILED_EDGE_COUNT
+      {hasDetail && zoom >= MINIMUM_DETAIL_ZOOM && edges.length <= MAXIMUM_DETAILED_EDGE_COUNT
         ? edges.map((edge) => renderItem(createEdgeItem(edge)))
         : renderMerged({ edges })}
       {hasDetail

@@ -49,7 +49,24 @@ function chooseCursor(openDiagram: OpenDiagram, { handle, hit }: PressTarget, sa
 
 type HoverProps = Pick<ViewProps, 'onPointerMove' | 'onPointerLeave'>;
 
-/** Adds the wheel, the right button and hovering to the view of `viewRef`. Returns the props for that view. */
+/** Pans and zooms by the wheel anywhere over the view of `viewRef`, its buttons included. */
+export function useWheel(viewRef: RefObject<View | null>, live: LiveViewport): void {
+  const { mouse } = useServices();
+  useEffect(() => {
+    if (viewRef.current === null) return undefined;
+    return mouse?.subscribeToWheel(viewRef.current, (movement) => {
+      interruptAnimation();
+      writeLiveViewport(live, followWheel(readLiveViewport(live), movement));
+    });
+  }, [live, mouse, viewRef]);
+}
+
+function handlePointerLeave({ nativeEvent }: PointerEvent): void {
+  setHoveredKey(null);
+  if (nativeEvent.buttons === 0 && usePreviewStore.getState().preview?.rubberBand) setPreview(null);
+}
+
+/** Adds the right button and hovering to the view of `viewRef`. Returns the props for that view. */
 export function useMouse(viewRef: RefObject<View | null>, live: LiveViewport, effects: CanvasEffects): HoverProps {
   const { mouse } = useServices();
 
@@ -57,10 +74,6 @@ export function useMouse(viewRef: RefObject<View | null>, live: LiveViewport, ef
     const view = viewRef.current;
     if (mouse === undefined || view === null) return undefined;
     const subscriptions = [
-      mouse.subscribeToWheel(view, (movement) => {
-        interruptAnimation();
-        writeLiveViewport(live, followWheel(readLiveViewport(live), movement));
-      }),
       mouse.subscribeToContextMenu(view, (position) => {
         const openDiagram = findOpenDiagram();
         // A touch screen reports a long press this way too, and that has its own gesture.
@@ -96,5 +109,5 @@ export function useMouse(viewRef: RefObject<View | null>, live: LiveViewport, ef
     mouse?.setCursor(viewRef.current, chooseCursor(openDiagram, target, sample));
   }
 
-  return { onPointerMove: handlePointerMove, onPointerLeave: () => setHoveredKey(null) };
+  return { onPointerMove: handlePointerMove, onPointerLeave: handlePointerLeave };
 }

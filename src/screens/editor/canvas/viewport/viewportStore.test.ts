@@ -53,6 +53,14 @@ it('zooms out to keep the origin in view beside a revealed shape', () => {
   expect(getViewport()).toEqual({ x: -36, y: 98, zoom: 320 / 540 });
 });
 
+it('zooms in on a new shape that would be too small to read', () => {
+  jumpToViewport({ x: 0, y: 0, zoom: 0.2 });
+
+  revealBesideOrigin(canvas.getShape('Offer').key, canvas.getShape('Risk').key);
+
+  expect(getViewport().zoom).toBe(0.75);
+});
+
 it('focuses a shape at a readable zoom', () => {
   jumpToViewport({ x: 0, y: 0, zoom: 0.2 });
 

@@ -31,6 +31,8 @@ const ZOOM_STEP = 1.25;
 const MINIMUM_ZOOM = 0.2;
 /** An element that a search or a problem leads to is shown at no less than this. */
 const READABLE_ZOOM = 0.75;
+/** Below this zoom, the name of a new element could not be read. */
+const ILLEGIBLE_ZOOM = 0.35;
 const MINIMUM_PAIR_ZOOM = 0.55;
 /** Space beside a revealed element for its handles. */
 const REVEAL_MARGIN = { width: 80, height: 56 };
@@ -158,8 +160,14 @@ export function revealKeys(keys: readonly NodeKey[]): void {
   animateToViewport(scrollIntoArea(state.viewport, addRevealMargin(viewBounds), area));
 }
 
+/** Reveals a new shape, and zooms in on it if it would be too small to read. */
+export function revealNewShape(key: NodeKey): void {
+  if (useViewportStore.getState().viewport.zoom < ILLEGIBLE_ZOOM) focusKey(key);
+  else revealKeys([key]);
+}
+
 /**
- * Reveals the shape of `key` together with half of the shape of `originKey`, so that the user can go on from either.
+ * Reveals the new shape of `key` together with half of the shape of `originKey`, so that the user can go on from either.
  * It zooms out a little for that, and gives the origin up where that is not enough.
  */
 export function revealBesideOrigin(key: NodeKey, originKey: NodeKey): void {
@@ -170,13 +178,14 @@ export function revealBesideOrigin(key: NodeKey, originKey: NodeKey): void {
   const area = getFreeArea(state);
   const originCenter = getCenter(originBounds);
   const pairBounds = getBoundingBox([bounds, originCenter]);
+  const preferredZoom = state.viewport.zoom < ILLEGIBLE_ZOOM ? READABLE_ZOOM : state.viewport.zoom;
   const zoom = Math.min(
-    state.viewport.zoom,
+    preferredZoom,
     (area.width - REVEAL_MARGIN.width) / pairBounds.width,
     (area.height - 2 * REVEAL_MARGIN.height) / pairBounds.height,
   );
-  if (zoom < Math.min(state.viewport.zoom, MINIMUM_PAIR_ZOOM)) {
-    revealKeys([key]);
+  if (zoom < Math.min(preferredZoom, MINIMUM_PAIR_ZOOM)) {
+    revealNewShape(key);
     return;
   }
   const viewport = zoomViewport(state.viewport, toViewPoint(state.viewport, originCenter), zoom);
