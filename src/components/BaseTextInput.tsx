@@ -31,7 +31,7 @@ export function BaseTextInput({ label, isCode, style, ...inputProps }: BaseTextI
       disableFullscreenUI
       {...(isCode && UNCORRECTED_INPUT)}
       {...inputProps}
-      style={[isCode ? styles.code : styles.body, styles.input, style]}
+      style={[isCode ? styles.code : styles.body, styles.input, !inputProps.multiline && styles.singleLine, style]}
     />
   );
 }
@@ -40,4 +40,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   body: TEXT_STYLES.body,
   code: TEXT_STYLES.code,
   input: { color: colors.text, outlineStyle: 'solid', outlineWidth: 0 },
+  // A line height is a paragraph style on iOS, which moves a single line off centre and wraps it out of sight.
+  singleLine: { lineHeight: undefined },
 }));

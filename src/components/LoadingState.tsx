@@ -9,7 +9,7 @@ export function LoadingState({ message }: { readonly message: string }): ReactNo
   return (
     <View role="status" style={styles.container}>
       <ActivityIndicator color={colors.primary} aria-label={message} />
-      <AppText variant="caption" color="textSecondary" aria-hidden>
+      <AppText variant="caption" color="textSecondary">
         {message}
       </AppText>
     </View>

@@ -22,6 +22,7 @@ export function TextField({ error, onFocus, onBlur, style, ...inputProps }: Text
         {inputProps.label}
       </AppText>
       <BaseTextInput
+        accessibilityHint={error}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);
@@ -42,7 +43,7 @@ export function TextField({ error, onFocus, onBlur, style, ...inputProps }: Text
         ]}
       />
       {error !== undefined && (
-        <View role="alert" style={styles.error}>
+        <View role="alert" aria-live="assertive" style={styles.error}>
           <Icon name="alert-circle" color="error" size={18} />
           <AppText variant="caption" color="error" style={styles.errorText}>
             {error}

@@ -1,5 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
 import { adjustModalCount } from '../../store/overlayStore';
@@ -21,6 +21,12 @@ export function ModalLayer({ label, hasScrim = true, children, onClose }: ModalL
     adjustModalCount(1);
     return () => adjustModalCount(-1);
   }, []);
+  // A portal, unlike a Modal, leaves the focus in the field that it covers.
+  useLayoutEffect(() => {
+    if (Platform.OS === 'ios') {
+      Keyboard.dismiss();
+    }
+  }, []);
 
   const content = (
     <>
@@ -38,7 +44,13 @@ export function ModalLayer({ label, hasScrim = true, children, onClose }: ModalL
   if (Platform.OS === 'ios') {
     return (
       <Portal>
-        <View aria-modal aria-label={label} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+        {/* View, unlike Pressable, does not pass `aria-modal` on to the system. */}
+        <View
+          accessibilityViewIsModal
+          aria-label={label}
+          onAccessibilityEscape={onClose}
+          style={StyleSheet.absoluteFill}
+        >
           {content}
         </View>
       </Portal>

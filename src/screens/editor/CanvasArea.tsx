@@ -70,6 +70,8 @@ export function CanvasArea(): ReactNode {
         role="application"
         aria-label={t('editor.diagramEditor')}
         tabIndex={0}
+        // Android would otherwise mount the drawing as a sibling beneath this view, which then takes every touch.
+        collapsable={false}
         style={styles.canvas}
       >
         <View style={styles.drawing}>
