@@ -2,7 +2,7 @@ import type { Services } from '@terrace/services';
 import { openExampleModel, openNewModel, openPickedFile, openRecentFile } from '../files/openDocuments';
 import { queueFileOperation } from '../files/queueFileOperation';
 import { saveDocument, saveDocumentAs, saveDocumentCopy } from '../files/saveDocument';
-import { i18n } from '../i18n';
+import { i18n, type TranslationKey } from '../i18n';
 import { navigateTo } from '../navigation/navigation';
 import { ALL_ROUTES, DOCUMENT_ROUTES } from '../navigation/routes';
 import { useDocumentStore } from '../store/documentStore';
@@ -39,6 +39,11 @@ export const openCommand: Command = {
 /** Runs `operation` as the Open command, which reports an unexpected failure to the user. */
 export function runAsOpenCommand(services: Services, operation: () => Promise<unknown>): void {
   void runCommand({ ...openCommand, executeCommand: operation }, services);
+}
+
+/** Runs `operation` on an entry of the Start screen, and reports its failure under the label of `labelKey`. */
+export function runEntryAction(services: Services, labelKey: TranslationKey, operation: () => Promise<unknown>): void {
+  void runCommand({ ...openCommand, labelKey, executeCommand: operation }, services);
 }
 
 const openRecentCommand: Command = {

@@ -1,5 +1,6 @@
 import type { Services } from '@terrace/services';
 import { commitPendingInput, useDocumentStore } from '../store/documentStore';
+import { useFileStore } from '../store/fileStore';
 import { discardRecoveryCopy } from './documentRecovery';
 import { getDocumentTitle } from './documentTitle';
 import { askAboutUnsavedChanges } from './fileDialogs';
@@ -11,7 +12,10 @@ export async function resolveUnsavedChanges(services: Services): Promise<boolean
   commitPendingInput();
   const { document, savedDocument, file } = useDocumentStore.getState();
   if (document !== null && document !== savedDocument) {
-    const choice = await askAboutUnsavedChanges(getDocumentTitle(document, file));
+    const choice = await askAboutUnsavedChanges(
+      getDocumentTitle(document, file),
+      useFileStore.getState().isFileDamaged,
+    );
     if (choice === 'save') {
       // An edit that was made during the save is asked about again.
       return (await saveDocument(services)) && resolveUnsavedChanges(services);

@@ -63,11 +63,15 @@ export function askAboutChangedFile(file: FileReference): Promise<'saveCopy' | '
   });
 }
 
-export function askAboutUnsavedChanges(title: string): Promise<'save' | 'discard' | 'cancel' | null> {
+export function askAboutUnsavedChanges(
+  title: string,
+  isFileDamaged: boolean,
+): Promise<'save' | 'discard' | 'cancel' | null> {
   return showDialog({
     title: i18n.t('files.unsaved.title', { name: title }),
-    message: i18n.t('files.unsaved.message'),
-    icon: 'content-save-outline',
+    message: i18n.t(isFileDamaged ? 'files.unsaved.damagedFileMessage' : 'files.unsaved.message'),
+    icon: isFileDamaged ? 'file-alert-outline' : 'content-save-outline',
+    isError: isFileDamaged,
     actions: [
       { choice: 'save', label: i18n.t('files.save') },
       { choice: 'discard', label: i18n.t('files.unsaved.discard'), variant: 'destructive' },

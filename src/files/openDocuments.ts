@@ -7,7 +7,7 @@ import { unlistRecoveryCopy, useFileStore } from '../store/fileStore';
 import { hideMenu } from '../store/overlayStore';
 import { resolveUnsavedChanges } from './closeDocument';
 import { EXAMPLE_MODEL_XML } from './exampleModel';
-import { askAboutUnavailableFile, createDialogLabels, showOpenError } from './fileDialogs';
+import { askAboutUnavailableFile, askToDiscardRecoveryCopy, createDialogLabels, showOpenError } from './fileDialogs';
 import { loadDocument, readModelFile } from './loadDocument';
 import { queueFileOperation } from './queueFileOperation';
 import { addRecentFile, removeRecentFile } from './recentFiles';
@@ -24,7 +24,7 @@ function showDocument(document: DmnDocument, { file, fileChecksum, recoveryName 
   const isEditorOnStack = useDocumentStore.getState().document !== null;
   hideMenu();
   openDocument({ document, file, isDirty: recoveryName !== null });
-  useFileStore.setState({ fileChecksum, recoveryName, settledDocument: document });
+  useFileStore.setState({ fileChecksum, recoveryName, settledDocument: document, isFileDamaged: false });
   // After a render error there is no navigator. The next one starts at the editor.
   if (navigationRef.isReady()) {
     if (!isEditorOnStack) {
@@ -115,5 +115,17 @@ export function restoreRecoveryCopy(services: Services, { name, file, fileChecks
       unlistRecoveryCopy(name);
     }
     return canClose;
+  });
+}
+
+/** Shares the key of `restoreRecoveryCopy`, so that it cannot delete a copy that is being restored. */
+export function discardListedCopy(services: Services, { name, modelName }: RecoveryCopy): Promise<boolean> {
+  return queueFileOperation('open', async () => {
+    const isConfirmed = (await askToDiscardRecoveryCopy(modelName)) === 'discard';
+    if (isConfirmed) {
+      await services.privateFiles.deleteFile(name);
+      unlistRecoveryCopy(name);
+    }
+    return isConfirmed;
   });
 }

@@ -1,3 +1,4 @@
+import { FileError } from '@terrace/services';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import {
   answerDialog,
@@ -5,6 +6,7 @@ import {
   getOpenState,
   openLoanFile,
   renameDecision,
+  restartAndRestore,
 } from '../../test/support/fileLifecycle';
 import { runCommand } from '../commands/command';
 import { saveCommand } from '../commands/fileCommands';
@@ -101,14 +103,14 @@ describe('a refused write', () => {
     expect(getOpenState()).toMatchObject({ decisionName: 'Edited', isDirty: true });
   });
 
-  it('stays dirty after undoing to the opened state, because the file may be damaged', async () => {
+  it('is clean after undoing to the opened state, which the file still holds', async () => {
     const services = await openEditedFile();
-    services.files.refuseWrites('incompleteWrite');
+    services.files.refuseWrites('permissionDenied');
     await Promise.all([saveDocument(services), answerDialog('cancel')]);
 
     undoEdit();
 
-    expect(getOpenState().isDirty).toBe(true);
+    expect(getOpenState().isDirty).toBe(false);
   });
 
   it('continues in a copy of a read-only attachment', async () => {
@@ -128,6 +130,54 @@ describe('a refused write', () => {
     await Promise.all([saveDocument(services), answerDialog('saveCopy')]);
 
     expect(services.files.listFileNames()).toEqual(['loan copy.dmn']);
+  });
+});
+
+describe('a write that truncates the file and then fails', () => {
+  /** The save's own write is the first of `failureCount`, and its rollback the second. */
+  async function failSave(failureCount: number) {
+    const services = await openEditedFile();
+    const writeFile = jest.spyOn(services.files, 'writeFile');
+    for (let index = 0; index < failureCount; index++) {
+      writeFile.mockImplementationOnce(async (file, bytes) => {
+        services.files.putFile(file.name, bytes.slice(0, 20));
+        throw new FileError('diskFull', 'No space left');
+      });
+    }
+    await Promise.all([saveDocument(services), answerDialog('cancel')]);
+    return services;
+  }
+
+  it('puts the previous content back', async () => {
+    const services = await failSave(1);
+
+    expect(services.files.getText('loan.dmn')).toBe(createModelText('Risk'));
+    expect(getOpenState()).toMatchObject({ decisionName: 'Edited', isDirty: true });
+  });
+
+  it('stays dirty after undoing to the opened state when the rollback fails too', async () => {
+    await failSave(2);
+
+    undoEdit();
+
+    expect(getOpenState().isDirty).toBe(true);
+  });
+
+  it('warns that "Don\'t save" loses the whole model when the rollback fails too', async () => {
+    const services = await failSave(2);
+
+    const [, dialog] = await Promise.all([confirmCloseDocument(services), answerDialog('cancel')]);
+
+    expect(dialog.message).toContain('the whole model is lost');
+  });
+
+  it('is not taken for a change made elsewhere, after a restart too', async () => {
+    const services = await failSave(2);
+    await restartAndRestore(services);
+
+    await saveDocument(services);
+
+    expect(services.files.getText('loan.dmn')).toBe(createModelText('Edited'));
   });
 });
 

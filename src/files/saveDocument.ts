@@ -9,6 +9,7 @@ import { renewRecoveryCopy } from './documentRecovery';
 import { createFileName, getBaseName, getDocumentTitle } from './documentTitle';
 import { askAboutChangedFile, askAboutRefusedWrite, createDialogLabels } from './fileDialogs';
 import { addRecentFile } from './recentFiles';
+import { replaceFileContent } from './replaceFileContent';
 
 /** The revision that a save writes. The user can go on editing meanwhile. */
 interface Snapshot {
@@ -30,7 +31,7 @@ function takeSnapshot(): Snapshot {
 
 async function completeSave(services: Services, snapshot: Snapshot, file: FileReference): Promise<void> {
   markDocumentSaved(snapshot.document, file);
-  useFileStore.setState({ fileChecksum: snapshot.checksum });
+  useFileStore.setState({ fileChecksum: snapshot.checksum, isFileDamaged: false });
   await renewRecoveryCopy(services);
   await addRecentFile(services, snapshot.document, file);
   showSnackbar({ message: i18n.t('files.saved', { name: file.name }) });
@@ -66,7 +67,8 @@ async function writeInPlace(
   snapshot: Snapshot,
   file: FileReference,
 ): Promise<'saved' | 'saveCopy' | 'cancel' | null> {
-  const currentChecksum = computeChecksum(await services.files.readFile(file));
+  const currentBytes = await services.files.readFile(file);
+  const currentChecksum = computeChecksum(currentBytes);
   if (currentChecksum === snapshot.checksum) {
     return 'saved';
   }
@@ -79,10 +81,7 @@ async function writeInPlace(
       return choice;
     }
   }
-  // Until the write is verified, the file may hold no revision at all.
-  useDocumentStore.setState({ savedDocument: null });
-  await renewRecoveryCopy(services);
-  await services.files.writeFile(file, snapshot.bytes);
+  await replaceFileContent(services, file, snapshot.bytes, currentBytes);
   return 'saved';
 }
 

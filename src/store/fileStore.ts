@@ -11,6 +11,8 @@ export interface ListedRecentFile extends RecentFile {
 interface FileState {
   /** Of the open document's file as it was last read or written. Null when there is no file. */
   readonly fileChecksum: string | null;
+  /** A failed write has left the open document's file incomplete, so discarding the document loses the whole model. */
+  readonly isFileDamaged: boolean;
   /** The private file that holds the open document's recovery copy. Null while it has none. */
   readonly recoveryName: string | null;
   /** The revision that needs no new recovery copy: it has one, or the user has discarded it. */
@@ -26,6 +28,7 @@ interface FileState {
 
 export const useFileStore = createStore<FileState>({
   fileChecksum: null,
+  isFileDamaged: false,
   recoveryName: null,
   settledDocument: null,
   isLoading: false,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { runAsOpenCommand } from '../../commands/fileCommands';
+import { runAsOpenCommand, runEntryAction } from '../../commands/fileCommands';
 import { MenuButton } from '../../components/MenuButton';
 import { Touchable } from '../../components/Touchable';
 import { openRecentFile } from '../../files/openDocuments';
@@ -29,7 +29,7 @@ export function RecentFileItem({ recentFile, tileWidth }: RecentFileItemProps): 
       label: t('files.start.remove'),
       description: t('files.start.removeDescription'),
       icon: 'playlist-remove',
-      onSelect: () => void removeRecentFile(services, file),
+      onSelect: () => runEntryAction(services, 'files.start.remove', () => removeRecentFile(services, file)),
     },
   ];
   return (

@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { runAsOpenCommand } from '../../commands/fileCommands';
+import { runAsOpenCommand, runEntryAction } from '../../commands/fileCommands';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { askToDiscardRecoveryCopy } from '../../files/fileDialogs';
-import { restoreRecoveryCopy } from '../../files/openDocuments';
+import { discardListedCopy, restoreRecoveryCopy } from '../../files/openDocuments';
 import type { RecoveryCopy } from '../../files/recoveryCopies';
 import { useServices } from '../../hooks/useServices';
-import { unlistRecoveryCopy } from '../../store/fileStore';
 import { createThemedStyles, SPACING } from '../../theme';
 import { ModelSummary } from './ModelSummary';
 
@@ -18,14 +16,6 @@ export function RecoveryCopyCard({ copy }: { readonly copy: RecoveryCopy }): Rea
   const { t } = useTranslation();
   const styles = useStyles();
   const services = useServices();
-
-  async function discardIfConfirmed(): Promise<void> {
-    if ((await askToDiscardRecoveryCopy(copy.modelName)) === 'discard') {
-      await services.privateFiles.deleteFile(copy.name);
-      unlistRecoveryCopy(copy.name);
-    }
-  }
-
   return (
     <Card role="group" aria-label={copy.modelName}>
       <View style={styles.notice}>
@@ -43,7 +33,7 @@ export function RecoveryCopyCard({ copy }: { readonly copy: RecoveryCopy }): Rea
             variant="secondary"
             label={t('files.recovery.discard')}
             style={styles.action}
-            onPress={() => void discardIfConfirmed()}
+            onPress={() => runEntryAction(services, 'files.recovery.discard', () => discardListedCopy(services, copy))}
           />
           <Button
             label={t('files.recovery.restore')}

@@ -7,6 +7,7 @@ import { App } from '../../App';
 import { updateRecoveryCopy } from '../../files/documentRecovery';
 import { useRouteStore } from '../../navigation/navigation';
 import { resetStores } from '../../store/createStore';
+import { useOverlayStore } from '../../store/overlayStore';
 
 function waitForRoute(routeName: string): Promise<void> {
   return waitFor(() => expect(useRouteStore.getState().routeName).toBe(routeName));
@@ -74,6 +75,28 @@ it('discards unsaved changes only after a confirmation', async () => {
 
   expect(services.privateFiles.contents.size).toBe(0);
   expect(screen.queryByText('Unsaved changes')).not.toBeOnTheScreen();
+});
+
+it.each([
+  ['Discard', 1],
+  ['Restore', 0],
+])('after %s, a press on Discard in the same instant leaves %i dialogs', async (firstName, dialogCount) => {
+  await renderApp(await createUsedServices({ hasRecoveryCopy: true }));
+  const buttons = await Promise.all([firstName, 'Discard'].map((name) => screen.findByRole('button', { name })));
+
+  await act(async () => buttons.forEach((button) => fireEvent.press(button)));
+
+  expect(useOverlayStore.getState().dialogs).toHaveLength(dialogCount);
+});
+
+it('says so when a recent file cannot be removed', async () => {
+  const services = await renderApp(await createUsedServices());
+  jest.spyOn(services.keyValues, 'setItem').mockRejectedValue(new Error('Disk full'));
+
+  await pressControl('Actions for Loan');
+  fireEvent.press(await screen.findByRole('menuitem', { name: 'Remove from recents' }));
+
+  expect(await screen.findByText(/Disk full/)).toBeOnTheScreen();
 });
 
 it('opens the file that launched the app', async () => {
