@@ -1,7 +1,7 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 // Written by scripts/buildCodeFont.mjs when the dependencies are installed.
 import JetBrainsMono_400Regular from './generated/JetBrainsMonoNoLigatures.ttf';
 
@@ -14,15 +14,26 @@ export const FONT_FAMILIES = {
   monospace: 'JetBrainsMono_400Regular',
 } as const satisfies Record<string, keyof typeof FONT_ASSETS>;
 
+/**
+ * Phones give Japanese the system font in the weight of `fontFamily`. A webview takes it from `fontWeight` alone,
+ * and would then thicken Inter's bold faces a second time unless synthesis is off.
+ */
+function createBoldStyle(fontFamily: string, fontWeight: '600' | '700'): TextStyle {
+  return { fontFamily, ...(Platform.OS === 'web' && { fontWeight, fontSynthesis: 'none' }) };
+}
+
+const semibold = createBoldStyle(FONT_FAMILIES.semibold, '600');
+const bold = createBoldStyle(FONT_FAMILIES.bold, '700');
+
 export const TEXT_STYLES = {
-  display: { fontFamily: FONT_FAMILIES.bold, fontSize: 32, lineHeight: 40, letterSpacing: -0.6 },
-  title: { fontFamily: FONT_FAMILIES.bold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
-  headline: { fontFamily: FONT_FAMILIES.semibold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
+  display: { ...bold, fontSize: 32, lineHeight: 40, letterSpacing: -0.6 },
+  title: { ...bold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
+  headline: { ...semibold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
   body: { fontFamily: FONT_FAMILIES.regular, fontSize: 15, lineHeight: 21 },
-  bodyStrong: { fontFamily: FONT_FAMILIES.semibold, fontSize: 15, lineHeight: 21 },
+  bodyStrong: { ...semibold, fontSize: 15, lineHeight: 21 },
   caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 13, lineHeight: 18 },
-  captionStrong: { fontFamily: FONT_FAMILIES.semibold, fontSize: 13, lineHeight: 18 },
-  label: { fontFamily: FONT_FAMILIES.semibold, fontSize: 11, lineHeight: 14 },
+  captionStrong: { ...semibold, fontSize: 13, lineHeight: 18 },
+  label: { ...semibold, fontSize: 11, lineHeight: 14 },
   code: { fontFamily: FONT_FAMILIES.monospace, fontSize: 15, lineHeight: 21 },
   codeSmall: { fontFamily: FONT_FAMILIES.monospace, fontSize: 13, lineHeight: 18 },
   codeTiny: { fontFamily: FONT_FAMILIES.monospace, fontSize: 11, lineHeight: 15 },
