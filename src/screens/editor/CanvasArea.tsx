@@ -19,7 +19,7 @@ import { useIsSheetDocked } from './panels/useIsSheetDocked';
 import { CanvasControls, CONTROLS_MARGIN_PT, hasSingleControlRow } from './toolbars/CanvasControls';
 import { showContextMenu } from './toolbars/editorMenus';
 import { PILL_HEIGHT_PT } from './toolbars/Pills';
-import { TOOLBAR_HEIGHT_PT } from './toolbars/Toolbar';
+import { TOOLBAR_HEIGHT_PT } from '../../components/toolbar/Toolbar';
 import { useDiagramKeys } from './useDiagramKeys';
 
 /** Scrolls the selection, or else the shapes in view if they fit, out from under a sheet or the returning controls. */

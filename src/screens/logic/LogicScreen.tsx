@@ -7,7 +7,7 @@ import {
   type DecisionTable,
   type Expression,
 } from '@terrace/dmn';
-import { useCallback, useLayoutEffect, useMemo, type ReactNode } from 'react';
+import { memo, useCallback, useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
@@ -43,6 +43,9 @@ import { findGridIndex } from './table/tableStructure';
 /** Below this window height, the keyboard leaves no room for the headers. */
 const COMPACT_MAX_HEIGHT_PT = 500;
 
+/** An edit of a cell leaves the header as it is. */
+const MemoizedHeader = memo(DocumentHeader);
+
 function describeExpression(expression: Expression | undefined): string {
   if (expression?.kind === 'decisionTable') {
     return i18n.t('logic.subtitle.table', { count: expression.rules.length });
@@ -50,15 +53,15 @@ function describeExpression(expression: Expression | undefined): string {
   return i18n.t(expression ? `editor.expressionKinds.${expression.kind}` : 'logic.subtitle.noLogic');
 }
 
-function listMenuSections(expression: Expression | undefined, isNested: boolean): Command[][] {
-  const isTable = expression?.kind === 'decisionTable';
+function listMenuSections(kind: Expression['kind'] | undefined, isNested: boolean): Command[][] {
+  const isTable = kind === 'decisionTable';
   const replaceCommands = [
     ...(isTable ? [] : [replaceWithTableCommand]),
-    ...(expression?.kind === 'literal' ? [] : [replaceWithLiteralCommand]),
+    ...(kind === 'literal' ? [] : [replaceWithLiteralCommand]),
   ];
   return [
     isTable ? [...(isNested ? [] : [addAnnotationCommand]), fitColumnsCommand] : [],
-    expression && !isNested ? [...replaceCommands, removeLogicCommand] : [],
+    kind && !isNested ? [...replaceCommands, removeLogicCommand] : [],
   ];
 }
 
@@ -98,10 +101,13 @@ export function LogicScreen({ route, navigation }: ScreenProps<'Logic'>): ReactN
     }
   }, [elementKey, target]);
 
+  const expression = nestedTable ?? logic?.expression;
+  const isNested = nestedTable !== null;
+  const menuSections = useMemo(() => listMenuSections(expression?.kind, isNested), [expression?.kind, isNested]);
+
   if (document === null) {
     return <Screen />;
   }
-  const expression = nestedTable ?? logic?.expression;
   const detail = logic ? describeExpression(expression) : '';
   const model = getModelProperties(document).name;
   const names = [findElement(document, elementKey)?.name || t('common.unnamed'), ...(nestedTable?.entryNames ?? [])];
@@ -138,11 +144,11 @@ export function LogicScreen({ route, navigation }: ScreenProps<'Logic'>): ReactN
     <Screen>
       {!isCompact && (
         <>
-          <DocumentHeader
+          <MemoizedHeader
             showsHistory
             title={names.join(' › ')}
             subtitle={isWide && model && detail ? t('logic.subtitle.inModel', { model, detail }) : detail}
-            menuSections={listMenuSections(expression, nestedTable !== null)}
+            menuSections={menuSections}
           />
           <ReadOnlyNotice />
           {nestedTable && (

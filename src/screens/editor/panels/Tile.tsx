@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Touchable, type TouchableProps } from '../../../components/Touchable';
 import { BAR_MAX_FONT_SCALE, createThemedStyles, RADIUS, SPACING } from '../../../theme';
-import { measureLabel } from '../measureLabel';
+import { measureLabel } from '../../../components/toolbar/measureLabel';
 
 const CELL_PADDING_PT = 3;
 const TILE_PADDING_PT = 2;

@@ -8,7 +8,7 @@ import { useIsCanvasBannerVisible } from '../canvas/CanvasBanner';
 import { useDerivedList } from '../useDerivedList';
 import { MultiSelectionHint } from './MultiSelectionHint';
 import { CompactZoomPill, HistoryPill, ZoomPill } from './Pills';
-import { Toolbar, TOOLBAR_HEIGHT_PT } from './Toolbar';
+import { Toolbar, TOOLBAR_HEIGHT_PT } from '../../../components/toolbar/Toolbar';
 import { listCompactItems, WIDE_ITEMS } from './toolbarItems';
 
 export const CONTROLS_MARGIN_PT = SPACING.md;

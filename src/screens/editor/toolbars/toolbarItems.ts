@@ -1,5 +1,4 @@
 import type { LogicKind } from '@terrace/dmn';
-import type { Services } from '@terrace/services';
 import { isCommandEnabled, type Command } from '../../../commands/command';
 import { createMenuSections } from '../../../commands/commandMenu';
 import {
@@ -22,40 +21,15 @@ import { connectToolCommand, selectToolCommand } from '../../../commands/diagram
 import { toggleLibraryCommand } from '../../../commands/diagram/viewCommands';
 import { findCommand } from '../../../commands/reviewCommands';
 import type { IconName } from '../../../components/Icon';
+import { createMenuOnlyItem, type ToolbarItem } from '../../../components/toolbar/toolbarItem';
 import { i18n, type TranslationKey } from '../../../i18n';
 import { selectIsReadOnly, useDocumentStore } from '../../../store/documentStore';
-import { showMenu, type MenuRequest } from '../../../store/overlayStore';
 import { useCanvasStore } from '../canvas/canvasStore';
 import { countSelectedItems, findSoleElement, getResolvedSelection } from '../selection';
 import { createActionsMenu, createConnectMenu, createSelectMenu, SHOW_PROPERTIES_ACTION } from './editorMenus';
 
-/** A command as a toolbar shows it. */
-export interface ToolbarItem extends Command {
-  readonly isEmphasized?: boolean;
-  /** Also in a menu, so it may be left out where the labels would not fit. */
-  readonly isOptional?: boolean;
-  /** A press shows this menu. Without one, it runs the command. */
-  createMenu?(services: Services): MenuRequest | undefined;
-}
-
 function createLogicItem(shortLabelKey: TranslationKey, icon: IconName): ToolbarItem {
   return { ...openLogicCommand, shortLabelKey, icon, isEmphasized: true };
-}
-
-function createMenuOnlyItem(
-  labelKey: TranslationKey,
-  icon: IconName,
-  createMenu: (services: Services) => MenuRequest,
-): ToolbarItem {
-  return {
-    id: labelKey,
-    labelKey,
-    icon,
-    group: 'edit',
-    routes: ['Editor'],
-    createMenu,
-    executeCommand: (services) => showMenu(createMenu(services)),
-  };
 }
 
 function createGroupItem(labelKey: TranslationKey, icon: IconName, commands: readonly Command[]): ToolbarItem {

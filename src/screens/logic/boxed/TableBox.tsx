@@ -49,7 +49,7 @@ export function TableBox({ table }: { readonly table: DecisionTable }): ReactNod
           <HitPolicyBadge text={getHitPolicyBadge(table)} size={28} />
         </View>
         {columns.map((column) =>
-          renderCell(column, <ColumnTitle table={table} column={column} />, colors[HEADER_FILLS[column.kind]]),
+          renderCell(column, <ColumnTitle column={column} />, colors[HEADER_FILLS[column.kind]]),
         )}
       </View>
       {rules.map((rule, ruleIndex) => (

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { addRuleCommand } from '../../../commands/table/ruleCommands';
 import { AppText } from '../../../components/AppText';
 import { CommandButton } from '../../../components/CommandButton';
+import { useBackHandler } from '../../../hooks/useBackHandler';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { useRouteStore } from '../../../navigation/navigation';
 import { useOverlayStore } from '../../../store/overlayStore';
@@ -18,7 +19,7 @@ import { handleGridKey } from './editing/gridKeys';
 import { useEditsInCell } from './editing/useEditsInCell';
 import { TableGrid } from './grid/TableGrid';
 import { MismatchBanner } from './MismatchBanner';
-import { resolveSelection, selectRange, useSelection } from './selection';
+import { clearSelection, resolveSelection, selectRange, useSelection } from './selection';
 import { TableSheets } from './sheets/TableSheets';
 import { TableToolbar, TOOLBAR_CLEARANCE_PT } from './TableToolbar';
 
@@ -58,13 +59,16 @@ export function TableEditor({ table, isCompact }: TableEditorProps): ReactNode {
       isEditing && selection !== null && resolveSelection(table, selection).cell !== undefined,
   );
   const showsInputBar = isEditingCell && !editsInCell;
+  const hasSelection = useLogicStore((state) => state.selection !== null);
+  const isInFront = useRouteStore((state) => state.routeName === 'Logic');
 
+  useBackHandler(hasSelection && isInFront && !editsInCell, clearSelection);
   useLogicKeys((keyPress) => !isEditingCell && handleGridKey(keyPress));
 
   useEffect(() => useLogicStore.setState({ editsInCell }), [editsInCell]);
 
   // With a keyboard there is always an active cell, which typing goes to.
-  const needsSelection = useLogicStore((state) => state.selection === null) && editsInCell;
+  const needsSelection = editsInCell && !hasSelection;
   useEffect(() => {
     if (needsSelection && useLogicStore.getState().selection === null) {
       selectRange(FIRST_CELL, FIRST_CELL);

@@ -1,18 +1,14 @@
-import type { Services } from '@terrace/services';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { copyCellsCommand, pasteCellsCommand } from '../../../commands/table/cellCommands';
 import { addAnnotationCommand, addInputCommand, addOutputCommand } from '../../../commands/table/columnCommands';
 import { hitPolicyCommand } from '../../../commands/table/logicCommands';
 import { addRuleCommand } from '../../../commands/table/ruleCommands';
-import type { IconName } from '../../../components/Icon';
+import { Toolbar, TOOLBAR_HEIGHT_PT } from '../../../components/toolbar/Toolbar';
+import { createActionItem, createMenuOnlyItem, type ToolbarItem } from '../../../components/toolbar/toolbarItem';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
-import type { TranslationKey } from '../../../i18n';
-import { showMenu, type MenuRequest } from '../../../store/overlayStore';
 import { SPACING } from '../../../theme';
-import { Toolbar, TOOLBAR_HEIGHT_PT } from '../../editor/toolbars/Toolbar';
-import type { ToolbarItem } from '../../editor/toolbars/toolbarItems';
 import { HEADER_INDEX, useLogicStore } from '../logicStore';
 import { clearSelection } from './selection';
 import { createCellMenu, createColumnMenu, createRuleMenu } from './tableMenus';
@@ -22,23 +18,7 @@ const MAX_WIDTH_PT = 480;
 /** The height that the toolbar covers, above the bottom safe area. */
 export const TOOLBAR_CLEARANCE_PT = TOOLBAR_HEIGHT_PT + 2 * SPACING.md;
 
-function createItem(
-  labelKey: TranslationKey,
-  icon: IconName,
-  executeCommand: ToolbarItem['executeCommand'],
-): ToolbarItem {
-  return { id: labelKey, labelKey, icon, group: 'table', routes: ['Logic'], executeCommand };
-}
-
-function createMenuItem(
-  labelKey: TranslationKey,
-  icon: IconName,
-  createMenu: (services: Services) => MenuRequest,
-): ToolbarItem {
-  return { ...createItem(labelKey, icon, (services) => showMenu(createMenu(services))), createMenu };
-}
-
-const DONE_ITEM: ToolbarItem = { ...createItem('common.done', 'check', clearSelection), isEmphasized: true };
+const DONE_ITEM: ToolbarItem = { ...createActionItem('common.done', 'check', clearSelection), isEmphasized: true };
 
 const TABLE_ITEMS: readonly ToolbarItem[] = [
   { ...addRuleCommand, isEmphasized: true },
@@ -51,16 +31,22 @@ const TABLE_ITEMS: readonly ToolbarItem[] = [
 const SELECTION_ITEMS: readonly ToolbarItem[] = [
   { ...copyCellsCommand, isOptional: true },
   { ...pasteCellsCommand, isOptional: true },
-  createMenuItem('logic.toolbar.cells', 'select-drag', createCellMenu),
-  createMenuItem('logic.toolbar.rule', 'table-row', createRuleMenu),
-  createMenuItem('logic.toolbar.column', 'table-column', createColumnMenu),
+  createMenuOnlyItem('logic.toolbar.cells', 'select-drag', createCellMenu),
+  createMenuOnlyItem('logic.toolbar.rule', 'table-row', createRuleMenu),
+  createMenuOnlyItem('logic.toolbar.column', 'table-column', createColumnMenu),
   DONE_ITEM,
 ];
 
 const READ_ONLY_SELECTION_ITEMS: readonly ToolbarItem[] = [copyCellsCommand, DONE_ITEM];
 
 /** The floating bar: what can be added to the table or, on a touch screen, what can be done with the selected cells. */
-export function TableToolbar({ isEditable, editsInCell }: { isEditable: boolean; editsInCell: boolean }): ReactNode {
+export const TableToolbar = memo(function TableToolbar({
+  isEditable,
+  editsInCell,
+}: {
+  isEditable: boolean;
+  editsInCell: boolean;
+}): ReactNode {
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const windowWidth = useWindowDimensions().width;
@@ -78,7 +64,7 @@ export function TableToolbar({ isEditable, editsInCell }: { isEditable: boolean;
       <Toolbar items={showsSelectionItems ? selectionItems : TABLE_ITEMS} width={width} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   area: { position: 'absolute', left: 0, right: 0, alignItems: 'center', pointerEvents: 'box-none' },

@@ -104,7 +104,9 @@ export function listColumnDetails(table: DecisionTable, { kind, columnIndex }: C
   const input = kind === 'input' ? table.inputs[columnIndex] : undefined;
   const output = kind === 'output' ? table.outputs[columnIndex] : undefined;
   const source = input?.label ? input.expressionText : output?.label && output.label !== output.name && output.name;
-  return [source || '', (input ?? output)?.typeRef ?? ''].filter((line) => line !== '');
+  return [(source || '').trim().replaceAll(/\s+/g, ' '), (input ?? output)?.typeRef ?? ''].filter(
+    (line) => line !== '',
+  );
 }
 
 /** These hit policies rank results by the order of an output's allowed values. */

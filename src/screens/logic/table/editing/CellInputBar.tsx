@@ -5,7 +5,6 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../../components/AppText';
 import { IconButton } from '../../../../components/IconButton';
-import { useBackHandler } from '../../../../hooks/useBackHandler';
 import { BAR_MAX_FONT_SCALE, createThemedStyles, SPACING, TEXT_STYLES } from '../../../../theme';
 import { FeelInput, type FeelInputHandle } from '../../feel/FeelInput';
 import { FeelText } from '../../feel/FeelText';
@@ -38,7 +37,6 @@ export function CellInputBar({ selection, isCompact }: CellInputBarProps): React
   const { isEditable } = selection.table;
 
   useEffect(() => inputRef.current?.focus(), [focusRequestCount]);
-  useBackHandler(true, clearSelection);
   useLogicKeys(({ key, hasShift, hasPrimary, focusTarget }) => {
     const isAdvancing = (key === 'Tab' || key === 'Enter') && !hasShift && !hasPrimary && focusTarget !== 'control';
     if (isAdvancing) {

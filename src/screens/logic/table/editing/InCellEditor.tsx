@@ -82,7 +82,6 @@ export function InCellEditor({ selection, layout, scroll }: InCellEditorProps): 
     if (hasPrimary) {
       return false;
     } else if (key === 'Escape') {
-      setSuggestionIndex(NO_SUGGESTION);
       draft.cancelEditing();
     } else if (key === 'Enter' && (hasShift || hasAlt)) {
       inputRef.current?.insertText('\n');
@@ -119,6 +118,7 @@ export function InCellEditor({ selection, layout, scroll }: InCellEditorProps): 
   }));
   const [opensUpward, setOpensUpward] = useState(false);
   useLayoutEffect(() => {
+    setSuggestionIndex(NO_SUGGESTION);
     if (isEditing) {
       setOpensUpward(y - offsetY.get() + height + LOWER_CLEARANCE_PT > windowHeight);
     }

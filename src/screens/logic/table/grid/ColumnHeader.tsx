@@ -1,5 +1,4 @@
-import { getColumnTitle, type DecisionTable } from '@terrace/dmn';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
@@ -8,10 +7,9 @@ import { Touchable } from '../../../../components/Touchable';
 import { useServices } from '../../../../hooks/useServices';
 import { createThemedStyles, SPACING, useTheme } from '../../../../theme';
 import { HEADER_INDEX } from '../../logicStore';
-import { listColumnDetails } from '../tableStructure';
 import { HEADER_FILLS, useCellStyles } from './cellStyles';
 import { MOUSE_RESIZE_WIDTH_PT } from './drags';
-import { CELL_PADDING_PT, type GridLayout, type LayoutColumn } from './gridLayout';
+import { CELL_PADDING_PT, type LayoutColumn } from './gridLayout';
 import type { GridPresses } from './useGridPresses';
 
 const BAND_LABELS = {
@@ -22,10 +20,9 @@ const BAND_LABELS = {
 } as const;
 
 /** The title of a column, above its expression and type. */
-export function ColumnTitle({ table, column }: { table: DecisionTable; column: LayoutColumn }): ReactNode {
-  const details = listColumnDetails(table, column);
-  const isUnnamed = column.kind !== 'description' && getColumnTitle(table, column) === '';
-  const color = column.isExtra ? 'error' : isUnnamed ? 'textSecondary' : 'text';
+export function ColumnTitle({ column }: { readonly column: LayoutColumn }): ReactNode {
+  const details = column.details === '' ? [] : column.details.split('\n');
+  const color = column.isExtra ? 'error' : column.isUnnamed ? 'textSecondary' : 'text';
   return (
     <>
       <AppText variant="captionStrong" color={color} numberOfLines={details.length < 2 ? 2 : 1}>
@@ -41,7 +38,7 @@ export function ColumnTitle({ table, column }: { table: DecisionTable; column: L
 }
 
 /** Only shows the cursor: the header's own gesture does the resizing. */
-export function ResizeZone({ column }: { readonly column: LayoutColumn }): ReactNode {
+export const ResizeZone = memo(function ResizeZone({ column }: { readonly column: LayoutColumn }): ReactNode {
   const { mouse } = useServices();
   const styles = useStyles();
   const viewRef = useRef<View>(null);
@@ -53,27 +50,23 @@ export function ResizeZone({ column }: { readonly column: LayoutColumn }): React
   return (
     <View ref={viewRef} style={[styles.resizeZone, { left: column.x + column.width - MOUSE_RESIZE_WIDTH_PT / 2 }]} />
   );
-}
+});
 
 interface ColumnHeaderProps {
-  readonly table: DecisionTable;
-  readonly layout: GridLayout;
+  readonly bandHeight: number;
   readonly column: LayoutColumn;
   readonly isSelected: boolean;
   readonly presses: GridPresses;
 }
 
-export function ColumnHeader({ table, layout, column, isSelected, presses }: ColumnHeaderProps): ReactNode {
+export const ColumnHeader = memo(function ColumnHeader(props: ColumnHeaderProps): ReactNode {
+  const { bandHeight, column, isSelected, presses } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const cellStyles = useCellStyles();
   const { gridIndex, kind } = column;
   const position = { ruleIndex: HEADER_INDEX, gridIndex };
-  const neighbors = [layout.columns[gridIndex - 1], layout.columns[gridIndex + 1]];
-  const isFirstOfBand = !neighbors[0] || BAND_LABELS[neighbors[0].kind] !== BAND_LABELS[kind];
-  const hasGrip =
-    table.isEditable && !column.isExtra && neighbors.some((other) => other?.kind === kind && !other.isExtra);
   const backgroundColor = colors[column.isExtra ? 'errorContainer' : HEADER_FILLS[kind]];
   return (
     <Touchable
@@ -84,20 +77,20 @@ export function ColumnHeader({ table, layout, column, isSelected, presses }: Col
       onLongPress={() => presses.onLongPress(position)}
       style={[styles.header, { left: column.x, width: column.width, backgroundColor }]}
     >
-      <View style={[styles.band, { height: layout.bandHeight }]}>
+      <View style={[styles.band, { height: bandHeight }]}>
         <AppText variant="label" color="textSecondary" numberOfLines={1} style={styles.bandLabel}>
-          {isFirstOfBand && t(`export.document.${BAND_LABELS[kind]}`)}
+          {column.isFirstOfKind && t(`export.document.${BAND_LABELS[kind]}`)}
         </AppText>
-        {hasGrip && <Icon name="drag-horizontal" size={16} color="outline" />}
+        {column.isMovable && <Icon name="drag-horizontal" size={16} color="outline" />}
       </View>
       <View style={[cellStyles.cell, styles.title]}>
-        <ColumnTitle table={table} column={column} />
+        <ColumnTitle column={column} />
       </View>
       {column.hasDoubleBorder && <View style={[cellStyles.doubleBorder, styles.doubleBorder]} />}
       {isSelected && <View style={styles.selectionFrame} />}
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   header: { position: 'absolute', top: 0, bottom: 0, userSelect: 'none' },

@@ -19,6 +19,8 @@ import type { GridScroll } from './useGridScroll';
 const SCROLL_STEP_PT = 132;
 /** Rules are mounted this far beyond the viewport, once the user has scrolled. */
 const OVERSCAN_PT = 440;
+/** The screen's header and the margins of the card. */
+const DESKTOP_FRAME_HEIGHT_PT = 108;
 
 interface GridBodyProps {
   readonly table: DecisionTable;
@@ -39,7 +41,9 @@ export function GridBody(props: GridBodyProps): ReactNode {
   const { table, layout, columns, scroll, presses, editsInCell, footer, onViewportLayout, onContentLayout } = props;
   const styles = useStyles();
   const { haptics } = useServices();
-  const windowHeight = useWindowDimensions().height;
+  // A finger scrolls ahead of JavaScript, so a touch screen also mounts the height that the headers take.
+  const mountedHeight =
+    useWindowDimensions().height - (editsInCell ? layout.headerHeight + DESKTOP_FRAME_HEIGHT_PT : 0);
   const [steppedOffsetY, setSteppedOffsetY] = useState(0);
   const draggedIndex = useLogicStore(({ dragOrigin }) => dragOrigin && findRuleIndex(layout, dragOrigin.y));
   const { offsetX, offsetY } = scroll;
@@ -56,9 +60,9 @@ export function GridBody(props: GridBodyProps): ReactNode {
   );
 
   // A deletion can leave the offset beyond the end until the scroll view reports its new one.
-  const top = Math.min(steppedOffsetY, Math.max(0, layout.height - windowHeight));
+  const top = Math.min(steppedOffsetY, Math.max(0, layout.height - mountedHeight));
   const firstIndex = findRuleIndex(layout, top - OVERSCAN_PT);
-  const lastIndex = findRuleIndex(layout, top + windowHeight + Math.min(top, OVERSCAN_PT));
+  const lastIndex = findRuleIndex(layout, top + mountedHeight + Math.min(top, OVERSCAN_PT));
   const ruleIndexes = Array.from({ length: lastIndex - firstIndex + 1 }, (_, index) => firstIndex + index);
   if (draggedIndex !== null && !ruleIndexes.includes(draggedIndex)) {
     ruleIndexes.splice(draggedIndex < firstIndex ? 0 : ruleIndexes.length, 0, draggedIndex);

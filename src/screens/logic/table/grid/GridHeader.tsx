@@ -44,7 +44,7 @@ export function GridHeader({ table, layout, columns, scroll, presses }: GridHead
   const { offsetX } = scroll;
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -offsetX.get() }] }));
   const gesture = useGridDrag(scroll, ({ x, y }, isMouse) =>
-    createHeaderDrag({ layout, scroll, haptics }, { x: x + scroll.getOffset().x, y }, isMouse, table.isEditable),
+    createHeaderDrag({ layout, scroll, haptics }, { x: x + scroll.getOffset().x, y }, isMouse),
   );
 
   return (
@@ -64,8 +64,7 @@ export function GridHeader({ table, layout, columns, scroll, presses }: GridHead
             {columns.map((column) => (
               <ColumnHeader
                 key={column.id}
-                table={table}
-                layout={layout}
+                bandHeight={layout.bandHeight}
                 column={column}
                 isSelected={column.gridIndex === selectedGridIndex}
                 presses={presses}

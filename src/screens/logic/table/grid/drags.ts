@@ -65,12 +65,8 @@ function createResizeDrag({ id, width }: LayoutColumn, origin: Point): Drag {
   };
 }
 
-export function isColumnMovable({ gridIndex }: LayoutColumn): boolean {
-  return canMoveColumn(gridIndex, gridIndex - 1) || canMoveColumn(gridIndex, gridIndex + 1);
-}
-
 /** In the header, a border resizes its column and a grip moves it. Elsewhere a mouse moves it, and a finger scrolls. */
-export function createHeaderDrag(context: DragContext, origin: Point, isMouse: boolean, isEditable: boolean): Drag {
+export function createHeaderDrag(context: DragContext, origin: Point, isMouse: boolean): Drag {
   const { layout, scroll } = context;
   const position = { ...findPosition(layout, origin), ruleIndex: HEADER_INDEX };
   const column = layout.columns[position.gridIndex];
@@ -81,7 +77,7 @@ export function createHeaderDrag(context: DragContext, origin: Point, isMouse: b
     return createResizeDrag(resizedColumn, origin);
   }
   const isOnGrip = column && isInGripRow && column.x + column.width - origin.x < TOUCH_TARGET_PT;
-  if (isEditable && column && (isMouse || isOnGrip) && isColumnMovable(column)) {
+  if (column?.isMovable && (isMouse || isOnGrip)) {
     selectRange(position, position);
     return createReorderDrag(context, origin, 'column');
   }

@@ -1,4 +1,4 @@
-import type { DecisionTable, Rule } from '@terrace/dmn';
+import { getColumnCount, getColumnTitle, type DecisionTable, type Rule } from '@terrace/dmn';
 import type { Bounds, Point } from '@terrace/layout';
 import { measureText } from '@terrace/render';
 import { SPACING, TEXT_STYLES, TOUCH_TARGET_PT } from '../../../../theme';
@@ -31,6 +31,12 @@ const ASCII_PATTERN = /^[ -~]*$/;
 export interface LayoutColumn extends GridColumn {
   readonly gridIndex: number;
   readonly name: string;
+  /** True if `name` is only a stand-in. */
+  readonly isUnnamed: boolean;
+  /** The lines beneath the name. A string, so that columns can be compared shallowly. */
+  readonly details: string;
+  readonly isFirstOfKind: boolean;
+  readonly isMovable: boolean;
   readonly x: number;
   readonly width: number;
   /** The last input or output column, which the standard's double line follows. */
@@ -99,6 +105,22 @@ function measureColumn(table: DecisionTable, column: GridColumn): number {
   return width;
 }
 
+function describeColumn(
+  table: DecisionTable,
+  column: GridColumn,
+): Omit<LayoutColumn, 'gridIndex' | 'x' | 'width' | 'hasDoubleBorder'> {
+  const { kind, columnIndex, isExtra } = column;
+  const isDescription = kind === 'description';
+  return {
+    ...column,
+    name: getColumnName(table, column),
+    isUnnamed: !isDescription && getColumnTitle(table, column) === '',
+    details: listColumnDetails(table, column).join('\n'),
+    isFirstOfKind: isDescription ? table.annotations.length === 0 : columnIndex === 0,
+    isMovable: table.isEditable && !isDescription && !isExtra && getColumnCount(table, kind) > 1,
+  };
+}
+
 export function layOutColumns(table: DecisionTable, options: ColumnOptions): LayoutColumn[] {
   const { fontScale, availableWidth, userWidths } = options;
   const { columns } = getTableStructure(table);
@@ -117,7 +139,7 @@ export function layOutColumns(table: DecisionTable, options: ColumnOptions): Lay
     const width = nextColumn ? preferredWidth : Math.max(preferredWidth, Math.floor(availableWidth - x));
     const hasDoubleBorder = !!nextColumn && nextColumn.kind !== column.kind && column.kind !== 'annotation';
     x += width;
-    return { ...column, gridIndex, name: getColumnName(table, column), x: x - width, width, hasDoubleBorder };
+    return { ...describeColumn(table, column), gridIndex, x: x - width, width, hasDoubleBorder };
   });
 }
 

@@ -47,11 +47,15 @@ function PolicyTile({ table, hitPolicy }: { readonly table: DecisionTable; reado
         <AppText variant="bodyStrong" style={styles.tileName}>
           {name}
         </AppText>
-        {isSelected && <Icon name="check-circle" color="primary" size={20} />}
       </View>
       <AppText variant="caption" color="textSecondary">
         {explanation}
       </AppText>
+      {isSelected && (
+        <View style={hitPolicy === 'COLLECT' ? styles.wideTileMark : styles.tileMark}>
+          <Icon name="check-circle" color="primary" size={20} />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -139,6 +143,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   selectedTile: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   tileHeading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  // On the border of a narrow tile, where it takes no width from the name.
+  tileMark: {
+    position: 'absolute',
+    top: -SPACING.sm,
+    right: -6,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surface,
+  },
+  wideTileMark: { position: 'absolute', top: 14, right: 10 },
   tileName: { flex: 1 },
   heading: { marginTop: SPACING.xs },
   aggregations: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },

@@ -1,19 +1,19 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { showMenuAtView } from '../../../components/showMenuAtView';
-import { Touchable } from '../../../components/Touchable';
-import { useCommand } from '../../../hooks/useCommand';
-import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
-import { useServices } from '../../../hooks/useServices';
-import { useTooltip } from '../../../hooks/useTooltip';
-import { commitPendingInput } from '../../../store/documentStore';
-import { BAR_MAX_FONT_SCALE, createThemedStyles, RADIUS, SPACING, TOUCH_TARGET_PT } from '../../../theme';
-import { measureLabel } from '../measureLabel';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { showMenuAtView } from '../showMenuAtView';
+import { Touchable } from '../Touchable';
+import { useCommand } from '../../hooks/useCommand';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useServices } from '../../hooks/useServices';
+import { useTooltip } from '../../hooks/useTooltip';
+import { commitPendingInput } from '../../store/documentStore';
+import { BAR_MAX_FONT_SCALE, createThemedStyles, RADIUS, SPACING, TOUCH_TARGET_PT } from '../../theme';
+import { measureLabel } from './measureLabel';
 import { fitToolbarItems } from './fitToolbarItems';
-import type { ToolbarItem } from './toolbarItems';
+import type { ToolbarItem } from './toolbarItem';
 
 export const TOOLBAR_HEIGHT_PT = 60;
 
