@@ -2,6 +2,9 @@ import { IDLE_INPUT_ID, type KeyPress } from '@terrace/services';
 import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
+import { isCommandEnabled } from '../../../../commands/command';
+import { HISTORY_COMMANDS } from '../../../../commands/historyCommands';
+import { matchesShortcut } from '../../../../commands/matchShortcut';
 import { useRouteStore } from '../../../../navigation/navigation';
 import { useOverlayStore } from '../../../../store/overlayStore';
 import { createThemedStyles, TEXT_STYLES } from '../../../../theme';
@@ -23,6 +26,14 @@ const MAX_LISTED_SUGGESTION_COUNT = 6;
 /** The screen's header, the table's header and the longest list of suggestions. */
 const LOWER_CLEARANCE_PT = 420;
 const NO_SUGGESTION = -1;
+
+function isDisabledHistoryKey(keyPress: KeyPress): boolean {
+  return HISTORY_COMMANDS.some(
+    (command) =>
+      !isCommandEnabled(command) &&
+      [command.shortcut, command.alternateShortcut].some((keys) => keys && matchesShortcut(keys, keyPress, 'standard')),
+  );
+}
 
 interface InCellEditorProps {
   readonly selection: ResolvedSelection;
@@ -103,7 +114,8 @@ export function InCellEditor({ selection, layout, scroll }: InCellEditorProps): 
       return false;
     }
     inputRef.current?.focus();
-    return isEditing && handleEditingKey(keyPress);
+    // The input's own undo would bring back discarded text, and start an edit with it.
+    return isEditing ? handleEditingKey(keyPress) : isDisabledHistoryKey(keyPress);
   });
 
   const { x, y, width: cellWidth, height } = getCellBounds(layout, active, active);
