@@ -1,12 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { parseDocumentText } from '@terrace/dmn';
+import { applyAutoLayout, parseDocumentText } from '@terrace/dmn';
 import { loadAsync } from 'expo-font';
+import { Dimensions } from 'react-native';
+import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import { CANVAS_MODEL_XML } from '../../../../test/fixtures/canvasModel';
 import { getOpenModelText, renderComponent } from '../../../../test/support/renderApp';
 import { ICON_FONT_ASSETS } from '../../../components/Icon';
-import { openDocument } from '../../../store/documentStore';
+import { openDocument, useDocumentStore } from '../../../store/documentStore';
 import { undoEdit } from '../../../store/history';
 import { DiagramCanvas } from './DiagramCanvas';
+import { applyLayoutEdit } from './layoutAnimation';
+import { usePreviewStore } from './previewStore';
+import { useViewportStore } from './viewport/viewportStore';
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
@@ -30,7 +35,12 @@ function createRowModelText(inputCount: number): string {
 }
 
 beforeAll(() => loadAsync(ICON_FONT_ASSETS));
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest
+    .mocked(useKeyboardState)
+    .mockImplementation((selector) => selector?.({ ...KeyboardController.state(), isVisible: false }));
+});
 
 describe('for a screen reader', () => {
   it.each([
@@ -114,6 +124,22 @@ describe('renaming in place', () => {
     expect(screen.queryByLabelText('Name on the diagram')).toBeNull();
   });
 
+  it('keeps the field above the keyboard', () => {
+    renderCanvas();
+    performAction('Offer', 'rename');
+    const keyboardTop = 300;
+    const keyboard = {
+      ...KeyboardController.state(),
+      isVisible: true,
+      height: Dimensions.get('window').height - keyboardTop,
+    };
+
+    jest.mocked(useKeyboardState).mockImplementation((selector) => selector?.(keyboard));
+    act(() => useViewportStore.setState(({ frame }) => ({ frame: { ...frame, y: 50 } })));
+
+    expect(screen.getByTestId('rename-field')).toHaveStyle({ top: 132 });
+  });
+
   it('ends when an undo removes the element', () => {
     renderCanvas(createRowModelText(0));
     fireEvent.press(screen.getByRole('button', { name: 'Add a decision' }));
@@ -124,6 +150,21 @@ describe('renaming in place', () => {
     expect(screen.queryByLabelText('Name on the diagram')).toBeNull();
     expect(screen.getByRole('heading', { name: 'Start with a decision' })).toBeOnTheScreen();
   });
+});
+
+it('animates a layout edit from the old positions, as one undo step', () => {
+  renderCanvas();
+
+  act(() =>
+    applyLayoutEdit('canvas.edits.move', (document) => applyAutoLayout(document, { diagramIndex: 0 }), {
+      fitsView: true,
+    }),
+  );
+
+  expect(usePreviewStore.getState().preview?.geometry?.shapes.map(({ bounds }) => bounds.y)).toContain(300);
+  act(() => jest.advanceTimersByTime(300));
+  expect(usePreviewStore.getState().preview).toBeNull();
+  expect(useDocumentStore.getState().undoStack).toHaveLength(1);
 });
 
 it('offers one quick-create button for each permitted kind', () => {

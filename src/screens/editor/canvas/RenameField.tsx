@@ -66,6 +66,7 @@ function LabelInput({ shape, element }: { readonly shape: Shape; readonly elemen
 
   return (
     <View
+      testID="rename-field"
       style={[styles.field, { left: x, top: y, width, maxHeight: Math.max(TOUCH_TARGET_PT, area.height) }]}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >

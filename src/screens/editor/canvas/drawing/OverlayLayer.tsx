@@ -18,6 +18,8 @@ const NO_PREVIEW: Preview = {};
 const NO_GEOMETRY: GeometryChange = { shapes: [], edges: [] };
 /** Space around the content for outlines and the refusal glyph, on screen, and for arrowheads, in the diagram. */
 const MARGIN_PT = 20;
+/** Keeps a drop zone inside the rounded corners of its service. */
+const DROP_ZONE_INSET_PT = 6;
 const MINIMUM_BAND_WIDTH_PT = 0.6;
 
 /** Returns the shapes and edges of `keys`, each as `change` has it if it does. */
@@ -70,7 +72,7 @@ export const OverlayLayer = memo(function OverlayLayer({
 
   return (
     <SvgLayer viewport={viewport} area={clipBounds(contentArea, paintArea)}>
-      {dropZone && <Highlight bounds={dropZone} zoom={zoom} />}
+      {dropZone && <Highlight bounds={expandBounds(dropZone, -DROP_ZONE_INSET_PT)} zoom={zoom} />}
       <Guides guides={guides} zoom={zoom} />
       <GeometryView document={document} geometry={changed} zoom={zoom} isOverlay />
       <Outlines shapes={hovered.shapes} zoom={zoom} emphasis="hover" />

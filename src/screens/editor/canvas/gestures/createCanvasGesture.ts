@@ -32,7 +32,7 @@ export const NO_TRACKING: Tracking = {
   moveTimeMs: 0,
 };
 
-export interface GestureValues {
+interface GestureValues {
   readonly live: LiveViewport;
   readonly tracking: SharedValue<Tracking>;
   /** Set by the JavaScript thread once it has found what the press is on. */
@@ -43,7 +43,7 @@ export interface GestureValues {
 }
 
 /** Called on the JavaScript thread. */
-export interface PointerListeners {
+interface PointerListeners {
   readonly onPress: (sample: PointerSample) => void;
   readonly onMove: (sample: PointerSample) => void;
   readonly onRelease: (sample: PointerSample) => void;

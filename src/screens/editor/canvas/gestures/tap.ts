@@ -48,7 +48,7 @@ export function selectKey({ selection }: OpenDiagram, key: NodeKey, isAdditive: 
 }
 
 /** Opens the logic of a decision or a knowledge model, and renames any other element. */
-export function openShape({ document }: OpenDiagram, shape: Shape, effects: CanvasEffects): void {
+function openShape({ document }: OpenDiagram, shape: Shape, effects: CanvasEffects): void {
   const element = findElement(document, shape.elementKey);
   if (element === undefined || element.isImported) return;
   setSelection([shape.key]);

@@ -37,7 +37,7 @@ const MINIMUM_PAIR_ZOOM = 0.55;
 /** Space beside a revealed element for its handles. */
 const REVEAL_MARGIN = { width: 80, height: 56 };
 
-export interface ViewportState {
+interface ViewportState {
   /** What the scene is painted for. While the view moves, that is its destination or a recent position. */
   readonly viewport: Viewport;
   readonly motion: 'none' | 'gesture' | 'animation';
