@@ -124,7 +124,7 @@ describe('the Android project', () => {
     expect(readProjectFile('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml')).toContain('<monochrome');
   });
 
-  it.each(['TerraceDocumentsModule', 'TerraceLanguageModule'])('links %s', (name) => {
+  it.each(['TerraceDocumentsModule', 'TerraceLanguageModule', 'IncomingIntentPackage'])('links %s', (name) => {
     expect(resolveLinkedModules('android')).toContain(`"app.terrace.system.${name}"`);
   });
 });
