@@ -9,12 +9,13 @@ import {
   renameDecision,
   restartAndRestore,
 } from '../../test/support/fileLifecycle';
+import { resetStores } from '../store/createStore';
 import { commitPendingInput, setPendingInput } from '../store/documentStore';
 import { undoEdit } from '../store/history';
 import { setIsDragging } from '../store/interactionStore';
 import { useOverlayStore } from '../store/overlayStore';
 import { confirmCloseDocument } from './closeDocument';
-import { openExampleModel } from './openDocuments';
+import { openExampleModel, openIncomingFile } from './openDocuments';
 import { listRecoveryCopies } from './recoveryCopies';
 import { saveDocument } from './saveDocument';
 import { scheduleRecoveryCopies } from './scheduleRecoveryCopies';
@@ -83,6 +84,31 @@ describe('after the app is ended', () => {
     const [, dialog] = await Promise.all([saveDocument(services), answerDialog('cancel')]);
 
     expect(dialog.title).toBe('The file was changed elsewhere');
+  });
+});
+
+describe('opening a file for which an earlier run left a recovery copy', () => {
+  async function restartAndOpen(fileText: string, choice: string): Promise<void> {
+    await editAndWait('Edited');
+    resetStores();
+    await Promise.all([openIncomingFile(services, services.files.putFile('loan.dmn', fileText)), answerDialog(choice)]);
+  }
+
+  it.each([
+    ['restore', 'Edited'],
+    ['openFile', 'Risk'],
+    ['cancel', null],
+  ])('after the answer %s shows the decision %s, and keeps the copy', async (choice, decisionName) => {
+    await restartAndOpen(createModelText(), choice);
+
+    expect(getOpenState().decisionName).toBe(decisionName);
+    expect(services.privateFiles.contents.size).toBe(1);
+  });
+
+  it('offers the copy when an interrupted save has left the file empty', async () => {
+    await restartAndOpen('', 'restore');
+
+    expect(getOpenState()).toMatchObject({ decisionName: 'Edited', fileName: 'loan.dmn', isDirty: true });
   });
 });
 

@@ -80,6 +80,19 @@ export function askAboutUnsavedChanges(
   });
 }
 
+export function askToRestoreRecoveryCopy(title: string): Promise<'restore' | 'openFile' | 'cancel' | null> {
+  return showDialog({
+    title: i18n.t('files.recovery.restoreTitle', { name: title }),
+    message: i18n.t('files.recovery.message'),
+    icon: 'history',
+    actions: [
+      { choice: 'restore', label: i18n.t('files.recovery.restore') },
+      { choice: 'openFile', label: i18n.t('files.recovery.openSavedFile') },
+      createCancelAction(),
+    ],
+  });
+}
+
 export function askToDiscardRecoveryCopy(title: string): Promise<'discard' | 'cancel' | null> {
   return showDialog({
     title: i18n.t('files.recovery.discardTitle', { name: title }),

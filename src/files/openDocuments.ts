@@ -7,11 +7,17 @@ import { unlistRecoveryCopy, useFileStore } from '../store/fileStore';
 import { hideMenu } from '../store/overlayStore';
 import { resolveUnsavedChanges } from './closeDocument';
 import { EXAMPLE_MODEL_XML } from './exampleModel';
-import { askAboutUnavailableFile, askToDiscardRecoveryCopy, createDialogLabels, showOpenError } from './fileDialogs';
+import {
+  askAboutUnavailableFile,
+  askToDiscardRecoveryCopy,
+  askToRestoreRecoveryCopy,
+  createDialogLabels,
+  showOpenError,
+} from './fileDialogs';
 import { loadDocument, readModelFile } from './loadDocument';
 import { queueFileOperation } from './queueFileOperation';
 import { addRecentFile, removeRecentFile } from './recentFiles';
-import { readRecoveredModel, type RecoveryCopy } from './recoveryCopies';
+import { listRecoveryCopies, readRecoveredModel, type RecoveryCopy } from './recoveryCopies';
 
 interface DocumentOrigin {
   readonly file: FileReference | null;
@@ -51,9 +57,39 @@ async function replaceWithFile(services: Services, file: FileReference): Promise
   return true;
 }
 
+/** The copy stays on the device, as the restored document's own, until that is saved or discarded. */
+async function replaceWithRecoveryCopy(
+  services: Services,
+  { name, file, fileChecksum }: RecoveryCopy,
+): Promise<boolean> {
+  const { document } = await loadDocument(readRecoveredModel(services.privateFiles, name));
+  const canClose = await resolveUnsavedChanges(services);
+  if (canClose) {
+    showDocument(document, { file, fileChecksum, recoveryName: name });
+    unlistRecoveryCopy(name);
+  }
+  return canClose;
+}
+
+/** Offers the changes that an earlier run left for `file`: "Open with" never shows the Start screen, which lists them. */
+async function replaceWithFileOrCopy(services: Services, file: FileReference): Promise<boolean> {
+  // The file that launches the app can arrive before the copies have been listed.
+  const copies = useFileStore.getState().recoveryCopies ?? (await listRecoveryCopies(services.privateFiles));
+  const { recoveryName } = useFileStore.getState();
+  const copy = copies.find((candidate) => candidate.file?.uri === file.uri && candidate.name !== recoveryName);
+  if (copy === undefined) {
+    return replaceWithFile(services, file);
+  }
+  const choice = await askToRestoreRecoveryCopy(copy.modelName);
+  if (choice === 'restore') {
+    return replaceWithRecoveryCopy(services, copy);
+  }
+  return choice === 'openFile' && replaceWithFile(services, file);
+}
+
 async function replaceWithPickedFile(services: Services): Promise<boolean> {
   const file = await services.files.pickFile(createDialogLabels('files.open'));
-  return file !== null && replaceWithFile(services, file);
+  return file !== null && replaceWithFileOrCopy(services, file);
 }
 
 async function recoverRecentFile(services: Services, file: FileReference, error: FileError): Promise<boolean> {
@@ -94,28 +130,19 @@ export function openPickedFile(services: Services): Promise<boolean> {
 }
 
 export function openIncomingFile(services: Services, file: FileReference): Promise<boolean> {
-  return queueOpening(file.uri, () => replaceWithFile(services, file));
+  return queueOpening(file.uri, () => replaceWithFileOrCopy(services, file));
 }
 
 export function openRecentFile(services: Services, file: FileReference): Promise<boolean> {
   return queueOpening('open', () =>
-    replaceWithFile(services, file).catch((error: unknown) =>
+    replaceWithFileOrCopy(services, file).catch((error: unknown) =>
       error instanceof FileError ? recoverRecentFile(services, file, error) : Promise.reject(error),
     ),
   );
 }
 
-/** The copy stays on the device, as the restored document's own, until that is saved or discarded. */
-export function restoreRecoveryCopy(services: Services, { name, file, fileChecksum }: RecoveryCopy): Promise<boolean> {
-  return queueOpening('open', async () => {
-    const { document } = await loadDocument(readRecoveredModel(services.privateFiles, name));
-    const canClose = await resolveUnsavedChanges(services);
-    if (canClose) {
-      showDocument(document, { file, fileChecksum, recoveryName: name });
-      unlistRecoveryCopy(name);
-    }
-    return canClose;
-  });
+export function restoreRecoveryCopy(services: Services, copy: RecoveryCopy): Promise<boolean> {
+  return queueOpening('open', () => replaceWithRecoveryCopy(services, copy));
 }
 
 /** Shares the key of `restoreRecoveryCopy`, so that it cannot delete a copy that is being restored. */

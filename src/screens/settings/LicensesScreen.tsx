@@ -20,7 +20,12 @@ function PackageRow({ name, license, textIndex }: (typeof packages)[number]): Re
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <>
-      <SettingsRow label={name} aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
+      <SettingsRow
+        label={name}
+        accessibilityHint={license}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      >
         <AppText variant="caption" color="textSecondary" style={styles.license}>
           {license}
         </AppText>

@@ -71,7 +71,7 @@ export function ModelSummary(props: ModelSummaryProps): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   thumbnail: { backgroundColor: colors.canvas, borderColor: colors.divider, overflow: 'hidden' },
   rowThumbnail: { borderWidth: 1, borderRadius: RADIUS.field },
   tileThumbnail: { borderBottomWidth: 1 },

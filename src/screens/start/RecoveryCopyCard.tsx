@@ -59,6 +59,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
   // The summary takes the spare width when both fit on one line.
   summary: { flexGrow: 100, flexBasis: 260 },
-  actions: { flexGrow: 1, flexBasis: 260, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  actions: { flexGrow: 1, flexShrink: 1, flexBasis: 320, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1, minWidth: 120 },
 }));
