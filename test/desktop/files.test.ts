@@ -2,7 +2,7 @@ import { chmod, mkdir, readdir, readFile, readlink, stat, symlink, writeFile } f
 import { join } from 'node:path';
 import { identifier } from '../../apps/desktop/src-tauri/tauri.conf.json';
 import { createModelText, launchWithFile, renameDecision, writeModelFile } from './support/modelFile';
-import { answerSaveDialog, expectWindowTitle, pressKeys, selectMenuItem } from './support/nativeInterface';
+import { answerSaveDialog, expectWindowTitle, pressKeys, selectMenuItem, waitUntil } from './support/nativeInterface';
 import { expect, test } from './support/test';
 
 async function saveInPlace(fileName: string): Promise<void> {
@@ -11,9 +11,14 @@ async function saveInPlace(fileName: string): Promise<void> {
   await expectWindowTitle(`${fileName} – Terrace`);
 }
 
-async function listAppData(homeDirectory: string, directoryName: string): Promise<string[]> {
-  const names = await readdir(join(homeDirectory, '.local/share', identifier, directoryName));
-  return names.filter((name) => !name.startsWith('.'));
+/** Waits until the joined text of the files in a directory of the app's data matches `pattern`. */
+async function expectAppData(homeDirectory: string, directoryName: string, pattern: RegExp): Promise<void> {
+  const directory = join(homeDirectory, '.local/share', identifier, directoryName);
+  await waitUntil(async () => {
+    const names = (await readdir(directory)).filter((name) => !name.startsWith('.'));
+    const texts = await Promise.all(names.map((name) => readFile(join(directory, name), 'utf8')));
+    expect(texts.join('')).toMatch(pattern);
+  });
 }
 
 test('saves the file of its argument in place, and changes only the edited bytes', async ({ app, homeDirectory }) => {
@@ -68,7 +73,7 @@ test('reopens a recent file after a restart', async ({ app, homeDirectory }) => 
   await mkdir(join(homeDirectory, 'R&D'));
   await writeModelFile(join(homeDirectory, 'R&D'), 'loans_[2].dmn');
   await app.launch({ fileName: 'R&D/loans_[2].dmn' });
-  await expect.poll(() => listAppData(homeDirectory, 'settings')).toContain('recentFiles');
+  await expectAppData(homeDirectory, 'settings', /loans_/);
   await app.launch();
 
   await selectMenuItem('File', 'Open recent', 'loans_[2].dmn (R&D)');
@@ -80,14 +85,14 @@ test('restores unsaved changes after a crash', async ({ app, homeDirectory }) =>
   const path = await writeModelFile(homeDirectory);
   await launchWithFile(app);
   await renameDecision(app, 'Score');
-  await expect.poll(() => listAppData(homeDirectory, 'recovery')).toHaveLength(1);
+  await expectAppData(homeDirectory, 'recovery', /name="Score"/);
   await app.launch();
 
   await app.clickControl('Restore');
   await saveInPlace('loans.dmn');
 
   expect(await readFile(path, 'utf8')).toBe(createModelText('Score'));
-  await expect.poll(() => listAppData(homeDirectory, 'recovery')).toEqual([]);
+  await expectAppData(homeDirectory, 'recovery', /^$/);
 });
 
 test('asks before it replaces a file that was changed elsewhere', async ({ app, homeDirectory }) => {

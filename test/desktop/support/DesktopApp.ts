@@ -66,8 +66,10 @@ export class DesktopApp {
     return this.driver.wait(() => this.driver.executeScript<WebElement>(script, selector), 60_000, selector);
   }
 
+  /** Clicks the element itself, because a click at its coordinates could miss while the layout settles. */
   async clickControl(label: string): Promise<void> {
-    await waitUntil(async () => (await this.findElement(`[role][aria-label^="${label}"]`)).click());
+    const selector = `[role][aria-label^="${label}"]:not([aria-disabled="true"])`;
+    await waitUntil(async () => this.driver.executeScript('arguments[0].click()', await this.findElement(selector)));
   }
 
   async expectText(text: string): Promise<void> {

@@ -8,6 +8,7 @@ import sys
 
 import pyatspi
 
+CALL_TIMEOUT_MS = 60_000
 WINDOW_ROLES = (pyatspi.ROLE_APPLICATION, pyatspi.ROLE_FRAME, pyatspi.ROLE_FILLER)
 
 
@@ -66,4 +67,6 @@ def enter_file_name(title, name):
 
 COMMANDS = {"list-menus": list_menus, "select-menu-item": select_menu_item, "enter-file-name": enter_file_name}
 
+# With the default timeout, a busy machine would report a failure for an action that it has performed.
+pyatspi.setTimeout(CALL_TIMEOUT_MS, CALL_TIMEOUT_MS)
 print(json.dumps(COMMANDS[sys.argv[1]](*sys.argv[2:])))
