@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { applyAutoLayout, parseDocumentText } from '@terrace/dmn';
 import { loadAsync } from 'expo-font';
-import { Dimensions } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import { CANVAS_MODEL_XML } from '../../../../test/fixtures/canvasModel';
 import { getOpenModelText, renderComponent } from '../../../../test/support/renderApp';
@@ -122,6 +122,14 @@ describe('renaming in place', () => {
 
     expect(getOpenModelText()).toContain('name="Salary"');
     expect(screen.queryByLabelText('Name on the diagram')).toBeNull();
+  });
+
+  it('uses autoFocus on Android only', () => {
+    renderCanvas();
+
+    performAction('Income', 'rename');
+
+    expect(screen.getByLabelText('Name on the diagram')).toHaveProp('autoFocus', Platform.OS === 'android');
   });
 
   it('keeps the field above the keyboard', () => {

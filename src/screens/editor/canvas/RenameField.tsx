@@ -11,7 +11,7 @@ import { createCenteredBounds, expandBounds, getCenter } from '@terrace/layout';
 import { getLabelBounds } from '@terrace/render';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { BaseTextInput } from '../../../components/BaseTextInput';
 import { IconButton } from '../../../components/IconButton';
@@ -79,6 +79,8 @@ function LabelInput({ shape, element }: { readonly shape: Shape; readonly elemen
           label={t(isAnnotation ? 'canvas.rename.annotation' : 'canvas.rename.name')}
           placeholder={t(isAnnotation ? 'canvas.rename.annotationPlaceholder' : 'canvas.rename.namePlaceholder')}
           value={draft.text}
+          // Android runs the effect's `focus` before the input is attached, which opens no keyboard.
+          autoFocus={Platform.OS === 'android'}
           multiline
           selectTextOnFocus={!isAnnotation}
           blurOnSubmit={!isAnnotation}
