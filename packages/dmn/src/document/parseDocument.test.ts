@@ -62,6 +62,10 @@ describe('a mutated file', () => {
       <rule><inputEntry><text><![CDATA[< 18]]></text></inputEntry><outputEntry><text>&quot;High&quot;</text></outputEntry></rule>
     </decisionTable>
   </decision>
+  <DMNDI xmlns="https://www.omg.org/spec/DMN/20191111/DMNDI/" xmlns:dc="http://www.omg.org/spec/DMN/20180521/DC/"><DMNDiagram>
+    <DMNShape dmnElementRef="i"><dc:Bounds x="10" y="200" width="140" height="60"/></DMNShape>
+    <DMNShape dmnElementRef="d"><dc:Bounds x="10" y="20" width="160" height="80"/></DMNShape>
+  </DMNDiagram></DMNDI>
 </definitions>`.split(/(?=<)|(?<=>)/);
 
   const tokenIndexes = fc.nat(TOKENS.length - 1);
@@ -78,6 +82,13 @@ describe('a mutated file', () => {
     return Buffer.from(SOURCE).fill(byte, offset, offset + 1);
   }
 
+  /** Replaces each match of `pattern` with one of `replacements`, or leaves it. */
+  function replaceMatches(pattern: RegExp, replacements: readonly string[]): fc.Arbitrary<Buffer> {
+    return fc
+      .infiniteStream(fc.constantFrom(undefined, ...replacements))
+      .map((stream) => Buffer.from(TOKENS.join('').replace(pattern, (match) => stream.next().value ?? match)));
+  }
+
   it.each([
     ['truncation', fc.nat(SOURCE.length).map((length) => SOURCE.subarray(0, length))],
     ['swapped tags', fc.tuple(tokenIndexes, tokenIndexes).map(swapTokens)],
@@ -86,6 +97,8 @@ describe('a mutated file', () => {
       tokenIndexes.map((removed) => Buffer.from(TOKENS.filter((_, index) => index !== removed).join(''))),
     ],
     ['a replaced byte', fc.tuple(fc.nat(SOURCE.length - 1), fc.nat(255)).map(replaceByte)],
+    ['bad numbers in bounds', replaceMatches(/(?<=(x|y|width|height)=")\d+/g, ['', 'NaN', '-1', '0', '1e999', '1,5'])],
+    ['a reference to itself or to nothing', replaceMatches(/(?<=href="#|Ref="|id=")[id](?=")/g, ['d', 'i', ''])],
   ])('opens without loss, or gives a DmnParseError, after %s', (_name, mutatedFiles) => {
     fc.assert(
       fc.property(mutatedFiles, (bytes) => {
