@@ -4,6 +4,7 @@ import type { DmnDocument } from '../document/DmnDocument';
 import { ENTRY_NAMES } from '../logic/operations/ruleNodes';
 import { COLUMN_KINDS } from '../logic/tableCells';
 import { getModelIndex } from '../model/modelIndex';
+import { memoizeByRevision } from '../model/revisionCache';
 import type { DmnElement } from '../model/types';
 import { findDuplicateIdPaths } from './idUsage';
 import { describeSubject } from './problemSubject';
@@ -16,6 +17,8 @@ interface ChildPosition {
   readonly index: number;
   readonly indexByName: number;
 }
+
+const STRUCTURE_ATTRIBUTES = ['id', 'href', 'dmnElementRef'];
 
 const positionMaps = new WeakMap<XmlElement, Map<XmlElement, ChildPosition>>();
 
@@ -66,8 +69,7 @@ function findOwner(document: DmnDocument, path: NodePath): DmnElement | undefine
   return key === undefined ? undefined : elementsByKey.get(connectionsByKey.get(key)?.targetKey ?? key);
 }
 
-/** Reports each repeated ID once, at its second use, because references resolve to the first. */
-export function checkDuplicateIds(document: DmnDocument): DuplicateIdProblem[] {
+function listDuplicateIdProblems(document: DmnDocument): DuplicateIdProblem[] {
   return Array.from(findDuplicateIdPaths(document), ([duplicateId, paths]) => {
     const [firstPath = [], secondPath = []] = paths.sort(comparePaths);
     const owner = findOwner(document, secondPath) ?? findOwner(document, firstPath);
@@ -84,3 +86,33 @@ export function checkDuplicateIds(document: DmnDocument): DuplicateIdProblem[] {
       nodeKeys: paths.flatMap((path) => path[path.length - 1]?.key ?? []),
     }));
 }
+
+/** Tests whether two revisions of a node have the same nodes in the same order, with the same IDs and references. */
+function hasSameStructure(previous: XmlElement | undefined, next: XmlElement): boolean {
+  if (previous === next) return true;
+  return (
+    previous?.key === next.key &&
+    previous.children.length === next.children.length &&
+    STRUCTURE_ATTRIBUTES.every((name) => getAttribute(previous, name) === getAttribute(next, name)) &&
+    next.children.every((child, index) => hasSameStructure(previous.children[index], child))
+  );
+}
+
+function hasCurrentNames(document: DmnDocument, problems: readonly DuplicateIdProblem[]): boolean {
+  const { elementsByKey } = getModelIndex(document);
+  return problems.every(
+    ({ elementKey, elementName }) => elementKey === undefined || elementsByKey.get(elementKey)?.name === elementName,
+  );
+}
+
+/**
+ * Reports each repeated ID once, at its second use, because references resolve to the first. A table of copied rules has
+ * thousands, so an edit of text or geometry reuses the problems of the revision before it.
+ */
+export const checkDuplicateIds = memoizeByRevision<readonly DuplicateIdProblem[]>((document, previous) =>
+  previous?.result.length &&
+  hasSameStructure(previous.root, document.root) &&
+  hasCurrentNames(document, previous.result)
+    ? previous.result
+    : listDuplicateIdProblems(document),
+);
