@@ -19,7 +19,7 @@ test('runs a command from the palette and lists it first the next time', async (
 
   await page.keyboard.press('ControlOrMeta+k');
 
-  await expect(page.getByRole('option').first()).toHaveAccessibleName('Select all');
+  await expect(page.getByRole('dialog').getByRole('option').first()).toHaveAccessibleName('Select all');
 });
 
 test("keeps the palette's active row in view", async ({ page }) => {
@@ -28,8 +28,8 @@ test("keeps the palette's active row in view", async ({ page }) => {
 
   await page.keyboard.press('ArrowUp');
 
-  await expect(page.getByRole('option').first()).not.toBeInViewport();
-  await expect(page.getByRole('option', { selected: true })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('dialog').getByRole('option').first()).not.toBeInViewport();
+  await expect(page.getByRole('dialog').getByRole('option', { selected: true })).toBeInViewport({ ratio: 1 });
 });
 
 test('lists the shortcuts and closes on Escape', async ({ page }) => {

@@ -10,7 +10,7 @@ import {
 import { containsPoint, createCenteredBounds, getPolylineMidpoint } from '@terrace/layout';
 import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { useProblems, type ProblemReport } from '../../../../hooks/useProblems';
 import { useDocumentStore } from '../../../../store/documentStore';
@@ -150,7 +150,7 @@ export function AccessibilityLayer({ document, diagram, effects }: Accessibility
 
   return (
     <View
-      role="group"
+      {...LAYER_ROLE_PROPS}
       testID="diagram"
       aria-label={t('canvas.accessibility.diagram')}
       aria-busy={shownProps === null || shownProps !== currentProps}
@@ -160,5 +160,9 @@ export function AccessibilityLayer({ document, diagram, effects }: Accessibility
     </View>
   );
 }
+
+// React Native's types lack the role and attribute of ARIA that the items need around them in a webview.
+const LAYER_ROLE_PROPS: object =
+  Platform.OS === 'web' ? { role: 'listbox', 'aria-multiselectable': true } : { role: 'group' };
 
 const styles = StyleSheet.create({ layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' } });

@@ -1,9 +1,12 @@
 import type { NodeKey } from '@terrace/dmn';
 import type { Bounds } from '@terrace/layout';
 import { memo, type ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import type { CanvasEffects } from '../gestures/types';
 import { performAction, type ActionName } from './performAction';
+
+// ARIA has no selected button, and phones have no option.
+const ITEM_ROLE = Platform.OS === 'web' ? 'option' : 'button';
 
 interface AccessibleItemProps extends Bounds {
   readonly itemKey: NodeKey;
@@ -22,7 +25,7 @@ export const AccessibleItem = memo(function AccessibleItem(props: AccessibleItem
   const activate = (): void => performAction('activate', itemKey, effects);
   return (
     <Pressable
-      role="button"
+      role={ITEM_ROLE}
       testID={testID}
       aria-label={label}
       aria-selected={isSelected}
