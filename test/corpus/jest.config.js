@@ -1,7 +1,9 @@
-const { nodeProject } = require('../setup/jestProjects');
+const { createNativeProject, nodeProject } = require('../setup/jestProjects');
 
 module.exports = {
-  ...nodeProject,
-  testMatch: ['<rootDir>/test/corpus/**/*.test.ts'],
+  projects: [
+    { ...nodeProject, displayName: 'node', testMatch: ['<rootDir>/test/corpus/**/*.test.ts'] },
+    { ...createNativeProject('ios'), testMatch: ['<rootDir>/test/corpus/**/*.test.tsx'] },
+  ],
   testTimeout: 600_000,
 };

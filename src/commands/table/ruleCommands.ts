@@ -1,9 +1,15 @@
 import { deleteRules, duplicateRules, findRuleMismatch, repairRule } from '@terrace/dmn';
 import { i18n } from '../../i18n';
-import { getOpenTable, HEADER_INDEX } from '../../screens/logic/logicStore';
+import { getOpenTable, HEADER_INDEX, useLogicStore } from '../../screens/logic/logicStore';
 import { prepareTyping } from '../../screens/logic/table/editing/cellEditing';
 import { addRuleAt, editTable, moveRuleTo } from '../../screens/logic/table/editTable';
-import { getSelection, revealPosition, selectPosition, selectRange } from '../../screens/logic/table/selection';
+import {
+  clearSelection,
+  getSelection,
+  revealPosition,
+  selectPosition,
+  selectRange,
+} from '../../screens/logic/table/selection';
 import { offerUndo } from '../../store/history';
 import type { Command } from '../command';
 import { defineTableCommand } from './defineTableCommand';
@@ -97,7 +103,11 @@ export const deleteRuleCommand = defineTableCommand({
   isEnabled: hasSelectedRules,
   executeCommand() {
     const rules = getSelectedRules();
-    selectPosition({ ruleIndex: rules.ruleIndex, gridIndex: getSelection()?.active.gridIndex ?? 0 });
+    if (useLogicStore.getState().editsInCell) {
+      selectPosition({ ruleIndex: rules.ruleIndex, gridIndex: getSelection()?.active.gridIndex ?? 0 });
+    } else {
+      clearSelection();
+    }
     editTable('logic.commands.deleteRule', deleteRules, rules);
     offerUndo(i18n.t('logic.messages.deletedRules', { count: rules.ruleCount }));
   },

@@ -1,25 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
 import { LENDING_MODEL_XML } from '../../../../test/fixtures/editorModels';
 import { listSelectedNames, selectElements, setWindowSize } from '../../../../test/support/editorState';
+import { mockBackAction } from '../../../../test/support/mockBackAction';
 import { renderAppWithModel } from '../../../../test/support/renderApp';
 
 // FlashList updates itself from timers, which would run outside act.
 jest.useFakeTimers();
 
 afterEach(() => jest.restoreAllMocks());
-
-/** Stands in for Android's back action, which asks the latest handler first. Returns the function that triggers it. */
-function mockBackAction(): () => Promise<void> {
-  const handlers = new Set<Parameters<typeof BackHandler.addEventListener>[1]>();
-  jest.replaceProperty(Platform, 'OS', 'android');
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, handler) => {
-    handlers.add(handler);
-    return { remove: () => handlers.delete(handler) };
-  });
-  const event = { type: 'hardwareBackPress', timeStamp: 0 };
-  return () => act(async () => void [...handlers].reverse().some((handler) => handler(event)));
-}
 
 async function typeIntoPropertiesSheet(): Promise<void> {
   setWindowSize(390, 844);

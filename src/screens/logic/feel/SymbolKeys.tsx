@@ -10,7 +10,7 @@ import { KeyButton, KeyRow } from './KeyRow';
 /** In a pair, `|` marks where the caret goes. */
 const SYMBOLS: Record<FeelDialect, readonly string[]> = {
   unaryTests: ['-', '"|"', '<', '>', '=', '[', '..', ']', ')', ',', '(', 'not(|)', 'true', 'false', 'null'],
-  expression: ['"|"', '(|)', '+', '-', '*', '/', '=', '<', '>', '.', ',', '[|]', '{|}', ':', 'true', 'false', 'null'],
+  expression: ['-', '"|"', '(|)', '+', '*', '/', '=', '<', '>', '.', ',', '[|]', '{|}', ':', 'true', 'false', 'null'],
 };
 
 interface SymbolKeysProps {

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createLargeTableModel, createTableModel } from '../../../../test/fixtures/tableModels';
 import { pressLabel, readOpenCells, renderLogicScreen, typeInto } from '../../../../test/support/logicScreen';
+import { mockBackAction } from '../../../../test/support/mockBackAction';
 import { getOpenModelText } from '../../../../test/support/renderApp';
 import * as tableLabels from './tableLabels';
 
@@ -72,6 +73,27 @@ describe('editing by touch', () => {
       ['65', '"B"', '"High"', ''],
       ['-', '-', '', ''],
     ]);
+  });
+
+  it("commits the text and stays in the table on Android's back action", async () => {
+    const pressBack = mockBackAction();
+    await renderLogicScreen(createTableModel());
+    await pressLabel('Rule 1, Age: 18');
+    typeInto('Rule 1 · Age', '19');
+
+    await pressBack();
+
+    expect(screen.getByLabelText('Rule 1, Age: 19')).toBeOnTheScreen();
+    expect(screen.queryByTestId('selection-frame')).toBeNull();
+  });
+
+  it('edits a rule that is added from a menu, once the menu has closed', async () => {
+    await renderLogicScreen(createTableModel());
+
+    await pressLabel('Rule 1');
+    await pressLabel('Add rule below');
+
+    expect(screen.getByLabelText('Rule 2 · Age')).toBeOnTheScreen();
   });
 
   it('offers no edit in a read-only document', async () => {

@@ -1,29 +1,23 @@
 import type { DecisionTable } from '@terrace/dmn';
-import { useEffect, type ReactNode } from 'react';
+import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { addRuleCommand } from '../../../commands/table/ruleCommands';
 import { AppText } from '../../../components/AppText';
 import { CommandButton } from '../../../components/CommandButton';
-import { useBackHandler } from '../../../hooks/useBackHandler';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
-import { useRouteStore } from '../../../navigation/navigation';
-import { useOverlayStore } from '../../../store/overlayStore';
+import { subscribeToStores } from '../../../store/createStore';
 import { SPACING } from '../../../theme';
-import { useLogicStore } from '../logicStore';
-import { useLogicKeys } from '../useLogicKeys';
-import { stopEditing } from './editing/cellEditing';
+import { isEditingCell } from './editing/cellEditing';
 import { CellInputBar } from './editing/CellInputBar';
-import { handleGridKey } from './editing/gridKeys';
+import { TableInputHandlers } from './editing/TableInputHandlers';
 import { useEditsInCell } from './editing/useEditsInCell';
 import { TableGrid } from './grid/TableGrid';
 import { MismatchBanner } from './MismatchBanner';
-import { clearSelection, resolveSelection, selectRange, useSelection } from './selection';
+import { useSelection } from './selection';
 import { TableSheets } from './sheets/TableSheets';
 import { TableToolbar, TOOLBAR_CLEARANCE_PT } from './TableToolbar';
-
-const FIRST_CELL = { ruleIndex: 0, gridIndex: 0 };
 
 interface TableEditorProps {
   readonly table: DecisionTable;
@@ -54,41 +48,11 @@ export function TableEditor({ table, isCompact }: TableEditorProps): ReactNode {
   const editsInCell = useEditsInCell();
   const isWide = useIsWideLayout();
   const { bottom } = useSafeAreaInsets();
-  const isEditingCell = useLogicStore(
-    ({ isEditing, selection }) =>
-      isEditing && selection !== null && resolveSelection(table, selection).cell !== undefined,
-  );
-  const showsInputBar = isEditingCell && !editsInCell;
-  const hasSelection = useLogicStore((state) => state.selection !== null);
-  const isInFront = useRouteStore((state) => state.routeName === 'Logic');
-
-  useBackHandler(hasSelection && isInFront && !editsInCell, clearSelection);
-  useLogicKeys((keyPress) => !isEditingCell && handleGridKey(keyPress));
-
-  useEffect(() => useLogicStore.setState({ editsInCell }), [editsInCell]);
-
-  // With a keyboard there is always an active cell, which typing goes to.
-  const needsSelection = editsInCell && !hasSelection;
-  useEffect(() => {
-    if (needsSelection && useLogicStore.getState().selection === null) {
-      selectRange(FIRST_CELL, FIRST_CELL);
-    }
-  }, [needsSelection]);
-
-  useEffect(() => {
-    const unsubscribeFromRoute = useRouteStore.subscribe(({ routeName }) => routeName !== 'Logic' && stopEditing());
-    const unsubscribeFromOverlays = useOverlayStore.subscribe(
-      (state, previousState) => state.modalCount > previousState.modalCount && stopEditing(),
-    );
-    return () => {
-      unsubscribeFromRoute();
-      unsubscribeFromOverlays();
-    };
-  }, []);
-
+  const showsInputBar = useSyncExternalStore(subscribeToStores, () => !editsInCell && isEditingCell());
   const clearance = showsInputBar ? 0 : bottom + TOOLBAR_CLEARANCE_PT;
   return (
     <View style={styles.editor}>
+      <TableInputHandlers editsInCell={editsInCell} />
       {!isCompact && <MismatchBanner table={table} />}
       <View
         style={[styles.editor, isWide && table.isEditable && { marginBottom: Math.max(0, clearance - SPACING.lg) }]}

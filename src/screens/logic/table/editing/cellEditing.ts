@@ -28,6 +28,10 @@ export function prepareTyping(position: GridPosition): void {
   }
 }
 
+export function isEditingCell(): boolean {
+  return useLogicStore.getState().isEditing && getSelection()?.cell !== undefined;
+}
+
 export function stopEditing(): void {
   commitPendingInput();
   useLogicStore.setState({ isEditing: false });
