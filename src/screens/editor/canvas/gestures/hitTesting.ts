@@ -12,7 +12,8 @@ import {
 } from '@terrace/layout';
 import { getLabelBounds } from '@terrace/render';
 import { TOUCH_TARGET_PT } from '../../../../theme';
-import { CONNECT_HANDLE_RADIUS_PT, POINT_HANDLE_RADIUS_PT, type Handle } from '../handles/listHandles';
+import { POINT_HANDLE_RADIUS_PT, type Handle } from '../handles/listHandles';
+import { CONNECT_HANDLE_RADIUS_PT } from '../handles/positionConnectHandle';
 import type { PointerSample } from './types';
 
 /** How far from a line or a handle a press still reaches it, on screen. */

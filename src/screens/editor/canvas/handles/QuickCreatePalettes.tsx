@@ -1,5 +1,5 @@
 import { listQuickCreateOptions, type DmnDocument, type QuickCreateOption, type Shape } from '@terrace/dmn';
-import { getItem, type Bounds } from '@terrace/layout';
+import { getItem, type Bounds, type Point } from '@terrace/layout';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -59,19 +59,26 @@ function Palette({
 interface QuickCreatePalettesProps {
   readonly document: DmnDocument;
   readonly shape: Shape;
-  /** The shape and the uncovered part of the canvas, in view coordinates. */
+  /** The shape, its connect handle and the uncovered part of the canvas, in view coordinates. */
   readonly shapeBounds: Bounds;
+  readonly connectCenter: Point;
   readonly freeArea: Bounds;
 }
 
 /** One button for each kind of element that the shape can require, on its left, or be required by, on its right. */
-export function QuickCreatePalettes({ document, shape, shapeBounds, freeArea }: QuickCreatePalettesProps): ReactNode {
+export function QuickCreatePalettes({
+  document,
+  shape,
+  shapeBounds,
+  connectCenter,
+  freeArea,
+}: QuickCreatePalettesProps): ReactNode {
   const allOptions = listQuickCreateOptions(document, shape.elementKey);
   const palettes = (['left', 'right'] as const)
     .map((side) => ({ side, options: allOptions.filter((option) => option.side === side) }))
     .filter(({ options }) => options.length > 0);
   const requests = palettes.map(({ side, options }) => ({ side, buttonCount: options.length }));
-  const positions = positionPalettes(shapeBounds, freeArea, requests);
+  const positions = positionPalettes(shapeBounds, connectCenter, freeArea, requests);
 
   return palettes.map(({ side, options }, index) => (
     <Palette key={side} bounds={getItem(positions, index)}>

@@ -9,7 +9,8 @@ import type { OpenDiagram } from '../openDiagram';
 import { usePreviewStore } from '../previewStore';
 import { toViewBounds, toViewPoint } from '../viewport/viewport';
 import { getFreeArea, useViewportStore } from '../viewport/viewportStore';
-import { CONNECT_HANDLE_RADIUS_PT, listHandles, POINT_HANDLE_RADIUS_PT, type Handle } from './listHandles';
+import { listHandles, POINT_HANDLE_RADIUS_PT, type Handle } from './listHandles';
+import { CONNECT_HANDLE_RADIUS_PT } from './positionConnectHandle';
 import { QuickCreatePalettes } from './QuickCreatePalettes';
 
 /** Only a picture: the canvas finds the handle under a pointer by geometry. */
@@ -31,18 +32,19 @@ function HandleSet(openDiagram: OpenDiagram): ReactNode {
   const { viewport } = viewportState;
   const freeArea = getFreeArea(viewportState);
   const handles = listHandles(openDiagram, viewport.zoom);
-  const shape = handles.find((handle) => handle.type === 'connect')?.shape;
-  const shapeBounds = shape && toViewBounds(viewport, shape.bounds);
+  const connectHandle = handles.find((handle) => handle.type === 'connect');
+  const shapeBounds = connectHandle && toViewBounds(viewport, connectHandle.shape.bounds);
 
   return (
     <>
       {handles.map(({ type, point }, index) => (
         <HandleView key={index} type={type} center={toViewPoint(viewport, point)} />
       ))}
-      {shape && shapeBounds && intersectsBounds(freeArea, shapeBounds) && (
+      {connectHandle && shapeBounds && intersectsBounds(freeArea, shapeBounds) && (
         <QuickCreatePalettes
           document={openDiagram.document}
-          shape={shape}
+          shape={connectHandle.shape}
+          connectCenter={toViewPoint(viewport, connectHandle.point)}
           shapeBounds={shapeBounds}
           freeArea={freeArea}
         />

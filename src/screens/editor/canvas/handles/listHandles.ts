@@ -1,13 +1,11 @@
-import type { Edge, Shape } from '@terrace/dmn';
+import type { Diagram, Edge, Shape } from '@terrace/dmn';
 import { expandBounds, getDistance, interpolatePoints, listSegments, type Bounds, type Point } from '@terrace/layout';
 import type { OpenDiagram } from '../openDiagram';
+import { positionConnectHandle } from './positionConnectHandle';
 
 /** The gap between a shape and its selection outline, on screen. */
 export const SELECTION_GAP_PT = 4;
 export const POINT_HANDLE_RADIUS_PT = 7;
-export const CONNECT_HANDLE_RADIUS_PT = 16;
-/** From the bottom of a shape to the center of its connect handle, on screen. */
-export const CONNECT_HANDLE_OFFSET_PT = 32;
 /** On a shape that is smaller than this on screen, the corner handles would leave nothing to drag it by. */
 const MINIMUM_RESIZABLE_WIDTH_PT = 48;
 const MINIMUM_BENDABLE_LENGTH_PT = 40;
@@ -41,12 +39,10 @@ export function getCornerPoint({ x, y, width, height }: Bounds, corner: Corner):
   return { x: x + corner.x * width, y: y + corner.y * height };
 }
 
-function listShapeHandles(shape: Shape, zoom: number): Handle[] {
-  const { x, y, width, height } = shape.bounds;
+function listShapeHandles(diagram: Diagram, shape: Shape, zoom: number): Handle[] {
+  const { x, width } = shape.bounds;
   const centerX = x + width / 2;
-  const handles: Handle[] = [
-    { type: 'connect', shape, point: { x: centerX, y: y + height + CONNECT_HANDLE_OFFSET_PT / zoom } },
-  ];
+  const handles: Handle[] = [{ type: 'connect', shape, point: positionConnectHandle(diagram.shapes, shape, zoom) }];
   if (width * zoom < MINIMUM_RESIZABLE_WIDTH_PT) return handles;
 
   const outline = expandBounds(shape.bounds, SELECTION_GAP_PT / zoom);
@@ -74,7 +70,7 @@ export function listHandles({ document, diagram, selection }: OpenDiagram, zoom:
   const [key] = selection;
   if (key === undefined || selection.length > 1 || document.isReadOnly) return [];
   const shape = diagram.shapesByKey.get(key);
-  if (shape) return listShapeHandles(shape, zoom);
+  if (shape) return listShapeHandles(diagram, shape, zoom);
   const edge = diagram.edgesByKey.get(key);
   return edge ? listEdgeHandles(edge, zoom) : [];
 }

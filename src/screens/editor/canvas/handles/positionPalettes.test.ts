@@ -1,4 +1,4 @@
-import { containsBounds, getItem, intersectsBounds } from '@terrace/layout';
+import { containsBounds, getItem, intersectsBounds, type Bounds } from '@terrace/layout';
 import fc from 'fast-check';
 import { positionPalettes } from './positionPalettes';
 
@@ -8,21 +8,26 @@ const REQUESTS = [
   { side: 'right', buttonCount: 3 },
 ] as const;
 
+function positionOnPhone(shape: Bounds, requests: readonly (typeof REQUESTS)[number][]): Bounds[] {
+  const connectCenter = { x: shape.x + shape.width / 2, y: shape.y + shape.height + 32 };
+  return positionPalettes(shape, connectCenter, SMALL_PHONE_AREA, requests);
+}
+
 it('stands the palettes on both sides of a centered decision', () => {
-  expect(positionPalettes({ x: 100, y: 300, width: 160, height: 80 }, SMALL_PHONE_AREA, REQUESTS)).toEqual([
+  expect(positionOnPhone({ x: 100, y: 300, width: 160, height: 80 }, REQUESTS)).toEqual([
     { x: 30, y: 228, width: 48, height: 224 },
     { x: 282, y: 272, width: 48, height: 136 },
   ]);
 });
 
 it('lays a palette above the shape where its side has no space', () => {
-  const [left] = positionPalettes({ x: 10, y: 300, width: 160, height: 80 }, SMALL_PHONE_AREA, [REQUESTS[0]]);
+  const [left] = positionOnPhone({ x: 10, y: 300, width: 160, height: 80 }, [REQUESTS[0]]);
 
   expect(left).toEqual({ x: 4, y: 230, width: 224, height: 48 });
 });
 
 it('docks the palettes at the bottom for a tiny shape, one above the other where they must', () => {
-  expect(positionPalettes({ x: 160, y: 300, width: 40, height: 20 }, SMALL_PHONE_AREA, REQUESTS)).toEqual([
+  expect(positionOnPhone({ x: 160, y: 300, width: 40, height: 20 }, REQUESTS)).toEqual([
     { x: 4, y: 544, width: 224, height: 48 },
     { x: 220, y: 492, width: 136, height: 48 },
   ]);
@@ -37,7 +42,7 @@ it('keeps both palettes on a small phone, apart and off the shape, wherever the 
   });
   fc.assert(
     fc.property(shapes, (shape) => {
-      const palettes = positionPalettes(shape, SMALL_PHONE_AREA, REQUESTS);
+      const palettes = positionOnPhone(shape, REQUESTS);
 
       expect(palettes.every((palette) => containsBounds(SMALL_PHONE_AREA, palette))).toBe(true);
       expect(palettes.some((palette) => intersectsBounds(shape, palette))).toBe(false);

@@ -6,10 +6,11 @@ import {
   getItem,
   intersectsBounds,
   type Bounds,
+  type Point,
 } from '@terrace/layout';
 import { TOUCH_TARGET_PT } from '../../../../theme';
 import { clampBounds, clipBounds } from '../viewport/viewport';
-import { CONNECT_HANDLE_OFFSET_PT } from './listHandles';
+import { CONNECT_HANDLE_OFFSET_PT } from './positionConnectHandle';
 
 /** The border and padding of a palette around its buttons. */
 export const PALETTE_INSET_PT = 2;
@@ -64,9 +65,13 @@ function listCandidates(shape: Bounds, area: Bounds, { side, buttonCount }: Pale
  * Returns the bounds of each palette of quick-create buttons, in the view coordinates of `shape` and `freeArea`.
  * A palette stays inside `freeArea`, and clear of the shape, its handles and the other palette wherever it can.
  */
-export function positionPalettes(shape: Bounds, freeArea: Bounds, requests: readonly PaletteRequest[]): Bounds[] {
+export function positionPalettes(
+  shape: Bounds,
+  connectCenter: Point,
+  freeArea: Bounds,
+  requests: readonly PaletteRequest[],
+): Bounds[] {
   const area = expandBounds(freeArea, -BORDER_GAP_PT);
-  const connectCenter = { x: getCenter(shape).x, y: shape.y + shape.height + CONNECT_HANDLE_OFFSET_PT };
   const connectHandle = createCenteredBounds(connectCenter, {
     width: TOUCH_TARGET_PT - 4,
     height: TOUCH_TARGET_PT - 4,
