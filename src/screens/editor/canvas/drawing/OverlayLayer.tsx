@@ -9,8 +9,9 @@ import { getGeometryBounds } from '../openDiagram';
 import { usePreviewStore, type Preview } from '../previewStore';
 import { clipBounds, toDiagramBounds, toViewBounds } from '../viewport/viewport';
 import { cullGeometry } from './cullGeometry';
-import { GeometryView } from './GeometryView';
+import { GeometryView, showsDetail } from './GeometryView';
 import { EdgeHighlights, Guides, Highlight, Outlines, RefusalMark } from './marks';
+import { ProblemMarkers } from './ProblemMarkers';
 import type { LayerProps } from './SceneLayer';
 import { SvgLayer } from './SvgLayer';
 
@@ -79,6 +80,8 @@ export const OverlayLayer = memo(function OverlayLayer({
       <Outlines shapes={selected.shapes} zoom={zoom} emphasis="selection" />
       <ScenePaths paths={hovered.edges.flatMap((edge) => createEdgeItem(edge).getPaths())} color="selection" />
       <EdgeHighlights edges={selected.edges} zoom={zoom} />
+      {/* Drawn again here, because the selection outline would cross the markers of the scene. */}
+      {showsDetail(zoom, selected.shapes.length) && <ProblemMarkers geometry={selected} zoom={zoom} />}
       {acceptingShape && <Outlines shapes={[acceptingShape]} zoom={zoom} emphasis="target" />}
       {rubberBand && (
         <ScenePaths
