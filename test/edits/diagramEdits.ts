@@ -103,6 +103,18 @@ export const DIAGRAM_EDITS: RandomEdits = {
     const waypoints = [...edge.waypoints.slice(0, 1), ...bends, ...edge.waypoints.slice(-1)];
     return dmn.setWaypoints(document, { diagramIndex, edgeKey: edge.key, waypoints });
   }),
+  groupShapes: onDiagram(({ document, random, diagramIndex, shapeKeys }) => {
+    if (shapeKeys.length === 0 || !dmn.isElementKindSupported(document, 'group')) return undefined;
+    return dmn.groupShapes(document, { diagramIndex, shapeKeys, name: random.pickText() }).document;
+  }),
+  createDecisionService: onDiagram(({ document, random, diagramIndex, shapeKeys }) => {
+    const hasCandidates = dmn.listServiceCandidates(document, { diagramIndex, shapeKeys }).length > 0;
+    if (!hasCandidates || !dmn.isElementKindSupported(document, 'decisionService')) return undefined;
+    return dmn.createDecisionService(document, { diagramIndex, shapeKeys, name: random.pickText() }).document;
+  }),
+  fitShapeToName: onDiagram(
+    ({ document, diagramIndex, shape }) => shape && dmn.fitShapeToName(document, { diagramIndex, shapeKey: shape.key }),
+  ),
   alignShapes: onDiagram(({ document, random, diagramIndex, shapeKeys }) => {
     const alignment = random.pickOption(['left', 'center', 'right', 'top', 'middle', 'bottom']);
     return dmn.alignShapes(document, { diagramIndex, shapeKeys, alignment });

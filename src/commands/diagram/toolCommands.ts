@@ -44,6 +44,12 @@ export function findMissingVersion(kind: ElementKind): DmnVersion | undefined {
   return document && feature && !isElementKindSupported(document, kind) ? getFirstVersion(feature) : undefined;
 }
 
+export function describeMissingVersion(kind: ElementKind): string | undefined {
+  const firstVersion = findMissingVersion(kind);
+  const version = useDocumentStore.getState().document?.version;
+  return firstVersion && i18n.t('editor.commands.needsVersion', { firstVersion, version });
+}
+
 function chooseTool(tool: Tool): void {
   closeSheet();
   setTool(tool);
@@ -62,11 +68,7 @@ function createElementTool(elementKind: ElementKind): Command {
       const { tool } = useCanvasStore.getState();
       return tool.type === 'add' && tool.elementKind === elementKind;
     },
-    getDisabledReason() {
-      const firstVersion = findMissingVersion(elementKind);
-      const version = useDocumentStore.getState().document?.version;
-      return firstVersion && i18n.t('editor.commands.needsVersion', { firstVersion, version });
-    },
+    getDisabledReason: () => describeMissingVersion(elementKind),
     executeCommand: () => chooseTool({ type: 'add', elementKind }),
   });
 }

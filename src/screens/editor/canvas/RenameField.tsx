@@ -1,7 +1,6 @@
 import {
   findElement,
   isContainerShape,
-  renameElement,
   type Diagram,
   type DmnDocument,
   type DmnElement,
@@ -17,9 +16,9 @@ import { BaseTextInput } from '../../../components/BaseTextInput';
 import { IconButton } from '../../../components/IconButton';
 import { useDraftText } from '../../../hooks/useDraftText';
 import { useKeyPresses } from '../../../hooks/useKeyPresses';
-import { applyEdit } from '../../../store/history';
 import { createThemedStyles, RADIUS, SPACING, TEXT_STYLES, TOUCH_TARGET_PT } from '../../../theme';
 import { finishRenaming, useCanvasStore } from './canvasStore';
+import { renameShape } from './elementActions';
 import { clampBounds, toViewBounds } from './viewport/viewport';
 import { getFreeArea, revealKeys, useViewportStore } from './viewport/viewportStore';
 
@@ -36,10 +35,7 @@ function LabelInput({ shape, element }: { readonly shape: Shape; readonly elemen
   const viewportState = useViewportStore();
   const [height, setHeight] = useState(TOUCH_TARGET_PT);
   const isAnnotation = shape.kind === 'textAnnotation';
-  const draft = useDraftText(element.name, (text) => {
-    const name = isAnnotation ? text : text.trim();
-    applyEdit('canvas.edits.rename', (document) => renameElement(document, { elementKey: element.key, name }));
-  });
+  const draft = useDraftText(element.name, (text) => renameShape(shape.key, element, text));
   const finish = (): void => finishRenaming(shape.key);
 
   useEffect(() => {

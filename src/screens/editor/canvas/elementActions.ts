@@ -1,9 +1,13 @@
 import {
   addElement,
   createUniqueName,
+  fitShapeToName,
+  isContainerShape,
   moveShapes,
   quickCreateElement,
+  renameElement,
   type DmnDocument,
+  type DmnElement,
   type ElementKind,
   type NodeKey,
   type QuickCreateOption,
@@ -22,7 +26,7 @@ type AddOperation = (
 ) => { document: DmnDocument; elementKey: NodeKey };
 
 /** Runs `addToDocument` as one undo step, then selects the new element and starts naming it. */
-function addAndRename(kind: ElementKind, addToDocument: AddOperation, originKey?: NodeKey): void {
+export function addAndRename(kind: ElementKind, addToDocument: AddOperation, originKey?: NodeKey): void {
   const { diagramIndex } = useDocumentStore.getState();
   const result = applyEditWithResult('canvas.edits.add', (document) => {
     const name = kind === 'textAnnotation' ? '' : createUniqueName(document, i18n.t(`canvas.newNames.${kind}`));
@@ -30,8 +34,10 @@ function addAndRename(kind: ElementKind, addToDocument: AddOperation, originKey?
     return { ...addition, selection: [addition.elementKey] };
   });
   if (result === null) return;
-  if (originKey === undefined) revealNewShape(result.elementKey);
-  else revealBesideOrigin(result.elementKey, originKey);
+  if (originKey !== undefined) revealBesideOrigin(result.elementKey, originKey);
+  // A container keeps the zoom, so that the elements to drag into it stay in view.
+  else if (isContainerShape({ kind, isCollapsed: false })) revealKeys([result.elementKey]);
+  else revealNewShape(result.elementKey);
   startRenaming(result.elementKey);
 }
 
@@ -48,6 +54,20 @@ export function quickCreate(shapeKey: NodeKey, option: QuickCreateOption): void 
     (document, parameters) => quickCreateElement(document, { ...parameters, shapeKey, option }),
     shapeKey,
   );
+}
+
+/** Sets the label of a shape. A note that gets its first text grows to show it; any other shape keeps its size. */
+export function renameShape(shapeKey: NodeKey, element: DmnElement, text: string): void {
+  const { diagramIndex } = useDocumentStore.getState();
+  const isAnnotation = element.kind === 'textAnnotation';
+  applyEdit('canvas.edits.rename', (document) => {
+    const renamedDocument = renameElement(document, {
+      elementKey: element.key,
+      name: isAnnotation ? text : text.trim(),
+    });
+    const isFirstText = isAnnotation && element.name === '';
+    return isFirstText ? fitShapeToName(renamedDocument, { diagramIndex, shapeKey }) : renamedDocument;
+  });
 }
 
 /** Moves the selected shapes by `delta`, in diagram points, and keeps them in view. */

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
+import { CONTAINER_COMMANDS } from '../../../commands/diagram/containerCommands';
 import { deleteCommand, duplicateCommand } from '../../../commands/diagram/editCommands';
 import { AppText } from '../../../components/AppText';
 import { ConnectionGlyph } from '../../../components/scene/ConnectionGlyph';
@@ -62,6 +63,7 @@ export function SelectionProperties(): ReactNode {
         />
       </View>
       {!isReadOnly && <AlignmentTiles />}
+      <PanelActions commands={CONTAINER_COMMANDS} />
       <PanelActions commands={[duplicateCommand, deleteCommand]} />
     </>
   );

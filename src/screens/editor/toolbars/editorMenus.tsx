@@ -11,6 +11,7 @@ import {
 } from '../../../commands/diagram/arrangeCommands';
 import { copyCommand, cutCommand, pasteClipboard, pasteCommand } from '../../../commands/diagram/clipboardCommands';
 import { connectToCommand, quickCreateCommand } from '../../../commands/diagram/connectCommands';
+import { CONTAINER_COMMANDS } from '../../../commands/diagram/containerCommands';
 import {
   addToDiagramCommand,
   deleteCommand,
@@ -74,7 +75,7 @@ export function createActionsMenu(services: Services, center?: Point): MenuReque
     [openLogicCommand, renameCommand, SHOW_PROPERTIES_ACTION, addToDiagramCommand],
     [connectToCommand, quickCreateCommand, ...SERVICE_COMMANDS, straightenCommand],
     [cutCommand, copyCommand, duplicateCommand],
-    [...(selection.shapes.length > 1 ? [arrangeCommand] : []), selectSeveralCommand],
+    [...(selection.shapes.length > 1 ? [arrangeCommand] : []), ...CONTAINER_COMMANDS, selectSeveralCommand],
     [removeFromDiagramCommand, deleteCommand],
   ];
   return createContextualMenu(title, sections, services);
