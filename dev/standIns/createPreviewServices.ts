@@ -1,9 +1,9 @@
 import { createStoredAppLanguage, type ExportService, type PrintParameters, type Services } from '@terrace/services';
-import { createWebviewClipboard } from '@terrace/services/webview/clipboard';
 import { createWebviewKeyboard } from '@terrace/services/webview/keyboard';
 import { createWebviewMouse } from '@terrace/services/webview/mouse';
 import { printHtml } from '@terrace/services/webview/print';
 import { rasterizeView } from '@terrace/services/webview/rasterize';
+import { createPreviewClipboard } from './clipboard';
 import { downloadFile } from './download';
 import { createPreviewFiles } from './files';
 import { createPreviewKeyValues, createPreviewPrivateFiles } from './storage';
@@ -31,7 +31,7 @@ export function createPreviewServices(): Services {
     keyValues,
     files: createPreviewFiles(keyValues),
     privateFiles: createPreviewPrivateFiles(),
-    clipboard: createWebviewClipboard(),
+    clipboard: createPreviewClipboard(),
     language: { ...createStoredAppLanguage(keyValues), getSystemLanguages: async () => navigator.languages },
     export: createPreviewExport(),
     keyboard: createWebviewKeyboard(),

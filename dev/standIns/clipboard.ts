@@ -1,6 +1,6 @@
-import type { ClipboardService } from '../clipboard';
+import type { ClipboardService } from '@terrace/services';
 
-export function createWebviewClipboard(): ClipboardService {
+export function createPreviewClipboard(): ClipboardService {
   return {
     readText: () => navigator.clipboard.readText(),
     writeText: (text) => navigator.clipboard.writeText(text),
