@@ -93,7 +93,7 @@ describe('editing by touch', () => {
     await pressLabel('Rule 1');
     await pressLabel('Add rule below');
 
-    expect(screen.getByLabelText('Rule 2 · Age')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Rule 2 · Age')).toHaveProp('autoFocus', true);
   });
 
   it('offers no edit in a read-only document', async () => {

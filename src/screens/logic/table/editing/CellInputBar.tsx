@@ -90,6 +90,8 @@ export function CellInputBar({ selection, isCompact }: CellInputBarProps): React
             dialect={draft.dialect}
             placeholder={draft.placeholder}
             readOnly={!isEditable}
+            // Android ignores a focus command in the frame that mounts the input.
+            autoFocus={isEditable}
             submitBehavior="submit"
             enterKeyHint="next"
             textStyle={[draft.dialect ? TEXT_STYLES.code : TEXT_STYLES.body, styles.text]}
