@@ -38,6 +38,7 @@ export function createPrintLabels(document: DmnDocument, title: string): PrintLa
     outputs: t('export.document.outputs'),
     annotations: t('export.document.annotations'),
     description: t('export.document.description'),
+    extraColumn: t('logic.grid.extraColumn'),
     signOffTitle: t('export.document.signOff'),
     signOffFields: [t('export.document.reviewer'), t('export.document.date'), t('export.document.signature')],
     formatDiagramTitle: (name, diagramIndex) =>

@@ -18,11 +18,18 @@ export function getEntries(rule: Rule, kind: ColumnKind): readonly RuleEntry[] {
   return kind === 'output' ? rule.outputEntries : rule.annotationEntries;
 }
 
-/** Lists the columns in display order: inputs, outputs, annotations, description. */
-export function listColumns(table: DecisionTable): ColumnAddress[] {
-  const columns = COLUMN_KINDS.flatMap((kind) =>
-    Array.from({ length: getColumnCount(table, kind) }, (_, columnIndex): ColumnAddress => ({ kind, columnIndex })),
-  );
+/**
+ * Lists the columns in display order: inputs, outputs, annotations, description.
+ * An entry of `coveredRules` that has no column in the table gets one in the list.
+ */
+export function listColumns(table: DecisionTable, coveredRules: readonly Rule[] = []): ColumnAddress[] {
+  const columns = COLUMN_KINDS.flatMap((kind) => {
+    const length = coveredRules.reduce(
+      (count, rule) => Math.max(count, getEntries(rule, kind).length),
+      getColumnCount(table, kind),
+    );
+    return Array.from({ length }, (_, columnIndex): ColumnAddress => ({ kind, columnIndex }));
+  });
   return table.hasDescriptionColumn ? [...columns, { kind: 'description', columnIndex: 0 }] : columns;
 }
 

@@ -1,4 +1,10 @@
-import { getCellText, getColumnTitle, type ColumnAddress, type LocatedDecisionTable } from '@terrace/dmn';
+import {
+  getCellText,
+  getColumnCount,
+  getColumnTitle,
+  type ColumnAddress,
+  type LocatedDecisionTable,
+} from '@terrace/dmn';
 import { measureText, type FontRole } from '../text/measureText';
 import type { PrintLabels } from './types';
 
@@ -19,6 +25,7 @@ export interface PrintColumn {
 
 function getTitle(table: LocatedDecisionTable, address: ColumnAddress, labels: PrintLabels): string {
   if (address.kind === 'description') return labels.description;
+  if (address.columnIndex >= getColumnCount(table, address.kind)) return labels.extraColumn;
   // A single output often has no name, and then stands for the result as a whole.
   const resultName = address.kind === 'output' ? (table.entryNames.at(-1) ?? table.elementName) : '';
   return getColumnTitle(table, address) || resultName;

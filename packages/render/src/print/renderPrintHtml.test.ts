@@ -55,6 +55,13 @@ describe('renderPrintHtml', () => {
     ]);
   });
 
+  it('prints the entry of a rule that has no column', () => {
+    const html = printModel(createTableModelXml(['Age'], [['1', '2', '3']]));
+
+    expect(listTexts(html, '<th class="\\w+"><div>')).toEqual(['Age', 'No column', 'Result']);
+    expect(listTexts(html, '<td>')).toEqual(['1', '2', '3']);
+  });
+
   it('prints an empty model on one page', () => {
     const html = printModel(createModelXml(''));
 

@@ -31,7 +31,7 @@ function formatRules(rows: readonly PrintRow[], total: number, labels: PrintLabe
  */
 export function* createTableBlocks(table: LocatedDecisionTable, labels: PrintLabels): ProgressTask<PrintBlock[]> {
   const columns: PrintColumn[] = [];
-  for (const address of listColumns(table)) {
+  for (const address of listColumns(table, table.rules)) {
     columns.push(createPrintColumn(table, address, labels));
     yield 0;
   }

@@ -21,6 +21,8 @@ export interface PrintLabels {
   readonly outputs: string;
   readonly annotations: string;
   readonly description: string;
+  /** The title above the entries of a mismatched rule that have no column. */
+  readonly extraColumn: string;
   readonly signOffTitle: string;
   readonly signOffFields: readonly string[];
   formatDiagramTitle(name: string, diagramIndex: number): string;
