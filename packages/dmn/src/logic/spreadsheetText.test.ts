@@ -24,6 +24,7 @@ it.each([
   ],
   ['an unterminated quote', '"a\t1', [['"a', '1']]],
   ['an apostrophe that guards no formula', "'a'", [["'a'"]]],
+  ['booleans in capitals', 'TRUE\tFALSE\t"TRUE"', [['true', 'false', '"TRUE"']]],
   ['empty text', '', []],
 ])('reads %s', (_name, text, expectedRows) => {
   expect(parseSpreadsheetText(text)).toEqual(expectedRows);
@@ -47,7 +48,7 @@ it('leaves a dash and negative numbers unguarded', () => {
 });
 
 it('reads back every range that it writes', () => {
-  const cells = fc.string({ unit: fc.constantFrom(...'""\'=-@\t\n ,a1'), maxLength: 6 });
+  const cells = fc.string({ unit: fc.constantFrom(...'""\'=-@\t\n ,a1', 'TRUE'), maxLength: 6 });
   const ranges = fc.array(fc.array(cells, { minLength: 1, maxLength: 3 }), { minLength: 1, maxLength: 3 });
   fc.assert(
     fc.property(ranges, (rows) => {

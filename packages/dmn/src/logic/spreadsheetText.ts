@@ -10,14 +10,18 @@ const AMBIGUOUS_QUOTE_PATTERN = /^"""|^"[^"]*(?:""[^"]*)*$/;
 /** A spreadsheet may strip leading quotes and spaces before it looks for a formula. */
 const FORMULA_PATTERN = /^['"\s]*[=+\-@]/;
 const DASH_OR_NEGATIVE_NUMBER_PATTERN = /^-(\d+(\.\d+)?)?$/;
-const FORMULA_GUARD = "'";
+/** A spreadsheet returns `true` and `false` in capitals, which FEEL would take for names. */
+const SPREADSHEET_BOOLEAN_PATTERN = /^(TRUE|FALSE)$/;
+const GUARDED_BOOLEAN_PATTERN = /^'*(TRUE|FALSE)$/;
+const TEXT_GUARD = "'";
 
-function needsFormulaGuard(text: string): boolean {
-  return FORMULA_PATTERN.test(text) && !DASH_OR_NEGATIVE_NUMBER_PATTERN.test(text);
+function needsTextGuard(text: string): boolean {
+  const isFormula = FORMULA_PATTERN.test(text) && !DASH_OR_NEGATIVE_NUMBER_PATTERN.test(text);
+  return isFormula || GUARDED_BOOLEAN_PATTERN.test(text);
 }
 
 function formatField(text: string): string {
-  const field = needsFormulaGuard(text) ? FORMULA_GUARD + text : text;
+  const field = needsTextGuard(text) ? TEXT_GUARD + text : text;
   return /[\t\r\n]/.test(field) || AMBIGUOUS_QUOTE_PATTERN.test(field) ? `"${field.replace(/"/g, '""')}"` : field;
 }
 
@@ -40,8 +44,9 @@ function readField(text: string, offset: number): { field: string; length: numbe
   return { field, length: field.length };
 }
 
-function removeFormulaGuard(field: string): string {
-  return field.startsWith(FORMULA_GUARD) && needsFormulaGuard(field.slice(1)) ? field.slice(1) : field;
+function convertField(field: string): string {
+  if (SPREADSHEET_BOOLEAN_PATTERN.test(field)) return field.toLowerCase();
+  return field.startsWith(TEXT_GUARD) && needsTextGuard(field.slice(1)) ? field.slice(1) : field;
 }
 
 /** Reads tab-separated text from a spreadsheet or from `formatSpreadsheetText`. Empty text has no rows. */
@@ -53,7 +58,7 @@ export function parseSpreadsheetText(clipboardText: string): string[][] {
     const row: string[] = [];
     do {
       const { field, length } = readField(text, offset);
-      row.push(removeFormulaGuard(field));
+      row.push(convertField(field));
       offset += length + 1;
     } while (text[offset - 1] === '\t');
     rows.push(row);

@@ -110,6 +110,14 @@ describe('pasteCells', () => {
     expect(result).toMatchObject({ addedRuleCount: 1, droppedColumnCount: 0, range: { ruleIndex: 1, ruleCount: 2 } });
   });
 
+  it('writes a dash for an empty input cell', () => {
+    expect(readSavedCells(pasteCells(document, { ...firstCell, rows: [['', 'b', '']] }).document)[0]).toEqual([
+      '-',
+      'b',
+      '',
+    ]);
+  });
+
   it('counts the columns that do not fit', () => {
     expect(pasteCells(document, { ...secondCell, rows: [['a', 'b', 'c', 'd']] }).droppedColumnCount).toBe(2);
   });

@@ -2,7 +2,7 @@ import type { DmnDocument } from '../../document/DmnDocument';
 import { insertInSchemaOrder } from '../../document/schemaOrder';
 import { listColumns } from '../tableCells';
 import type { CellAddress, CellRange } from '../types';
-import { createBlankRules } from './ruleNodes';
+import { createBlankRules, getBlankText } from './ruleNodes';
 import { setRangeTexts } from './setRangeTexts';
 import { assertIndex, getTable, updateTable, type TableParameters } from './tableNodes';
 
@@ -20,7 +20,7 @@ export interface PasteCellsResult {
   readonly droppedColumnCount: number;
 }
 
-/** Writes `rows` across the columns in display order, appending rules as needed. */
+/** Writes `rows` across the columns in display order, appending rules as needed. An empty input cell gets `-`. */
 export function pasteCells(
   document: DmnDocument,
   { tableKey, ruleIndex, kind, columnIndex, rows }: PasteCellsParameters,
@@ -40,11 +40,10 @@ export function pasteCells(
     insertInSchemaOrder(document, tableNode, createBlankRules(table, addedRuleCount)),
   );
   return {
-    document: setRangeTexts(
-      extendedDocument,
-      { tableKey, range },
-      (ruleOffset, columnOffset) => rows[ruleOffset]?.[columnOffset],
-    ),
+    document: setRangeTexts(extendedDocument, { tableKey, range }, (ruleOffset, columnOffset, column) => {
+      const text = rows[ruleOffset]?.[columnOffset];
+      return text === '' ? getBlankText(column.kind) : text;
+    }),
     range,
     addedRuleCount,
     droppedColumnCount: pastedColumnCount - range.columns.length,
