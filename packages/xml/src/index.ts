@@ -29,3 +29,4 @@ export { getText, setText } from './text';
 export { createNodeKey, type NodeKey, type XmlDocument, type XmlElement } from './tree';
 export { removeElements, updateElement, updateElements, type ElementUpdate } from './updateElements';
 export { MAX_FILE_SIZE_BYTES, MAX_FILE_SIZE_MB, XmlParseError, type XmlParseFailure } from './XmlParseError';
+export { stripHtmlMarkup } from './stripHtmlMarkup';

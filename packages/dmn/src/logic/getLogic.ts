@@ -34,7 +34,7 @@ export const projectLogic = memoizeByElement((elementNode): Logic => {
 export const listElementTables = memoizeByElement((elementNode): readonly LocatedDecisionTable[] => {
   const tables: LocatedDecisionTable[] = [];
   const elementName = getAttribute(elementNode, 'name') ?? '';
-  visitExpressions(projectLogic(elementNode).expression, (expression, entryNames) => {
+  visitExpressions(projectLogic(elementNode).expression, (expression, { entryNames }) => {
     if (expression.kind !== 'decisionTable') return;
     tables.push({ ...expression, elementKey: elementNode.key, elementName, entryNames });
   });

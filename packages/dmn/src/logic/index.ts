@@ -23,7 +23,7 @@ export { setLiteralText } from './operations/setLiteralText';
 export { setLiteralType } from './operations/setLiteralType';
 export { updateColumn, type ColumnChanges } from './operations/updateColumn';
 export { formatSpreadsheetText, parseSpreadsheetText } from './spreadsheetText';
-export { listCellSuggestions } from './suggestions';
+export { listCellSuggestions, listModelValues } from './suggestions';
 export {
   findRuleMismatch,
   getCellText,
@@ -34,3 +34,4 @@ export {
   type RuleMismatch,
 } from './tableCells';
 export * from './types';
+export { containsExpression } from './visitExpressions';

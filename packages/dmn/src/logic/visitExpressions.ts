@@ -1,12 +1,34 @@
-import type { Expression } from './types';
+import type { NodeKey } from '@terrace/xml';
+
+import type { Expression, RelationExpression } from './types';
+
+/** Where an expression is nested. Both lists start with the outermost level. */
+interface ExpressionLocation {
+  /** The names of the context entries and bindings around the expression. */
+  readonly entryNames: readonly string[];
+  /** `entryNames`, and also the numbers of list items and relation rows, and the names of relation columns. */
+  readonly pathLabels: readonly string[];
+}
+
+const TOP_LOCATION: ExpressionLocation = { entryNames: [], pathLabels: [] };
 
 interface ExpressionPart {
   readonly expression: Expression | undefined;
   readonly variable?: { readonly name: string };
+  readonly positionLabels?: readonly string[];
 }
 
 function toParts(expressions: readonly (Expression | undefined)[]): ExpressionPart[] {
   return expressions.map((expression) => ({ expression }));
+}
+
+function listRelationCells({ rows, columns }: RelationExpression): ExpressionPart[] {
+  return rows.flatMap(({ items }, rowIndex) =>
+    items.map((expression, columnIndex) => ({
+      expression,
+      positionLabels: [String(rowIndex + 1), columns[columnIndex]?.name || String(columnIndex + 1)],
+    })),
+  );
 }
 
 function listParts(expression: Expression): readonly ExpressionPart[] {
@@ -18,9 +40,9 @@ function listParts(expression: Expression): readonly ExpressionPart[] {
     case 'function':
       return toParts([expression.body]);
     case 'list':
-      return toParts(expression.items);
+      return expression.items.map((item, index) => ({ expression: item, positionLabels: [String(index + 1)] }));
     case 'relation':
-      return toParts(expression.rows);
+      return listRelationCells(expression);
     case 'conditional':
       return toParts([expression.condition, expression.consequent, expression.alternative]);
     case 'filter':
@@ -36,19 +58,28 @@ function listParts(expression: Expression): readonly ExpressionPart[] {
   }
 }
 
-/** Visits `expression` and those nested in it in document order, each with the names of the entries around it. */
+/** Visits `expression` and those nested in it in document order. */
 export function visitExpressions(
   expression: Expression | undefined,
-  visitExpression: (expression: Expression, entryNames: readonly string[]) => void,
-  entryNames: readonly string[] = [],
+  visitExpression: (expression: Expression, location: ExpressionLocation) => void,
+  location = TOP_LOCATION,
 ): void {
   if (!expression) return;
-  visitExpression(expression, entryNames);
-  for (const part of listParts(expression)) {
-    visitExpressions(
-      part.expression,
-      visitExpression,
-      part.variable ? [...entryNames, part.variable.name] : entryNames,
-    );
+  visitExpression(expression, location);
+  for (const { expression: nestedExpression, variable, positionLabels = [] } of listParts(expression)) {
+    const names = variable ? [variable.name] : [];
+    visitExpressions(nestedExpression, visitExpression, {
+      entryNames: location.entryNames.concat(names),
+      pathLabels: location.pathLabels.concat(names, positionLabels),
+    });
   }
+}
+
+/** Returns whether `expression`, or one nested in it, has `expressionKey`. */
+export function containsExpression(expression: Expression | undefined, expressionKey: NodeKey): boolean {
+  if (!expression) return false;
+  return (
+    expression.key === expressionKey ||
+    listParts(expression).some((part) => containsExpression(part.expression, expressionKey))
+  );
 }

@@ -85,3 +85,23 @@ it.each([
 
   expect(searchDocument(document, 'needle')).toMatchObject({ matchCount: 500, isTruncated });
 });
+
+it.each([
+  ['span', []],
+  ['credit risk', [{ field: 'description', text: 'Credit risk' }]],
+])('searches only the readable text of an HTML description for %j', (query, expectedMatches) => {
+  const description = '<![CDATA[<p><span>Credit&nbsp;</span>risk</p>]]>';
+  const document = parseModelBody(`<inputData><description>${description}</description></inputData>`);
+
+  expect(listMatches(document, query)).toMatchObject(expectedMatches);
+});
+
+it('locates a relation cell by its entry, row and column', () => {
+  const formatRow = (text: string) => `<row><literalExpression><text>${text}</text></literalExpression></row>`;
+  const relation = `<relation><column name="Fee"/>${formatRow('10')}${formatRow('needle')}</relation>`;
+  const document = parseModelBody(
+    `<decision><context><contextEntry><variable name="Rates"/>${relation}</contextEntry></context></decision>`,
+  );
+
+  expect(listMatches(document, 'needle')).toMatchObject([{ pathLabels: ['Rates', '2', 'Fee'] }]);
+});

@@ -1,3 +1,5 @@
+import { stripHtmlMarkup } from '@terrace/xml';
+
 import type { DmnDocument } from '../document/DmnDocument';
 import { getLogic } from '../logic/getLogic';
 import { listElements, listImportedElements } from '../model/queries';
@@ -11,10 +13,11 @@ const MAX_MATCH_COUNT = 500;
 const PROPERTY_FIELDS = ['name', 'id', 'description', 'question', 'allowedAnswers'] as const;
 
 function searchProperties(element: DmnElement, foldedQuery: string): SearchMatch[] {
-  return matchTargets(
-    PROPERTY_FIELDS.map((field) => ({ field, text: element[field] ?? '' })).filter(({ text }) => text !== ''),
-    foldedQuery,
-  );
+  const targets = PROPERTY_FIELDS.flatMap((field) => {
+    const text = element[field];
+    return text ? { field, text: field === 'description' ? stripHtmlMarkup(text) : text } : [];
+  });
+  return matchTargets(targets, foldedQuery);
 }
 
 function orderByRelevance(elements: readonly DmnElement[], foldedQuery: string): DmnElement[] {

@@ -1,5 +1,5 @@
 import { COLUMN_KINDS, getEntries } from '../logic/tableCells';
-import type { CellAddress, DecisionTable, Expression, Logic, Rule } from '../logic/types';
+import type { CellAddress, DecisionTable, Expression, Logic, NamedExpression, Rule } from '../logic/types';
 import { visitExpressions } from '../logic/visitExpressions';
 import { findFoldedRange, foldText } from './foldText';
 import type { SearchMatch } from './types';
@@ -65,22 +65,30 @@ function searchTable(table: DecisionTable, foldedQuery: string, maxMatchCount: n
 }
 
 /** Lists the texts of `expression` itself, without those of the expressions nested in it. */
-function listOwnTexts(expression: Expression): string[] {
+function listOwnTargets(expression: Expression, pathLabels: readonly string[]): SearchTarget[] {
+  const createTarget = (text: string, expressionKey = expression.key): SearchTarget => ({
+    field: 'expression',
+    text,
+    expressionKey,
+    pathLabels,
+  });
+  const listEntryTargets = (entries: readonly NamedExpression[]): SearchTarget[] =>
+    entries.flatMap((entry) => (entry.variable ? createTarget(entry.variable.name, entry.expression?.key) : []));
   switch (expression.kind) {
     case 'literal':
-      return [expression.text];
+      return [createTarget(expression.text)];
     case 'context':
-      return expression.entries.flatMap(({ variable }) => variable?.name ?? []);
+      return listEntryTargets(expression.entries);
     case 'invocation':
-      return expression.bindings.flatMap(({ variable }) => variable?.name ?? []);
+      return listEntryTargets(expression.bindings);
     case 'function':
-      return expression.parameters.map(({ name }) => name);
+      return expression.parameters.map(({ name }) => createTarget(name));
     case 'relation':
-      return expression.columns.map(({ name }) => name);
+      return expression.columns.map(({ name }) => createTarget(name));
     case 'for':
     case 'every':
     case 'some':
-      return [expression.variableName];
+      return [createTarget(expression.variableName)];
     default:
       return [];
   }
@@ -88,19 +96,15 @@ function listOwnTexts(expression: Expression): string[] {
 
 /** Stops looking once it has `maxMatchCount` matches, and may return a few more. */
 export function searchLogic(logic: Logic, foldedQuery: string, maxMatchCount: number): SearchMatch[] {
-  const searchTexts = (texts: readonly string[]): SearchMatch[] =>
-    matchTargets(
-      texts.map((text) => ({ field: 'expression', text })),
-      foldedQuery,
-    );
-  const matches = searchTexts(logic.parameters.map(({ name }) => name));
-  visitExpressions(logic.expression, (expression) => {
+  const parameterTargets = logic.parameters.map(({ name }): SearchTarget => ({ field: 'expression', text: name }));
+  const matches = matchTargets(parameterTargets, foldedQuery);
+  visitExpressions(logic.expression, (expression, { pathLabels }) => {
     const remainingCount = maxMatchCount - matches.length;
     if (remainingCount <= 0) return;
     const ownMatches =
       expression.kind === 'decisionTable'
         ? searchTable(expression, foldedQuery, remainingCount)
-        : searchTexts(listOwnTexts(expression));
+        : matchTargets(listOwnTargets(expression, pathLabels), foldedQuery);
     for (const match of ownMatches) matches.push(match);
   });
   return matches;

@@ -25,6 +25,10 @@ export interface SearchMatch {
   readonly column?: ColumnAddress;
   /** Defined for `cell`. */
   readonly cell?: CellAddress;
+  /** For `expression`: the literal that matches, or the expression that a matching name labels or belongs to. */
+  readonly expressionKey?: NodeKey;
+  /** For `expression`: the entry names, item numbers and relation columns around the match, outermost first. */
+  readonly pathLabels?: readonly string[];
 }
 
 export interface SearchGroup {
