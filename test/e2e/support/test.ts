@@ -7,6 +7,8 @@ export const test = baseTest.extend<{ touch: Touchscreen }>({
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
     page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+    // The first listener turns interception on asynchronously, so a shortcut could open the chooser before that.
+    page.on('filechooser', () => undefined);
     await page.goto('/');
     await runTest(page);
     expect(errors, 'console errors').toEqual([]);
