@@ -9,7 +9,8 @@ interface AppTextProps extends TextProps {
 
 export function AppText({ variant = 'body', color = 'text', style, ...textProps }: AppTextProps): ReactNode {
   const { colors } = useTheme();
-  return <Text {...textProps} style={[styles[variant], { color: colors[color] }, style]} />;
+  return <Text {...textProps} style={[styles.base, styles[variant], { color: colors[color] }, style]} />;
 }
 
-const styles = StyleSheet.create(TEXT_STYLES);
+// In a webview's row, text is otherwise at least as wide as its longest word.
+const styles = StyleSheet.create({ ...TEXT_STYLES, base: { minWidth: 0 } });

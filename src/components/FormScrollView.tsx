@@ -1,8 +1,7 @@
 import { createContext, useCallback, useRef, type ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useScrollDivider } from '../hooks/useScrollDivider';
 import { SPACING } from '../theme';
-
-const SCROLL_EVENT_INTERVAL_MS = 16;
 
 /** A field reports its view here when it gains the focus, and null when it loses it. */
 export const FocusedFieldContext = createContext<((field: View | null) => void) | null>(null);
@@ -14,6 +13,7 @@ interface FormScrollViewProps {
 
 /** A scroll view that keeps its focused field visible when the keyboard opens or the field's error appears. */
 export function FormScrollView({ contentStyle, children }: FormScrollViewProps): ReactNode {
+  const { divider, scrollProps } = useScrollDivider();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const focusedFieldRef = useRef<View | null>(null);
@@ -37,22 +37,26 @@ export function FormScrollView({ contentStyle, children }: FormScrollViewProps):
   };
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-      onScroll={(event) => {
-        viewportRef.current.top = event.nativeEvent.contentOffset.y;
-      }}
-      onLayout={(event) => {
-        viewportRef.current.height = event.nativeEvent.layout.height;
-        revealFocusedField();
-      }}
-      onContentSizeChange={revealFocusedField}
-    >
-      <View ref={contentRef} collapsable={false} style={contentStyle}>
-        <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
-      </View>
-    </ScrollView>
+    <>
+      {divider}{' '}
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        {...scrollProps}
+        onScroll={(event) => {
+          scrollProps.onScroll(event);
+          viewportRef.current.top = event.nativeEvent.contentOffset.y;
+        }}
+        onLayout={(event) => {
+          viewportRef.current.height = event.nativeEvent.layout.height;
+          revealFocusedField();
+        }}
+        onContentSizeChange={revealFocusedField}
+      >
+        <View ref={contentRef} collapsable={false} style={contentStyle}>
+          <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
+        </View>
+      </ScrollView>
+    </>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { useKeyPresses } from '../hooks/useKeyPresses';
+import { useScrollDivider } from '../hooks/useScrollDivider';
 import { createThemedStyles, RADIUS, SPACING, TOUCH_TARGET_PT } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -75,6 +76,7 @@ export function PickerSheet({ title, searchLabel, options, emptyMessage, onClose
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWideLayout();
+  const { divider, scrollProps } = useScrollDivider();
   const listRef = useRef<FlashListRef<PickerOption>>(null);
   const [query, setQuery] = useState('');
   const [highlightedIndex, setHighlightedIndex] = useState(-1);
@@ -128,7 +130,9 @@ export function PickerSheet({ title, searchLabel, options, emptyMessage, onClose
           onSubmitEditing={() => selectOption(matches[highlightedIndex])}
         />
       </View>
+      {divider}
       <FlashList
+        {...scrollProps}
         ref={listRef}
         data={matches}
         extraData={highlightedIndex}
@@ -156,8 +160,8 @@ export function PickerSheet({ title, searchLabel, options, emptyMessage, onClose
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
-  list: { padding: SPACING.sm },
+  search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  list: { padding: SPACING.sm, paddingTop: SPACING.xs },
   section: { paddingHorizontal: SPACING.sm },
   row: {
     flexDirection: 'row',

@@ -13,12 +13,14 @@ interface TypeFieldProps {
   /** Shown as the file writes it. */
   readonly typeRef: string | undefined;
   readonly readOnly?: boolean;
+  /** For a field that lies on the screen's background rather than on a sheet or a pane. */
+  readonly isOutlined?: boolean;
   /** `typeName` is undefined for "No type". */
   onChange(typeName: string | undefined): void;
 }
 
 /** A labelled field that shows a type and opens the type picker. */
-export function TypeField({ label, typeRef, readOnly, onChange }: TypeFieldProps): ReactNode {
+export function TypeField({ label, typeRef, readOnly, isOutlined, onChange }: TypeFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const isReadOnly = useDocumentStore(selectIsReadOnly) || readOnly;
@@ -48,7 +50,7 @@ export function TypeField({ label, typeRef, readOnly, onChange }: TypeFieldProps
         <Touchable
           label={t('editor.type.fieldLabel', { label: fieldLabel, type: typeText })}
           onPress={openPicker}
-          style={styles.box}
+          style={[styles.box, isOutlined && styles.outlined]}
         >
           {value}
           <Icon name="unfold-more-horizontal" size={20} />
@@ -71,6 +73,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.field,
     backgroundColor: colors.surfaceVariant,
   },
+  outlined: { borderWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
   staticValue: { flexDirection: 'row' },
   value: { flex: 1 },
 }));

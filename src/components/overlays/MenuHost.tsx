@@ -1,7 +1,8 @@
 import { Fragment, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { hideMenu, useOverlayStore } from '../../store/overlayStore';
+import { useScrollDivider } from '../../hooks/useScrollDivider';
+import { hideMenu, useOverlayStore, type MenuRequest } from '../../store/overlayStore';
 import { SPACING } from '../../theme';
 import { Divider } from '../Divider';
 import { AnchoredView } from './AnchoredView';
@@ -10,6 +11,41 @@ import { MenuRow } from './MenuRow';
 import { ModalLayer } from './ModalLayer';
 import { Sheet } from './Sheet';
 
+interface MenuListProps {
+  readonly menu: MenuRequest;
+  readonly showsShortcuts: boolean;
+}
+
+function MenuList({ menu, showsShortcuts }: MenuListProps): ReactNode {
+  const sections = menu.sections.filter((items) => items.length > 0);
+  const { divider, scrollProps } = useScrollDivider();
+  return (
+    <>
+      {divider}
+      <ScrollView
+        {...scrollProps}
+        role="menu"
+        aria-label={menu.title}
+        contentContainerStyle={styles.list}
+        keyboardShouldPersistTaps="handled"
+      >
+        {sections.map((items, sectionIndex) => (
+          <Fragment key={sectionIndex}>
+            {sectionIndex > 0 && (
+              <View style={styles.divider}>
+                <Divider />
+              </View>
+            )}
+            {items.map((item, itemIndex) => (
+              <MenuRow key={itemIndex} item={item} showsShortcut={showsShortcuts} />
+            ))}
+          </Fragment>
+        ))}
+      </ScrollView>
+    </>
+  );
+}
+
 /** Shows the requested menu: a sheet on a phone, a popover at its anchor in a wide window. */
 export function MenuHost(): ReactNode {
   const menu = useOverlayStore((state) => state.menu);
@@ -17,28 +53,7 @@ export function MenuHost(): ReactNode {
   if (menu === null) {
     return null;
   }
-  const sections = menu.sections.filter((items) => items.length > 0);
-  const list = (
-    <ScrollView
-      role="menu"
-      aria-label={menu.title}
-      contentContainerStyle={styles.list}
-      keyboardShouldPersistTaps="handled"
-    >
-      {sections.map((items, sectionIndex) => (
-        <Fragment key={sectionIndex}>
-          {sectionIndex > 0 && (
-            <View style={styles.divider}>
-              <Divider />
-            </View>
-          )}
-          {items.map((item, itemIndex) => (
-            <MenuRow key={itemIndex} item={item} showsShortcut={isWide} />
-          ))}
-        </Fragment>
-      ))}
-    </ScrollView>
-  );
+  const list = <MenuList menu={menu} showsShortcuts={isWide} />;
   if (!isWide || menu.anchor === undefined) {
     return (
       <Sheet title={menu.title} onClose={hideMenu}>

@@ -72,7 +72,7 @@ export function LiteralEditor({ literal }: { readonly literal: LiteralExpression
       <View style={[styles.form, isWide && styles.wideForm, !isEditable && { paddingBottom: bottom + SPACING.lg }]}>
         {(isWide || !isKeyboardVisible) && (
           <View style={isWide && styles.wideTypeField}>
-            <TypeField typeRef={literal.typeRef} onChange={changeType} />
+            <TypeField isOutlined typeRef={literal.typeRef} onChange={changeType} />
           </View>
         )}
         <View style={[styles.field, isWide && styles.wideField]}>

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '../../../components/AppText';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { useScrollDivider } from '../../../hooks/useScrollDivider';
 import { selectIsReadOnly, useDocumentStore, type DocumentState } from '../../../store/documentStore';
 import { SPACING } from '../../../theme';
 import { sortElements } from '../elementLabels';
@@ -63,16 +64,21 @@ export const LibraryPanel = memo(function LibraryPanel({ variant }: { readonly v
     const elements = sortElements([...ownElements, ...importedElements]);
     return listLibraryItems({ variant, isReadOnly, elements, absentElements });
   }, [variant, isReadOnly, ownElements, importedElements, absentElements]);
+  const { divider, scrollProps } = useScrollDivider();
   return (
-    <FlashList
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles[variant]}
-    />
+    <>
+      {divider}
+      <FlashList
+        {...scrollProps}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles[variant]}
+      />
+    </>
   );
 });
 

@@ -88,7 +88,7 @@ export function GridBody(props: GridBodyProps): ReactNode {
     >
       <View style={[styles.rules, { height: layout.height }]} onLayout={onContentLayout}>
         <GestureDetector gesture={ruleGesture}>
-          <View collapsable={false} style={[styles.numbers, { width: layout.numberWidth }]}>
+          <View role="row" collapsable={false} style={[styles.numbers, { width: layout.numberWidth }]}>
             <SelectionFill table={table} layout={layout} isInNumbers />
             {rows.map(({ rule, position }) => (
               <RuleNumber
@@ -131,7 +131,9 @@ export function GridBody(props: GridBodyProps): ReactNode {
           </GestureDetector>
         </Animated.ScrollView>
       </View>
-      {footer}
+      <View role="row">
+        <View role="cell">{footer}</View>
+      </View>
     </ScrollView>
   );
 }

@@ -48,18 +48,21 @@ export function GridHeader({ table, layout, columns, scroll, presses }: GridHead
   );
 
   return (
-    <View role="row" style={[styles.header, { height: layout.headerHeight }]}>
-      <View style={[styles.corner, { width: layout.numberWidth }]}>
-        <IconButton
-          label={describeHitPolicy(table)}
-          onPress={showHitPolicies}
-          style={selectedGridIndex === HEADER_INDEX && styles.selectedBadge}
-        >
-          <HitPolicyBadge text={getHitPolicyBadge(table)} size={BADGE_SIZE_PT} />
-        </IconButton>
+    <View style={[styles.header, { height: layout.headerHeight }]}>
+      {/* In a row of its own, so that each column header has the index of its cells. */}
+      <View role="row" style={[styles.corner, { width: layout.numberWidth }]}>
+        <View role="cell">
+          <IconButton
+            label={describeHitPolicy(table)}
+            onPress={showHitPolicies}
+            style={selectedGridIndex === HEADER_INDEX && styles.selectedBadge}
+          >
+            <HitPolicyBadge text={getHitPolicyBadge(table)} size={BADGE_SIZE_PT} />
+          </IconButton>
+        </View>
       </View>
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.viewport}>
+        <View role="row" collapsable={false} style={styles.viewport}>
           <Animated.View style={[styles.content, { width: layout.width }, scrollStyle]}>
             {columns.map((column) => (
               <ColumnHeader

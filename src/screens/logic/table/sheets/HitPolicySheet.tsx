@@ -16,6 +16,7 @@ import { Button } from '../../../../components/Button';
 import { Icon } from '../../../../components/Icon';
 import { Sheet } from '../../../../components/overlays/Sheet';
 import { Touchable } from '../../../../components/Touchable';
+import { useScrollDivider } from '../../../../hooks/useScrollDivider';
 import { createThemedStyles, RADIUS, SPACING, TOUCH_TARGET_PT } from '../../../../theme';
 import { hideTableSheet, showTableSheet } from '../../logicStore';
 import { editTable } from '../editTable';
@@ -99,11 +100,14 @@ function AggregationChoice({ table }: { readonly table: DecisionTable }): ReactN
 export function HitPolicySheet({ table }: { readonly table: DecisionTable }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { divider, scrollProps } = useScrollDivider();
   const scrollViewRef = useRef<ScrollView>(null);
   const isCollect = table.hitPolicy === 'COLLECT';
   return (
     <Sheet title={t('logic.commands.hitPolicy')} subtitle={t('logic.hitPolicy.subtitle')} onClose={hideTableSheet}>
+      {divider}
       <ScrollView
+        {...scrollProps}
         ref={scrollViewRef}
         contentContainerStyle={styles.content}
         onContentSizeChange={() => isCollect && scrollViewRef.current?.scrollToEnd({ animated: false })}
@@ -161,7 +165,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    minWidth: 56,
+    minWidth: TOUCH_TARGET_PT,
     minHeight: TOUCH_TARGET_PT,
     paddingHorizontal: 6,
     borderRadius: RADIUS.field,
