@@ -31,7 +31,8 @@ export interface Command {
   isActive?(): boolean;
   /** Explains a disabled command where the reason is not obvious, such as the file's DMN version. */
   getDisabledReason?(): string | undefined;
-  executeCommand(services: Services): void | Promise<unknown>;
+  /** A returned promise is awaited, so that its failure is reported. */
+  executeCommand(services: Services): unknown;
 }
 
 export function isCommandEnabled(command: Command): boolean {
