@@ -1,21 +1,37 @@
 import type { NodeKey } from '@terrace/xml';
 
 import type { DmnDocument } from '../document/DmnDocument';
-import { listConnections, listElements } from '../model/queries';
+import { getModelIndex, type ModelIndex } from '../model/modelIndex';
 import { appendToList } from '../model/multimap';
+import { listElements } from '../model/queries';
+import { memoizeByRevision } from '../model/revisionCache';
 import type { Connection, DmnElement } from '../model/types';
 import { findCycles, type Cycle } from './findCycles';
 import { describeSubject } from './problemSubject';
 import type { CycleProblem } from './types';
 
-// The list of connections keeps its identity through edits that do not change one.
-const cyclesByConnections = new WeakMap<readonly Connection[], readonly Cycle[]>();
+interface CycleSearch {
+  readonly index: ModelIndex;
+  readonly cycles: readonly Cycle[];
+}
+
+/** Connections keep their identity through edits that do not change them, and removing some cannot create a cycle. */
+function isStillValid({ index, cycles }: CycleSearch, connections: readonly Connection[]): boolean {
+  if (connections === index.connections) return true;
+  return (
+    cycles.length === 0 && connections.every((connection) => index.connectionsByKey.get(connection.key) === connection)
+  );
+}
+
+const searchCycles = memoizeByRevision<CycleSearch>((document, previous) => {
+  const index = getModelIndex(document);
+  const isReusable = previous !== undefined && isStillValid(previous.result, index.connections);
+  return { index, cycles: isReusable ? previous.result.cycles : findCycles(index.connections) };
+});
 
 /** Reports each cycle once, at the member that comes first in the document. */
 export function checkCycles(document: DmnDocument): CycleProblem[] {
-  const connections = listConnections(document);
-  const cycles = cyclesByConnections.get(connections) ?? findCycles(connections);
-  cyclesByConnections.set(connections, cycles);
+  const { cycles } = searchCycles(document);
   if (cycles.length === 0) return [];
 
   const cyclesByMemberKey = new Map<NodeKey, Cycle>(

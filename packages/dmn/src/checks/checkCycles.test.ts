@@ -1,0 +1,14 @@
+import { getKeyById, parseModelBody } from '../../../../test/fixtures/logicDocuments';
+import { deleteElements, type DmnDocument } from '..';
+import { checkCycles } from './checkCycles';
+
+const createDecision = (id: string, requiredId: string) =>
+  `<decision id="${id}" name="${id}"><informationRequirement><requiredDecision href="#${requiredId}"/></informationRequirement></decision>`;
+const countCycles = (document: DmnDocument) => checkCycles(document).length;
+
+it('follows a cycle through its deletion and the undo of that', () => {
+  const document = parseModelBody(createDecision('A', 'B') + createDecision('B', 'A') + createDecision('C', 'A'));
+  const deleteElement = (id: string) => deleteElements(document, { elementKeys: [getKeyById(document, id)] });
+
+  expect([document, deleteElement('B'), deleteElement('C'), document].map(countCycles)).toEqual([1, 0, 1, 1]);
+});
