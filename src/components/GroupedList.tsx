@@ -3,6 +3,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_MAX_WIDTH_PT, createThemedStyles, RADIUS, SPACING } from '../theme';
+import { ListActivity } from './ListActivity';
 import { SectionHeader } from './SectionHeader';
 
 export interface ListGroup<Item> {
@@ -48,20 +49,22 @@ export function GroupedList<Item>({ groups, footer, getItemKey, renderItem }: Gr
     [groups, getItemKey],
   );
   return (
-    <FlashList
-      data={rows}
-      keyExtractor={(row) => row.key}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.xl }}
-      ListFooterComponent={footer && <View style={styles.column}>{footer}</View>}
-      renderItem={({ item: { item, title, isFirst, isLast } }) => (
-        <View style={styles.column}>
-          {isFirst && (title === undefined ? <View style={styles.gap} /> : <SectionHeader title={title} />)}
-          <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>{renderItem(item)}</View>
-        </View>
-      )}
-    />
+    <ListActivity>
+      <FlashList
+        data={rows}
+        keyExtractor={(row) => row.key}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.xl }}
+        ListFooterComponent={footer && <View style={styles.column}>{footer}</View>}
+        renderItem={({ item: { item, title, isFirst, isLast } }) => (
+          <View style={styles.column}>
+            {isFirst && (title === undefined ? <View style={styles.gap} /> : <SectionHeader title={title} />)}
+            <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>{renderItem(item)}</View>
+          </View>
+        )}
+      />
+    </ListActivity>
   );
 }
 

@@ -1,7 +1,7 @@
 import { intersectsBounds, type Point } from '@terrace/layout';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { openLogic } from '../../commands/diagram/editCommands';
@@ -16,7 +16,7 @@ import { revealKeys, useViewportStore } from './canvas/viewport/viewportStore';
 import { DOCKED_SHEET_WIDTH_PT, PanelSheet } from './panels/PanelSheet';
 import { selectOpenSheet, usePanelStore } from './panels/panelStore';
 import { useIsSheetDocked } from './panels/useIsSheetDocked';
-import { CanvasControls, CONTROLS_MARGIN_PT, hasSingleControlRow } from './toolbars/CanvasControls';
+import { CanvasControls, CONTROLS_MARGIN_PT, getToolbarWidth, hasSingleControlRow } from './toolbars/CanvasControls';
 import { showContextMenu } from './toolbars/editorMenus';
 import { PILL_HEIGHT_PT } from './toolbars/Pills';
 import { TOOLBAR_HEIGHT_PT } from '../../components/toolbar/Toolbar';
@@ -63,8 +63,13 @@ export function CanvasArea(): ReactNode {
 
   const handleContextMenu = useCallback((windowPoint: Point) => showContextMenu(services, windowPoint), [services]);
 
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A screen that another one covers is laid out without a size.
+    if (layout.width > 0) setCanvasWidth(layout.width);
+  }
+
   return (
-    <View style={styles.area} onLayout={(event) => setCanvasWidth(event.nativeEvent.layout.width)}>
+    <View style={styles.area} onLayout={handleLayout}>
       <View
         ref={canvasRef}
         role="application"
@@ -84,7 +89,7 @@ export function CanvasArea(): ReactNode {
         </View>
       </View>
       {sheet === undefined ? (
-        <CanvasControls canvasWidth={canvasWidth} />
+        <CanvasControls toolbarWidth={getToolbarWidth(canvasWidth)} isSingleRow={!hasTopControls} />
       ) : (
         <PanelSheet key={sheet} panel={sheet} onHeightChange={setSheetHeight} />
       )}

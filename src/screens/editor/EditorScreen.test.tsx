@@ -27,6 +27,10 @@ async function pressControl(name: string, role = 'button'): Promise<void> {
   await act(async () => fireEvent.press(screen.getByRole(role, { name })));
 }
 
+function layOutCanvas(): void {
+  fireEvent(screen.getByTestId('canvas'), 'layout', { nativeEvent: { layout: { width: 600, height: 800 } } });
+}
+
 // FlashList updates itself from timers, which would run outside act.
 jest.useFakeTimers();
 
@@ -156,8 +160,15 @@ describe('on a phone', () => {
 describe('in a wide window', () => {
   beforeEach(() => setWindowSize(1440, 900));
 
+  it('draws the diagram before the library', async () => {
+    await renderAppWithModel(LENDING_MODEL_XML);
+
+    expect(screen.queryByRole('button', { name: 'Add decision' })).not.toBeOnTheScreen();
+  });
+
   it('collapses the library', async () => {
     await renderAppWithModel(LENDING_MODEL_XML);
+    layOutCanvas();
     expect(screen.getByRole('button', { name: 'Add decision' })).toBeOnTheScreen();
 
     await pressControl('Library');
@@ -168,6 +179,7 @@ describe('in a wide window', () => {
   it('shows one pane at a time on a portrait tablet', async () => {
     setWindowSize(820, 1180);
     await renderAppWithModel(LENDING_MODEL_XML);
+    layOutCanvas();
     expect(screen.getByLabelText('Name')).toBeOnTheScreen();
 
     await pressControl('Library');

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ListActivity } from '../../../components/ListActivity';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { selectIsReadOnly, useDocumentStore } from '../../../store/documentStore';
 import { LibraryPanel } from '../library/LibraryPanel';
@@ -44,7 +45,13 @@ export function PanelSheet({ panel, onHeightChange }: PanelSheetProps): ReactNod
         onHeightChange={onHeightChange}
         onClose={closeSheet}
       >
-        {isLibrary ? <LibraryPanel variant="sheet" /> : <PropertiesPanel horizontalPadding={20} />}
+        {isLibrary ? (
+          <ListActivity>
+            <LibraryPanel variant="sheet" />
+          </ListActivity>
+        ) : (
+          <PropertiesPanel horizontalPadding={20} />
+        )}
       </BottomSheet>
     </View>
   );

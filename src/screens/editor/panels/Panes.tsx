@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ListActivity } from '../../../components/ListActivity';
 import { createThemedStyles, SPACING } from '../../../theme';
+import { useViewportStore } from '../canvas/viewport/viewportStore';
 import { LibraryPanel } from '../library/LibraryPanel';
 import { PropertiesHeading } from '../properties/PropertiesHeading';
 import { PropertiesPanel } from '../properties/PropertiesPanel';
@@ -16,17 +18,23 @@ function useIsPaneOpen(panel: Panel): boolean {
   return usePanelStore((state) => state.layout !== 'sheets' && selectOpenPanels(state).includes(panel));
 }
 
+/** The panes' contents take longer to mount than the diagram, which therefore goes first. */
+function useIsDiagramDrawn(): boolean {
+  return useDeferredValue(useViewportStore(({ frame }) => frame.width > 0));
+}
+
 export function LibraryPane(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const isOpen = useIsPaneOpen('library');
+  const isDiagramDrawn = useIsDiagramDrawn();
   if (!isOpen) {
     return null;
   }
   return (
     <View role="region" aria-label={t('editor.commands.library')} style={[styles.library, { paddingBottom: bottom }]}>
-      <LibraryPanel variant="pane" />
+      <ListActivity>{isDiagramDrawn && <LibraryPanel variant="pane" />}</ListActivity>
     </View>
   );
 }
@@ -36,16 +44,21 @@ export function PropertiesPane(): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const isOpen = useIsPaneOpen('properties');
+  const isDiagramDrawn = useIsDiagramDrawn();
   if (!isOpen) {
     return null;
   }
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.properties}>
       <View role="region" aria-label={t('editor.commands.properties')} style={{ flex: 1, paddingBottom: bottom }}>
-        <View style={styles.heading}>
-          <PropertiesHeading />
-        </View>
-        <PropertiesPanel horizontalPadding={SPACING.lg} />
+        {isDiagramDrawn && (
+          <>
+            <View style={styles.heading}>
+              <PropertiesHeading />
+            </View>
+            <PropertiesPanel horizontalPadding={SPACING.lg} />
+          </>
+        )}
       </View>
     </KeyboardAvoidingView>
   );

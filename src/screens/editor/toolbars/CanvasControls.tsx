@@ -22,6 +22,10 @@ export function hasSingleControlRow(isWide: boolean, canvasWidth: number): boole
   return isWide && canvasWidth >= SINGLE_ROW_MIN_WIDTH_PT;
 }
 
+export function getToolbarWidth(canvasWidth: number): number {
+  return Math.min(MAX_TOOLBAR_WIDTH_PT, canvasWidth - 2 * CONTROLS_MARGIN_PT);
+}
+
 function CompactToolbar({ width }: { readonly width: number }): ReactNode {
   return <Toolbar items={useDerivedList(listCompactItems)} width={width} />;
 }
@@ -41,12 +45,17 @@ function TopControls(): ReactNode {
   );
 }
 
+interface CanvasControlsProps {
+  readonly toolbarWidth: number;
+  readonly isSingleRow: boolean;
+}
+
 /** The toolbar and the pills that float above the canvas. */
-export const CanvasControls = memo(function CanvasControls({ canvasWidth }: { canvasWidth: number }): ReactNode {
-  const isWide = useIsWideLayout();
+export const CanvasControls = memo(function CanvasControls({
+  toolbarWidth,
+  isSingleRow,
+}: CanvasControlsProps): ReactNode {
   const bottom = useSafeAreaInsets().bottom + CONTROLS_MARGIN_PT;
-  const toolbarWidth = Math.min(MAX_TOOLBAR_WIDTH_PT, canvasWidth - 2 * CONTROLS_MARGIN_PT);
-  const isSingleRow = hasSingleControlRow(isWide, canvasWidth);
   return (
     <>
       {!isSingleRow && <TopControls />}
