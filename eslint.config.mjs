@@ -62,7 +62,7 @@ export default defineConfig(
     rules: {
       'no-restricted-syntax': [
         'error',
-        { selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]', message: 'Use a colour token from src/theme.' },
+        { selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]', message: 'Use a color token from src/theme.' },
         { selector: 'JSXText[value=/[A-Za-z]/]', message: 'Translate visible text with i18next.' },
       ],
     },

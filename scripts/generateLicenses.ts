@@ -1,4 +1,4 @@
-/** Exports the phone and desktop bundles, and writes the licences of the packages in them for the Settings screen. */
+/** Exports the phone and desktop bundles, and writes the licenses of the packages in them for the Settings screen. */
 import { execSync } from 'node:child_process';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';

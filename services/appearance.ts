@@ -1,6 +1,6 @@
 export interface SystemAppearance {
   readonly colorScheme: 'light' | 'dark';
-  /** True when the theme follows the system, which must then keep reporting its own colour scheme. */
+  /** True when the theme follows the system, which must then keep reporting its own color scheme. */
   readonly followsSystem: boolean;
   readonly backgroundColor: string;
 }

@@ -50,7 +50,7 @@ export class FileError extends Error {
   }
 }
 
-/** Model files in system locations. A failure rejects with a `FileError`; a cancelled dialog resolves to null. */
+/** Model files in system locations. A failure rejects with a `FileError`; a canceled dialog resolves to null. */
 export interface FileService {
   pickFile(labels: FileDialogLabels): Promise<FileReference | null>;
   /** Asks for a location and writes `bytes` there. */

@@ -2,7 +2,7 @@ import { dirname, homeDir, join } from '@tauri-apps/api/path';
 import { open, save, type SaveDialogOptions } from '@tauri-apps/plugin-dialog';
 import type { FileDialogLabels } from '../files';
 
-/** The system's file dialogs. `extension` has no dot. A cancelled dialog resolves to null. */
+/** The system's file dialogs. `extension` has no dot. A canceled dialog resolves to null. */
 export interface FileDialogs {
   /** Makes the next dialogs start in the directory of `path`. */
   setCurrentFile(path: string): void;

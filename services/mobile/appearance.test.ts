@@ -9,7 +9,7 @@ jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn() }));
 it.each([
   [false, 'dark'],
   [true, 'unspecified'],
-])('with followsSystem %s sets the colour scheme of system views to %s', (followsSystem, expectedScheme) => {
+])('with followsSystem %s sets the color scheme of system views to %s', (followsSystem, expectedScheme) => {
   const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockImplementation();
 
   createMobileAppearance().applyAppearance({ colorScheme: 'dark', followsSystem, backgroundColor: '#141315' });

@@ -9,10 +9,10 @@ export function createMobileAppearance(): AppearanceService {
   void SplashScreen.preventAutoHideAsync();
   return {
     applyAppearance({ colorScheme, followsSystem, backgroundColor }) {
-      // The keyboard, pickers and share sheets take their colours from this scheme.
+      // The keyboard, pickers and share sheets take their colors from this scheme.
       Appearance.setColorScheme(followsSystem ? 'unspecified' : colorScheme);
       void setBackgroundColorAsync(backgroundColor);
-      // The style names the colour of the buttons, not of the bar.
+      // The style names the color of the buttons, not of the bar.
       if (Platform.OS === 'android') NavigationBar.setStyle(colorScheme === 'light' ? 'dark' : 'light');
     },
     revealApp: () => SplashScreen.hide(),

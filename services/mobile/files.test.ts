@@ -26,11 +26,11 @@ it('names a picked file and its location', async () => {
   expect(await files.pickFile(LABELS)).toEqual(FILE);
 });
 
-it('resolves to null when the open dialog is cancelled', async () => {
+it('resolves to null when the open dialog is canceled', async () => {
   expect(await createFixture().files.pickFile(LABELS)).toBeNull();
 });
 
-it('resolves to null when the save dialog is cancelled', async () => {
+it('resolves to null when the save dialog is canceled', async () => {
   expect(await createFixture().files.createFile(CREATE_PARAMETERS)).toBeNull();
 });
 

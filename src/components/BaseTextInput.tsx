@@ -18,7 +18,7 @@ const UNCORRECTED_INPUT: TextInputProps = {
   smartInsertDelete: false,
 };
 
-/** A text input in the theme's type and colours, with no frame: its parent shows the focus. */
+/** A text input in the theme's type and colors, with no frame: its parent shows the focus. */
 export function BaseTextInput({ label, isCode, style, ...inputProps }: BaseTextInputProps): ReactNode {
   const { colors, isDark } = useTheme();
   const styles = useStyles();
@@ -40,6 +40,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   body: TEXT_STYLES.body,
   code: TEXT_STYLES.code,
   input: { color: colors.text, outlineStyle: 'solid', outlineWidth: 0 },
-  // A line height is a paragraph style on iOS, which moves a single line off centre and wraps it out of sight.
+  // A line height is a paragraph style on iOS, which moves a single line off center and wraps it out of sight.
   singleLine: { lineHeight: undefined },
 }));

@@ -10,7 +10,7 @@ export interface TextFieldProps extends BaseTextInputProps {
   readonly error?: string;
 }
 
-/** A labelled text input with its error beneath. */
+/** A labeled text input with its error beneath. */
 export function TextField({ error, onFocus, onBlur, style, ...inputProps }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const fieldRef = useRef<View>(null);

@@ -19,7 +19,7 @@ interface TypeFieldProps {
   onChange(typeName: string | undefined): void;
 }
 
-/** A labelled field that shows a type and opens the type picker. */
+/** A labeled field that shows a type and opens the type picker. */
 export function TypeField({ label, typeRef, readOnly, isOutlined, onChange }: TypeFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();

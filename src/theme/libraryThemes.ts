@@ -3,7 +3,7 @@ import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'reac
 import type { Theme } from './theme';
 import { FONT_FAMILIES } from './typography';
 
-/** Assigns a token to every Paper colour role, so that none keeps its Material default. */
+/** Assigns a token to every Paper color role, so that none keeps its Material default. */
 export function createPaperTheme({ colors, isDark }: Theme): MD3Theme {
   const { surface } = colors;
   return {

@@ -19,7 +19,7 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
     expect(sources.filter((source) => /^services\/(desktop|webview)\/|@tauri-apps/.test(source))).toEqual([]);
   });
 
-  it('contains only packages whose licence is listed (else run `npm run generate:licenses`)', () => {
+  it('contains only packages whose license is listed (else run `npm run generate:licenses`)', () => {
     const listedNames = new Set(licenses.packages.map(({ name }) => name));
 
     expect([...findPackageDirectories(sources).keys()].filter((name) => !listedNames.has(name))).toEqual([]);

@@ -17,11 +17,11 @@ it('draws a generated layout for a model without a diagram', () => {
   expect(renderThumbnailSvg(createModel('<decision id="risk" name="Risk"/>'), 256)).toContain('>Risk</text>');
 });
 
-it('centres a tall diagram in a square', () => {
+it('centers a tall diagram in a square', () => {
   expect(renderThumbnailSvg(createModelOfSize(100, 500), 256)).toContain('viewBox="-224 -24 548 548"');
 });
 
-it('centres a flat diagram in a picture of 5 by 3', () => {
+it('centers a flat diagram in a picture of 5 by 3', () => {
   expect(renderThumbnailSvg(createModelOfSize(500, 100), 256)).toContain('viewBox="-24 -124 548 348"');
 });
 

@@ -27,7 +27,7 @@ function adaptItemToScale(item: SceneItem, pixelsPerPoint: number): SceneItem {
   };
 }
 
-/** Draws the first diagram of `document`, centred in a picture that is at least as wide as it is high. */
+/** Draws the first diagram of `document`, centered in a picture that is at least as wide as it is high. */
 export function renderThumbnailSvg(document: DmnDocument, widthPx: number): string {
   const { items, bounds } = createScene(document, getDiagram(document, 0));
   if (items.length === 0) {

@@ -12,7 +12,7 @@ function hasShapes(): boolean {
 }
 
 /**
- * Returns the neighbour of the selection among the shapes and then the edges, or undefined past either end.
+ * Returns the neighbor of the selection among the shapes and then the edges, or undefined past either end.
  * The order does not wrap around, so Tab leaves the diagram there.
  */
 function findAdjacentKey(step: 1 | -1): NodeKey | undefined {

@@ -15,7 +15,7 @@ function clampToWindow(position: number, length: number, windowLength: number): 
 
 /**
  * Returns the top-left corner of a popover: below `anchor` if it fits there, else above, and always in the window.
- * It is centred on a control, and starts at a pointer position, which is an anchor without width.
+ * It is centered on a control, and starts at a pointer position, which is an anchor without width.
  */
 export function placePopover({ anchor, size, windowSize }: PlacePopoverParameters): Point {
   const yBelow = anchor.y + anchor.height + GAP_PT;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import Svg from 'react-native-svg';
 
 interface SceneFrameProps {
-  /** The area to show, in the coordinates of `children`. It is scaled to fit and centred. */
+  /** The area to show, in the coordinates of `children`. It is scaled to fit and centered. */
   readonly viewBox: Bounds;
   readonly width: number;
   readonly height: number;

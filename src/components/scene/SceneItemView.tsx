@@ -7,7 +7,7 @@ import { ScenePaths } from './ScenePaths';
 interface SceneItemViewProps {
   readonly item: SceneItem;
   readonly showsLabel: boolean;
-  /** Replaces the colour of lines and arrowheads, as for a selected edge. */
+  /** Replaces the color of lines and arrowheads, as for a selected edge. */
   readonly color?: ColorToken;
 }
 

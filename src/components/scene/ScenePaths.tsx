@@ -5,7 +5,7 @@ import { useTheme, type ColorToken } from '../../theme';
 
 interface ScenePathsProps {
   readonly paths: readonly ScenePath[];
-  /** Replaces the colour of lines and arrowheads, as for a selected edge. Shapes keep their fill. */
+  /** Replaces the color of lines and arrowheads, as for a selected edge. Shapes keep their fill. */
   readonly color?: ColorToken;
   /** In diagram points. Keeps lines visible in a drawing that is scaled far down. */
   readonly minStrokeWidth?: number;

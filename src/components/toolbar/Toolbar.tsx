@@ -73,7 +73,7 @@ interface ToolbarProps {
   readonly width: number;
 }
 
-/** A floating bar of labelled buttons. They share its width equally where their labels allow that. */
+/** A floating bar of labeled buttons. They share its width equally where their labels allow that. */
 export function Toolbar({ items, width }: ToolbarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();

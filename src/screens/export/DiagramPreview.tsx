@@ -8,7 +8,7 @@ import { SceneFrame } from '../../components/scene/SceneFrame';
 import { SceneItemView } from '../../components/scene/SceneItemView';
 
 /** A larger diagram is previewed without labels, which would be too small to see and slow to mount. */
-const MAX_LABELLED_SHAPE_COUNT = 120;
+const MAX_LABELED_SHAPE_COUNT = 120;
 
 interface DiagramPreviewProps {
   readonly document: DmnDocument;
@@ -21,7 +21,7 @@ interface DiagramPreviewProps {
 export const DiagramPreview = memo(function DiagramPreview(props: DiagramPreviewProps): ReactNode {
   const { document, diagram, width, height, maxScale } = props;
   if (diagram.shapes.length === 0) return <EmptyDiagramView width={width} height={height} />;
-  if (diagram.shapes.length > MAX_LABELLED_SHAPE_COUNT) {
+  if (diagram.shapes.length > MAX_LABELED_SHAPE_COUNT) {
     return <OverviewView overview={createOverview(diagram)} width={width} height={height} />;
   }
   const scene = createScene(document, diagram);

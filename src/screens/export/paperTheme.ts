@@ -6,7 +6,7 @@ function createPaperTheme(name: ThemeName): Theme {
 
 const TERRACOTTA_PAPER = createPaperTheme('terracotta');
 
-/** The colours of an export in each theme of the app. `surface` is the paper, which is always white. */
+/** The colors of an export in each theme of the app. `surface` is the paper, which is always white. */
 export const PAPER_THEMES: Readonly<Record<ThemeName, Theme>> = {
   terracotta: TERRACOTTA_PAPER,
   light: createPaperTheme('light'),

@@ -39,7 +39,7 @@ interface ExportJob {
   resetStatus(): void;
 }
 
-/** Runs one export at a time. It can be cancelled until the system has it, and leaving the screen cancels it too. */
+/** Runs one export at a time. It can be canceled until the system has it, and leaving the screen cancels it too. */
 export function useExportJob({ document, title, picture, paperTheme }: ExportSource): ExportJob {
   const services = useServices();
   const [status, setStatus] = useState<ExportStatus>({ kind: 'idle' });

@@ -11,7 +11,7 @@ import { version } from '../../package.json';
 import { SPACING, useTheme } from '../../theme';
 import { SettingsRow } from './SettingsRow';
 
-/** The app icon, in the theme's colours. */
+/** The app icon, in the theme's colors. */
 function AppMark(): ReactNode {
   const { colors } = useTheme();
   return (

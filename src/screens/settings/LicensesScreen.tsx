@@ -10,7 +10,7 @@ import { packages, texts } from './licenses.json';
 import { SettingsPage } from './SettingsPage';
 import { SettingsRow } from './SettingsRow';
 
-/** Joins the lines that licence files wrap at about 80 columns, and keeps paragraphs and list items apart. */
+/** Joins the lines that license files wrap at about 80 columns, and keeps paragraphs and list items apart. */
 function unwrapLines(text: string): string {
   return text.replace(/^[ \t]+/gm, '').replace(/(?<=[^\n]{50})\n(?=[^\n*\-\d])/g, ' ');
 }

@@ -11,7 +11,7 @@ interface SettingsPageProps {
   readonly children: ReactNode;
 }
 
-/** A header above one scrolling, centred column. */
+/** A header above one scrolling, centered column. */
 export function SettingsPage({ title, subtitle, children }: SettingsPageProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (

@@ -64,7 +64,7 @@ it('says so when a setting cannot be stored', async () => {
   expect(await screen.findByText('This setting could not be saved. Try again.')).toBeOnTheScreen();
 });
 
-it("shows a package's licence text", async () => {
+it("shows a package's license text", async () => {
   await renderSettings();
   await pressControl('Open-source licenses');
 

@@ -11,7 +11,7 @@ import { openModel, readDownload } from '../support/files';
 import { chooseFromMoreMenu, exportPdfPages } from '../support/review';
 import { expect, test } from '../support/test';
 
-/** Returns the size of `png`, the colour of two pixels, and whether any pixel has the colour of text. */
+/** Returns the size of `png`, the color of two pixels, and whether any pixel has the color of text. */
 function inspectPng(page: Page, png: Buffer) {
   return page.evaluate(
     async (bytes) => {

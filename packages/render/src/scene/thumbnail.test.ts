@@ -39,7 +39,7 @@ describe('thumbnails', () => {
     ['empty text', ''],
     ['truncated text', serializeThumbnail(createChain(2)).slice(0, -5)],
     ['another format version', serializeThumbnail(createChain(2)).replace('"formatVersion":1', '"formatVersion":2')],
-    ['an unknown colour role', serializeThumbnail(createChain(2)).replace('decisionFill', 'red')],
+    ['an unknown color role', serializeThumbnail(createChain(2)).replace('decisionFill', 'red')],
   ])('reads nothing from %s', (_, text) => {
     expect(parseThumbnail(text)).toBeUndefined();
   });

@@ -20,7 +20,7 @@ describe('renderSvg', () => {
     expect(renderDecision('Risk')).toContain('width="448" height="128" viewBox="76 26 448 128"');
   });
 
-  it('resolves colour roles through the palette', () => {
+  it('resolves color roles through the palette', () => {
     expect(renderDecision('Risk')).toContain('fill="#FDE7DA" stroke="#A8502F"');
   });
 

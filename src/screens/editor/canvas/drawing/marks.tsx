@@ -45,7 +45,7 @@ export function Outlines({ shapes, zoom, emphasis }: OutlinesProps): ReactNode {
   );
 }
 
-/** A halo tells a selected edge apart without its colour. */
+/** A halo tells a selected edge apart without its color. */
 export function EdgeHighlights({ edges, zoom }: MarkProps & { readonly edges: readonly Edge[] }): ReactNode {
   const { colors } = useTheme();
   if (edges.length === 0) return null;

@@ -26,7 +26,7 @@ it.each([
   ['resize', [324, 64]],
   ['connection', [260, 92]],
   ['selection rectangle', [400, 200]],
-] as const)('leaves no trace of a cancelled %s', (_gesture, origin) => {
+] as const)('leaves no trace of a canceled %s', (_gesture, origin) => {
   const canvas = new CanvasDriver().select('Income').press(origin).hold().moveTo([260, 340]);
   expect(canvas.mode).toBe('drag');
 

@@ -21,7 +21,7 @@ export interface Press extends PointerSample {
 /** What moving one pointer does now. The UI thread pans for `pan`, and scrolls at the border for `drag`. */
 export type PointerMode = 'none' | 'pan' | 'drag';
 
-/** A drag changes nothing before `finish`, so cancelling it is to discard it. */
+/** A drag changes nothing before `finish`, so canceling it is to discard it. */
 export interface Drag {
   update(sample: PointerSample): Preview;
   finish(sample: PointerSample): void;
