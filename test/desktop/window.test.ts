@@ -58,9 +58,11 @@ test('stays open with its changes when closing is cancelled', async ({ app, home
   const path = await writeModelFile(homeDirectory);
   await launchWithFile(app);
   await renameDecision(app, 'Score');
+  await waitUntil(async () => expect(await findMenuItem('Edit', 'Undo')).toMatchObject({ isEnabled: true }));
 
   await pressKeys('alt+F4');
   await app.expectText('Save changes to “Loans”?');
+  await waitUntil(async () => expect(await findMenuItem('Edit', 'Undo')).toMatchObject({ isEnabled: false }));
   await app.clickControl('Cancel');
 
   await selectMenuItem('Edit', 'Undo');

@@ -27,11 +27,15 @@ def find_menu_bar(widgets):
     return None
 
 
+def is_enabled(widget):
+    return widget.getState().contains(pyatspi.STATE_SENSITIVE)
+
+
 def describe_entries(menu):
     return [
         {
             "label": entry.name,
-            "isEnabled": entry.getState().contains(pyatspi.STATE_SENSITIVE),
+            "isEnabled": is_enabled(entry),
             "accelerator": entry.queryAction().getKeyBinding(0).split(";")[-1],
             "entries": describe_entries(entry),
         }
@@ -49,7 +53,8 @@ def select_menu_item(*labels):
     widget = find_menu_bar(list_windows())
     for label in labels:
         widget = next((entry for entry in widget or [] if entry.name == label), None)
-    return widget is not None and widget.queryAction().doAction(0)
+    # doAction reports success for a disabled item too.
+    return widget is not None and is_enabled(widget) and widget.queryAction().doAction(0)
 
 
 def enter_file_name(title, name):
