@@ -13,6 +13,7 @@ import {
   selectElements,
   setWindowSize,
 } from '../../../test/support/editorState';
+import { layOutCanvas } from '../../../test/support/layOutCanvas';
 import { getOpenModelText, renderAppWithModel } from '../../../test/support/renderApp';
 import { setSelection, useDocumentStore } from '../../store/documentStore';
 import { useCanvasStore } from './canvas/canvasStore';
@@ -25,10 +26,6 @@ function listToolbarLabels(): string[] {
 
 async function pressControl(name: string, role = 'button'): Promise<void> {
   await act(async () => fireEvent.press(screen.getByRole(role, { name })));
-}
-
-function layOutCanvas(): void {
-  fireEvent(screen.getByTestId('canvas'), 'layout', { nativeEvent: { layout: { width: 600, height: 800 } } });
 }
 
 // FlashList updates itself from timers, which would run outside act.
