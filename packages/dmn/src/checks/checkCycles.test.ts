@@ -1,5 +1,5 @@
 import { getKeyById, parseModelBody } from '../../../../test/fixtures/logicDocuments';
-import { deleteElements, type DmnDocument } from '..';
+import { deleteElements, listConnections, type DmnDocument } from '..';
 import { checkCycles } from './checkCycles';
 
 const createDecision = (id: string, requiredId: string) =>
@@ -11,4 +11,11 @@ it('follows a cycle through its deletion and the undo of that', () => {
   const deleteElement = (id: string) => deleteElements(document, { elementKeys: [getKeyById(document, id)] });
 
   expect([document, deleteElement('B'), deleteElement('C'), document].map(countCycles)).toEqual([1, 0, 1, 1]);
+});
+
+it('finds the cycle that the undo of a deleted requirement brings back', () => {
+  const document = parseModelBody(createDecision('A', 'B') + createDecision('B', 'A'));
+  const editedDocument = deleteElements(document, { elementKeys: [listConnections(document)[0].key] });
+
+  expect([editedDocument, document].map(countCycles)).toEqual([0, 1]);
 });

@@ -15,12 +15,15 @@ interface CycleSearch {
   readonly cycles: readonly Cycle[];
 }
 
-/** Connections keep their identity through edits that do not change them, and removing some cannot create a cycle. */
+/** Connections keep their identity through edits that do not change them. */
 function isStillValid({ index, cycles }: CycleSearch, connections: readonly Connection[]): boolean {
   if (connections === index.connections) return true;
-  return (
-    cycles.length === 0 && connections.every((connection) => index.connectionsByKey.get(connection.key) === connection)
-  );
+  if (cycles.length > 0) return false;
+  const [added, ...otherAdded] = connections.filter((each) => index.connectionsByKey.get(each.key) !== each);
+  if (added === undefined) return true;
+  // The only connection of a new element cannot be part of a cycle.
+  const isNewElement = (key: NodeKey | undefined): boolean => key !== undefined && !index.elementsByKey.has(key);
+  return otherAdded.length === 0 && isNewElement(added.sourceKey) !== isNewElement(added.targetKey);
 }
 
 const searchCycles = memoizeByRevision<CycleSearch>((document, previous) => {
