@@ -16,6 +16,7 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, View, ViewStyle } from 'react-native';
 import { Button } from '../../components/Button';
 import { showMenuAtView } from '../../components/showMenuAtView';
+import { navigateTo } from '../../navigation/navigation';
 import { useDocumentStore } from '../../store/documentStore';
 import { applyEdit, offerUndo } from '../../store/history';
 import type { MenuItem } from '../../store/overlayStore';
@@ -52,7 +53,12 @@ interface ProblemFixButtonProps {
   readonly style: StyleProp<ViewStyle>;
 }
 
-/** Resolves an error in one undo step. A warning has no button: only the user knows the missing name or logic. */
+/** The other warnings are resolved on the diagram, which their row leads to. */
+export function hasFixButton({ severity, code }: Problem): boolean {
+  return severity === 'error' || code === 'decisionWithoutLogic';
+}
+
+/** Resolves an error in one undo step, or opens the missing logic of a decision. */
 export function ProblemFixButton({ problem, style }: ProblemFixButtonProps): ReactNode {
   const { t } = useTranslation();
   const buttonRef = useRef<View>(null);
@@ -61,6 +67,11 @@ export function ProblemFixButton({ problem, style }: ProblemFixButtonProps): Rea
   if (isFixableProblem(problem)) {
     const label = t(`review.problems.${problem.code}.fix`);
     return <Button {...buttonProps} label={label} onPress={() => applyFix(problem, t)} />;
+  }
+  const { elementKey } = problem;
+  if (problem.code === 'decisionWithoutLogic' && elementKey !== undefined) {
+    const openLogic = (): void => navigateTo('Logic', { elementKey });
+    return <Button {...buttonProps} icon="table-plus" label={t('logic.edits.addLogic')} onPress={openLogic} />;
   }
   if (problem.code !== 'cycle') return null;
 

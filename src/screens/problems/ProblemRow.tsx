@@ -12,7 +12,7 @@ import { revealLocation } from '../../navigation/revealLocation';
 import { selectIsReadOnly, useDocumentStore } from '../../store/documentStore';
 import { SPACING, TOUCH_TARGET_PT } from '../../theme';
 import { describeProblem, formatName } from './describeProblem';
-import { ProblemFixButton } from './ProblemFixButton';
+import { hasFixButton, ProblemFixButton } from './ProblemFixButton';
 
 const BADGE_SIZE_PT = 36;
 const FIX_AREA_HEIGHT_PT = TOUCH_TARGET_PT + SPACING.xs;
@@ -24,7 +24,7 @@ export function ProblemRow({ problem }: { readonly problem: Problem }): ReactNod
   const { message, advice } = describeProblem(problem, t);
   const severityLabel = t(`review.problems.severities.${severity}`);
   const elementName = elementKind ? formatName(problem.elementName, t) : t('review.problems.wholeModel');
-  const hasFix = severity === 'error' && !isReadOnly;
+  const hasFix = hasFixButton(problem) && !isReadOnly;
   const rowStyle = [styles.row, hasFix && styles.rowWithFix];
 
   const content = (

@@ -120,3 +120,11 @@ it('offers no fix in a read-only model', async () => {
   expect(await screen.findByRole('button', { name: /^Error: / })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Remove reference' })).toBeNull();
 });
+
+it('opens the choice of logic from the warning that a decision has none', async () => {
+  await renderReviewScreen('Problems', createModelXml(createDecisionXml('A', 'Risk')));
+
+  await pressControl('Add logic');
+
+  expect(await screen.findByText('How is this decided?')).toBeOnTheScreen();
+});
