@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_MAX_WIDTH_PT, createThemedStyles, RADIUS, SPACING } from '../theme';
@@ -15,6 +15,8 @@ export interface ListGroup<Item> {
 interface GroupedListProps<Item> {
   readonly groups: readonly ListGroup<Item>[];
   readonly footer?: ReactElement;
+  /** The item that the arrow keys have reached, counted across the groups. It is highlighted and kept in view. */
+  readonly activeIndex?: number;
   /** Unique within the item's group. */
   getItemKey(item: Item, index: number): string;
   renderItem(item: Item): ReactNode;
@@ -32,7 +34,13 @@ interface ListRow<Item> {
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 /** A virtualized list that draws each group as one card, under its title. */
-export function GroupedList<Item>({ groups, footer, getItemKey, renderItem }: GroupedListProps<Item>): ReactNode {
+export function GroupedList<Item>({
+  groups,
+  footer,
+  activeIndex,
+  getItemKey,
+  renderItem,
+}: GroupedListProps<Item>): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const rows = useMemo(
@@ -48,19 +56,36 @@ export function GroupedList<Item>({ groups, footer, getItemKey, renderItem }: Gr
       ),
     [groups, getItemKey],
   );
+  const listRef = useRef<FlashListRef<ListRow<Item>>>(null);
+  useEffect(() => {
+    if (activeIndex !== undefined) {
+      void listRef.current?.scrollToIndex({ index: activeIndex, viewPosition: 0.5, animated: false });
+    }
+  }, [activeIndex]);
+
   return (
     <ListActivity>
       <FlashList
+        ref={listRef}
         data={rows}
         keyExtractor={(row) => row.key}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.xl }}
         ListFooterComponent={footer && <View style={styles.column}>{footer}</View>}
-        renderItem={({ item: { item, title, isFirst, isLast } }) => (
+        renderItem={({ item: { item, title, isFirst, isLast }, index }) => (
           <View style={styles.column}>
             {isFirst && (title === undefined ? <View style={styles.gap} /> : <SectionHeader title={title} />)}
-            <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>{renderItem(item)}</View>
+            <View
+              style={[
+                styles.row,
+                isFirst && styles.firstRow,
+                isLast && styles.lastRow,
+                index === activeIndex && styles.activeRow,
+              ]}
+            >
+              {renderItem(item)}
+            </View>
           </View>
         )}
       />
@@ -78,6 +103,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  activeRow: { backgroundColor: colors.primaryContainer },
   firstRow: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
 }));

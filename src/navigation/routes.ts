@@ -12,7 +12,12 @@ export interface LogicTarget {
 export type RouteParameters = {
   Start: undefined;
   Editor: undefined;
-  Logic: { readonly elementKey: NodeKey; readonly target?: LogicTarget };
+  Logic: {
+    readonly elementKey: NodeKey;
+    readonly target?: LogicTarget;
+    /** The part of a boxed expression to highlight and scroll to. */
+    readonly expressionKey?: NodeKey;
+  };
   Problems: undefined;
   Find: undefined;
   Xml: undefined;

@@ -84,3 +84,13 @@ it('says when there are more matches than it lists', async () => {
 
   expect(await screen.findByText('More than 500 matches')).toBeOnTheScreen();
 });
+
+it('highlights a match far down a boxed list', async () => {
+  const items = Array.from({ length: 90 }, (_, index) => createLiteralXml(`"item ${index + 1}"`));
+  await searchModel('item 70', createModelXml(createDecisionXml('A', 'Codes', `<list>${items.join('')}</list>`)));
+
+  await pressControl('70 · Expression: "item 70"');
+
+  expect(await screen.findByTestId('revealed-box')).toHaveTextContent('"item 70"');
+  expect(screen.getByRole('button', { name: 'Show more (59 left)' })).toBeOnTheScreen();
+});

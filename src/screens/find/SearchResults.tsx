@@ -5,15 +5,11 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { GroupedList } from '../../components/GroupedList';
 import { IconBadge } from '../../components/IconBadge';
 import { SPACING } from '../../theme';
 import { setQuery } from './findStore';
-import { listSearchGroups, type SearchRow } from './searchRows';
-import { SearchRowView } from './SearchRowView';
-
-const getRowKey = (_: SearchRow, index: number): string => String(index);
-const renderRow = (row: SearchRow): ReactNode => <SearchRowView row={row} />;
+import { SearchResultList } from './SearchResultList';
+import { listSearchGroups } from './searchRows';
 
 interface SearchResultsProps {
   readonly document: DmnDocument;
@@ -42,12 +38,10 @@ export const SearchResults = memo(function SearchResults({ document, query, resu
     </AppText>
   );
   return (
-    <GroupedList
+    <SearchResultList
       // Each query starts at the top.
       key={query}
       groups={groups}
-      getItemKey={getRowKey}
-      renderItem={renderRow}
       footer={result.isTruncated ? truncationNotice : undefined}
     />
   );

@@ -21,7 +21,11 @@ function describeLocation(match: SearchMatch, table: LocatedDecisionTable | unde
   const fieldLabel = t(`review.find.fields.${match.field}`, { ruleNumber: (match.cell?.ruleIndex ?? 0) + 1 });
   const column = match.cell ?? match.column;
   const columnTitle = table && column ? getColumnTitle(table, column) : '';
-  const parts = [table?.entryNames.join(' › '), fieldLabel, columnTitle !== match.text && columnTitle];
+  const parts = [
+    (table?.entryNames ?? match.pathLabels)?.join(' › '),
+    fieldLabel,
+    columnTitle !== match.text && columnTitle,
+  ];
   return parts.filter(Boolean).join(' · ');
 }
 
@@ -41,7 +45,7 @@ export function listSearchGroups(document: DmnDocument, result: SearchResult, t:
 
 export function revealMatch({ key: elementKey }: DmnElement, match: SearchMatch | undefined): void {
   if (match?.field === 'expression') {
-    navigateTo('Logic', { elementKey });
+    navigateTo('Logic', { elementKey, expressionKey: match.expressionKey });
   } else {
     revealLocation(elementKey, match ?? {});
   }

@@ -74,7 +74,7 @@ function selectTarget(target: LogicTarget): void {
 
 /** The logic of one decision or BKM: its editor, its read-only view, or the choice of a kind. */
 export function LogicScreen({ route, navigation }: ScreenProps<'Logic'>): ReactNode {
-  const { elementKey, target } = route.params;
+  const { elementKey, target, expressionKey } = route.params;
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
   const isLow = useWindowDimensions().height < COMPACT_MAX_HEIGHT_PT;
@@ -136,7 +136,16 @@ export function LogicScreen({ route, navigation }: ScreenProps<'Logic'>): ReactN
       case 'literal':
         return <LiteralEditor key={expression.key} literal={expression} />;
       default:
-        return expression && <BoxedView key={expression.key} expression={expression} onOpenTable={openNestedTable} />;
+        return (
+          expression && (
+            <BoxedView
+              key={`${expression.key}:${expressionKey}`}
+              expression={expression}
+              revealedKey={expressionKey}
+              onOpenTable={openNestedTable}
+            />
+          )
+        );
     }
   }
 

@@ -1,5 +1,11 @@
 import type { Locator, Page } from '@playwright/test';
-import { createDecisionXml, createModelXml, createTableXml, THREE_TABLES_MODEL_XML } from '../../fixtures/reviewModels';
+import {
+  createDecisionXml,
+  createLiteralXml,
+  createModelXml,
+  createTableXml,
+  THREE_TABLES_MODEL_XML,
+} from '../../fixtures/reviewModels';
 import { DESKTOP } from '../support/devices';
 import { getSelectedShapes, getShape } from '../support/diagram';
 import { openModel, saveModel } from '../support/files';
@@ -52,6 +58,17 @@ test.describe('in a wide window', () => {
 
     await expect(getSelectedShapes(page)).toHaveAccessibleName(/^Fee rules, /);
   });
+
+  test('the arrow keys choose a result of Find', async ({ page }) => {
+    await openModel(page, THREE_TABLES_MODEL_XML);
+    await page.keyboard.press('ControlOrMeta+f');
+    await page.getByRole('searchbox').fill('750');
+    await expect(page.getByRole('button', { name: /^Rule 2 / })).toBeVisible();
+
+    for (const key of ['ArrowDown', 'ArrowDown', 'ArrowDown', 'Enter']) await page.keyboard.press(key);
+
+    await expect(page.getByRole('textbox', { name: 'Rule 2, Credit score: < 750' })).toBeFocused();
+  });
 });
 
 test('the XML viewer scrolls to the end of a 7 MB file that is a single line', async ({ page }) => {
@@ -78,4 +95,19 @@ test('Find opens a long table at the matching cell', async ({ page }) => {
   await page.getByRole('button', { name: 'Rule 251 · Result: "Refer"' }).click();
 
   await expect(page.getByRole('cell', { name: 'Rule 251, Result: "Refer"' })).toBeInViewport();
+});
+
+test('Find scrolls to a match in a boxed context, whose text wraps within a phone', async ({ page }) => {
+  const entries = Array.from({ length: 40 }, (_, index) => {
+    const literal = createLiteralXml(`Monthly income * Credit contingency factor ${index} > Monthly installment`);
+    return `<contextEntry><variable name="Required monthly amount ${index}"/>${literal}</contextEntry>`;
+  });
+  await openModel(page, createModelXml(createDecisionXml('A', 'Risk', `<context>${entries.join('')}</context>`)));
+  await page.getByRole('toolbar').getByRole('button', { name: 'Find' }).click();
+  await page.getByRole('searchbox').fill('factor 35');
+
+  await page.getByRole('button', { name: /^Required monthly amount 35 · Expression/ }).click();
+
+  await expect(page.getByTestId('revealed-box')).toBeInViewport({ ratio: 0.99 });
+  await expect(page.getByText('Required monthly amount 35', { exact: true })).toBeInViewport({ ratio: 0.99 });
 });

@@ -1,10 +1,12 @@
-import type { Variable } from '@terrace/dmn';
-import { useState, type ReactNode } from 'react';
+import { containsExpression, type Expression, type Variable } from '@terrace/dmn';
+import { useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import type { IconName } from '../../../components/Icon';
 import { createThemedStyles, SPACING, TOUCH_TARGET_PT } from '../../../theme';
+import { AvailableWidthContext, RevealTargetContext } from './boxContexts';
 
 const PAGE_SIZE = 20;
 
@@ -24,6 +26,8 @@ export const useBoxStyles = createThemedStyles(({ colors }) => ({
   label: { backgroundColor: colors.surfaceVariant },
   // At the top, where it is in view as a tall row begins.
   rowLabel: { justifyContent: 'flex-start', paddingVertical: SPACING.md },
+  revealFrame: { ...StyleSheet.absoluteFill, borderWidth: 2, borderColor: colors.selection, pointerEvents: 'none' },
+  revealed: { backgroundColor: colors.selectionContainer },
   heading: { backgroundColor: colors.bkmFill },
   button: {
     justifyContent: 'flex-start',
@@ -59,36 +63,42 @@ interface LabelledRowProps {
 
 export function LabelledRow({ label, labelWidth, children }: LabelledRowProps): ReactNode {
   const styles = useBoxStyles();
+  const availableWidth = useContext(AvailableWidthContext);
   return (
     <View style={styles.row}>
       <View style={[styles.box, styles.label, styles.rowLabel, { width: labelWidth }]}>{label}</View>
-      {children}
+      <AvailableWidthContext value={availableWidth - labelWidth}>{children}</AvailableWidthContext>
     </View>
   );
 }
 
 interface PagedListProps<Item> {
   readonly items: readonly Item[];
+  getExpression(item: Item): Expression | undefined;
   renderItem(item: Item, index: number): ReactNode;
 }
 
-/** Renders the first items, and more on request, so that a long list cannot block the screen. */
-export function PagedList<Item>({ items, renderItem }: PagedListProps<Item>): ReactNode {
+/** Renders the first items, or those around a revealed one, and more on request. A long list would block the screen. */
+export function PagedList<Item>({ items, getExpression, renderItem }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation();
   const styles = useBoxStyles();
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const target = useContext(RevealTargetContext);
+  const [{ start, end }, setShownRange] = useState(() => {
+    const index = target ? items.findIndex((item) => containsExpression(getExpression(item), target.expressionKey)) : 0;
+    const startIndex = index < PAGE_SIZE ? 0 : index - PAGE_SIZE / 2;
+    return { start: startIndex, end: startIndex + PAGE_SIZE };
+  });
+
+  function renderMoreButton(icon: IconName, count: number, onPress: () => void): ReactNode {
+    const label = t('logic.boxed.showMore', { count });
+    return count > 0 && <Button variant="text" icon={icon} label={label} onPress={onPress} style={styles.button} />;
+  }
+
   return (
     <>
-      {items.slice(0, shownCount).map(renderItem)}
-      {items.length > shownCount && (
-        <Button
-          variant="text"
-          icon="chevron-down"
-          label={t('logic.boxed.showMore', { count: items.length - shownCount })}
-          onPress={() => setShownCount(shownCount + 2 * PAGE_SIZE)}
-          style={styles.button}
-        />
-      )}
+      {renderMoreButton('chevron-up', start, () => setShownRange({ start: Math.max(0, start - 2 * PAGE_SIZE), end }))}
+      {items.slice(start, end).map((item, offset) => renderItem(item, start + offset))}
+      {renderMoreButton('chevron-down', items.length - end, () => setShownRange({ start, end: end + 2 * PAGE_SIZE }))}
     </>
   );
 }

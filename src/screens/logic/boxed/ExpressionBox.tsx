@@ -1,6 +1,6 @@
 import type { Expression, FunctionExpression, NamedExpression, RelationExpression } from '@terrace/dmn';
 import { measureText } from '@terrace/render';
-import type { ReactNode } from 'react';
+import { useContext, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -8,10 +8,16 @@ import { SPACING, TEXT_STYLES } from '../../../theme';
 import { FeelText } from '../feel/FeelText';
 import { formatParameters } from '../ParameterList';
 import { LabelledRow, PagedList, useBoxStyles, VariableLabel } from './Box';
+import { AvailableWidthContext, RevealTargetContext } from './boxContexts';
 import { TableBox } from './TableBox';
 
 const BOX_FRAME_WIDTH_PT = 2 * SPACING.md + 4;
 const MAX_LABEL_WIDTH_PT = 200;
+/** On a narrow screen, a label wraps rather than take more than this share of the available width. */
+const MAX_LABEL_WIDTH_RATIO = 0.36;
+const WRAPPED_LABEL_WIDTH_PT = 120;
+/** Boxes that leave their text less than this scroll sideways. */
+const MIN_TEXT_WIDTH_PT = 160;
 const MAX_RELATION_COLUMN_WIDTH_PT = 320;
 const MAX_TEXT_WIDTH_PT = 720;
 const INDEX_WIDTH_PT = 56;
@@ -29,7 +35,9 @@ function fitWidth(texts: readonly string[], maxWidth: number, fontScale: number)
 function TextBox({ text, isFeel = true }: { readonly text: string; readonly isFeel?: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useBoxStyles();
-  const textStyle = { maxWidth: Math.min(MAX_TEXT_WIDTH_PT, useWindowDimensions().width * 0.8) };
+  const { fontScale } = useWindowDimensions();
+  const textWidth = useContext(AvailableWidthContext) - BOX_FRAME_WIDTH_PT;
+  const textStyle = { maxWidth: Math.min(MAX_TEXT_WIDTH_PT, Math.max(MIN_TEXT_WIDTH_PT * fontScale, textWidth)) };
   return (
     <View style={[styles.box, styles.stack]}>
       {text.trim() === '' ? (
@@ -54,10 +62,12 @@ function EntryRows({ entries }: { readonly entries: readonly NamedExpression[] }
   const labels = entries
     .slice(0, SAMPLED_ITEM_COUNT)
     .flatMap(({ variable }) => (variable ? [variable.name, variable.typeRef ?? ''] : [t('logic.boxed.result')]));
-  const labelWidth = fitWidth(labels, MAX_LABEL_WIDTH_PT, fontScale);
+  const sharedWidth = Math.max(WRAPPED_LABEL_WIDTH_PT, useContext(AvailableWidthContext) * MAX_LABEL_WIDTH_RATIO);
+  const labelWidth = fitWidth(labels, Math.min(MAX_LABEL_WIDTH_PT, sharedWidth), fontScale);
   return (
     <PagedList
       items={entries}
+      getExpression={(entry) => entry.expression}
       renderItem={({ key, variable, expression }) => (
         <LabelledRow key={key} labelWidth={labelWidth} label={<VariableLabel variable={variable} />}>
           <ExpressionBox expression={expression} />
@@ -127,6 +137,7 @@ function RelationRows({ relation: { columns, rows } }: { readonly relation: Rela
       </IndexRow>
       <PagedList
         items={rows}
+        getExpression={(row) => row}
         renderItem={({ key, items }, index) => (
           <IndexRow key={key} index={index}>
             {Array.from({ length: Math.max(items.length, columns.length) }, (_, columnIndex) => (
@@ -186,6 +197,7 @@ function ExpressionRows({ expression }: { readonly expression: Expression }): Re
       ) : (
         <PagedList
           items={expression.items}
+          getExpression={(item) => item}
           renderItem={(item, index) => (
             <IndexRow key={item.key} index={index}>
               <ExpressionBox expression={item} />
@@ -224,7 +236,21 @@ function ExpressionRows({ expression }: { readonly expression: Expression }): Re
 /** An expression in the standard's boxed notation, with those nested in it. */
 export function ExpressionBox({ expression }: { readonly expression: Expression | undefined }): ReactNode {
   const styles = useBoxStyles();
+  const target = useContext(RevealTargetContext);
+  const boxRef = useRef<View>(null);
+  const rows = expression ? <ExpressionRows expression={expression} /> : <TextBox text="" />;
+  if (target === null || target.expressionKey !== expression?.key) {
+    return <View style={styles.stack}>{rows}</View>;
+  }
   return (
-    <View style={styles.stack}>{expression ? <ExpressionRows expression={expression} /> : <TextBox text="" />}</View>
+    <View
+      ref={boxRef}
+      testID="revealed-box"
+      style={[styles.stack, styles.revealed]}
+      onLayout={() => boxRef.current && target.scrollToBox(boxRef.current)}
+    >
+      {rows}
+      <View style={styles.revealFrame} />
+    </View>
   );
 }

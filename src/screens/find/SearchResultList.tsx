@@ -1,0 +1,41 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { GroupedList, type ListGroup } from '../../components/GroupedList';
+import { useKeyPresses } from '../../hooks/useKeyPresses';
+import { useRouteStore } from '../../navigation/navigation';
+import { useOverlayStore } from '../../store/overlayStore';
+import { revealMatch, type SearchRow } from './searchRows';
+import { SearchRowView } from './SearchRowView';
+
+const getRowKey = (_: SearchRow, index: number): string => String(index);
+const renderRow = (row: SearchRow): ReactNode => <SearchRowView row={row} />;
+
+interface SearchResultListProps {
+  readonly groups: readonly ListGroup<SearchRow>[];
+  readonly footer: ReactElement | undefined;
+}
+
+/** While the focus stays in the search field, the arrow keys move through the rows and Enter opens one. */
+export function SearchResultList({ groups, footer }: SearchResultListProps): ReactNode {
+  const [activeIndex, setActiveIndex] = useState<number>();
+
+  useKeyPresses(({ key, focusTarget }) => {
+    const isInFront = useRouteStore.getState().routeName === 'Find' && useOverlayStore.getState().modalCount === 0;
+    if (!isInFront || focusTarget === 'control') return false;
+    const rows = groups.flatMap(({ items }) => items);
+    const step = Number(key === 'ArrowDown') - Number(key === 'ArrowUp');
+    const openedRow = key === 'Enter' && activeIndex !== undefined ? rows[activeIndex] : undefined;
+    if (step !== 0) setActiveIndex((index = -1) => Math.max(0, Math.min(index + step, rows.length - 1)));
+    if (openedRow) revealMatch(openedRow.element, openedRow.match);
+    return step !== 0 || openedRow !== undefined;
+  });
+
+  return (
+    <GroupedList
+      groups={groups}
+      activeIndex={activeIndex}
+      getItemKey={getRowKey}
+      renderItem={renderRow}
+      footer={footer}
+    />
+  );
+}
