@@ -97,6 +97,15 @@ describe('the clipboard', () => {
     expect(readRows()).toEqual(['7 7 "Low"', '7 7 "High"']);
   });
 
+  it('repeats a copied row down the selected rules', async () => {
+    services.clipboard.text = '1\t2\n';
+    selectRange({ ruleIndex: 0, gridIndex: 0 }, { ruleIndex: 1, gridIndex: 1 });
+
+    await runCommand(pasteCellsCommand, services);
+
+    expect(readRows()).toEqual(['1 2 "Low"', '1 2 "High"']);
+  });
+
   it('appends the pasted rows when no cell is selected', async () => {
     services.clipboard.text = '1\t2\t3\n';
 

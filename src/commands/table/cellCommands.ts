@@ -27,6 +27,8 @@ import { showDialog, showSnackbar } from '../../store/overlayStore';
 import type { Command } from '../command';
 import { defineTableCommand } from './defineTableCommand';
 
+type PastedRows = readonly (readonly string[])[];
+
 function hasSelectedCells(): boolean {
   return getSelectedRange() !== undefined;
 }
@@ -80,13 +82,21 @@ function findPasteTarget(): CellAddress | undefined {
   return column && { ruleIndex, kind: column.kind, columnIndex: column.columnIndex };
 }
 
-function pasteRows(rows: readonly (readonly string[])[]): void {
+/** Repeats `rows` down a selection whose height is a multiple of theirs, as a spreadsheet does. */
+function repeatRows(rows: PastedRows, ruleCount: number): PastedRows {
+  const repeatCount = ruleCount % rows.length === 0 ? ruleCount / rows.length : 1;
+  return Array.from({ length: repeatCount }, () => rows).flat();
+}
+
+/** Writes `pastedRows` at the selection as one undo step. */
+export function pasteRows(pastedRows: PastedRows): void {
   const range = getSelectedRange();
-  const [text, ...otherTexts] = rows[0] ?? [];
-  if (range && text !== undefined && rows.length === 1 && otherTexts.length === 0) {
+  const [text, ...otherTexts] = pastedRows[0] ?? [];
+  if (range && text !== undefined && pastedRows.length === 1 && otherTexts.length === 0) {
     editTable('editor.commands.paste', fillCells, { range, text });
     return;
   }
+  const rows = repeatRows(pastedRows, range?.ruleCount ?? 1);
   const previousTable = getOpenTable();
   const tableKey = previousTable?.key;
   const target = findPasteTarget();

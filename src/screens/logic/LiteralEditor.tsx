@@ -1,5 +1,5 @@
 import { setLiteralText, setLiteralType, type LiteralExpression } from '@terrace/dmn';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -15,6 +15,7 @@ import { FeelInput, type FeelInputHandle } from './feel/FeelInput';
 import { NameChips } from './feel/NameChips';
 import { SymbolKeys } from './feel/SymbolKeys';
 import { useEditsInCell } from './table/editing/useEditsInCell';
+import { useIsLogicInFront } from './useIsLogicInFront';
 import { useLogicKeys } from './useLogicKeys';
 
 export function LiteralEditor({ literal }: { readonly literal: LiteralExpression }): ReactNode {
@@ -30,6 +31,16 @@ export function LiteralEditor({ literal }: { readonly literal: LiteralExpression
   const { text, changeText, commitDraft } = useDraftText(literal.text, (typedText) =>
     applyEdit('logic.edits.editExpression', (document) => setLiteralText(document, { literalKey, text: typedText })),
   );
+
+  const needsFocus = isEditable && (hasKeyboard || literal.text === '');
+  const isInFront = useIsLogicInFront();
+
+  // The menu that replaced the logic still holds the focus when the input mounts.
+  useEffect(() => {
+    if (needsFocus && isInFront) {
+      inputRef.current?.focus();
+    }
+  }, [needsFocus, isInFront]);
 
   function changeType(typeName: string | undefined): void {
     applyEdit('logic.edits.editExpression', (document) => setLiteralType(document, { literalKey, typeName }));
@@ -88,7 +99,7 @@ export function LiteralEditor({ literal }: { readonly literal: LiteralExpression
               dialect="expression"
               placeholder={isEditable ? t('logic.literal.placeholder') : undefined}
               readOnly={!isEditable}
-              autoFocus={isEditable && (hasKeyboard || literal.text === '')}
+              autoFocus={needsFocus}
               textStyle={styles.text}
               frameStyle={styles.fill}
               onChangeText={changeText}

@@ -41,6 +41,26 @@ test('typing replaces a cell, Tab moves right, and Enter returns below the first
   ]);
 });
 
+test('the right arrow leaves a cell that was typed over, but not one that F2 opened', async ({ page }) => {
+  await openTable(page, createTableModel());
+
+  await pressKeys(page, '7', 'ArrowRight', 'F2', 'ArrowRight', '8', 'Enter');
+
+  await expectCells(page, [['7', '"A"8', '"Low"'], ORIGINAL_ROWS[1]]);
+});
+
+test('a range that is pasted over the selected text of an open cell fills the cells', async ({ page }) => {
+  await openTable(page, createTableModel());
+  await page.evaluate(() => navigator.clipboard.writeText('18\t"C"\r\n19\t"D"\r\n'));
+
+  await pressKeys(page, 'F2', 'Control+a', 'Control+v');
+
+  await expectCells(page, [
+    ['18', '"C"', '"Low"'],
+    ['19', '"D"', '"High"'],
+  ]);
+});
+
 test('F2 edits at the end of the text, Escape cancels, Delete clears, and Control+Z undoes', async ({ page }) => {
   await openTable(page, createTableModel());
 

@@ -155,3 +155,24 @@ test('writes a literal expression with the name and symbol keys', async ({ page 
 
   expect(await saveFromMenu(page)).toContain('<text>(Age*2)</text>');
 });
+
+test('the literal that replaces a table takes the focus from the menu', async ({ page }) => {
+  await openLogic(page, createTableModel());
+  await getButton(page, 'More').tap();
+
+  await page.getByRole('menuitem', { name: 'Replace with a literal expression' }).tap();
+
+  await expect(page.getByRole('textbox', { name: 'Expression' })).toBeFocused();
+});
+
+test('typing goes on in the cell after Undo has removed the typed text', async ({ page }) => {
+  await openLogic(page, createTableModel({ rules: [[['18', '"A"'], ['"Low"']]] }));
+  await getCell(page, 1, 'Age').tap();
+  await page.keyboard.type('0');
+
+  await getButton(page, 'Undo').tap();
+  await page.keyboard.type('5');
+  await getButton(page, 'Done').tap();
+
+  await expectCells(page, [['185', '"A"', '"Low"']]);
+});

@@ -26,6 +26,7 @@ export interface FeelInputHandle {
   /** Replaces the selected text, and puts the caret between `text` and `closingText`. */
   insertText(text: string, closingText?: string): void;
   replaceText(text: string): void;
+  isCaretAtEnd(): boolean;
 }
 
 interface FeelInputProps extends Omit<BaseTextInputProps, 'ref' | 'style'> {
@@ -40,11 +41,13 @@ interface FeelInputProps extends Omit<BaseTextInputProps, 'ref' | 'style'> {
   readonly subjectKey: string;
   readonly ref: Ref<FeelInputHandle>;
   onChangeText(text: string): void;
+  /** Is asked first when several characters arrive at once. Returns true to keep them out of the text. */
+  onPasteText?(pastedText: string): boolean;
 }
 
 /** A multi-line input that highlights FEEL as it is typed, and grows with its text. */
 export function FeelInput(props: FeelInputProps): ReactNode {
-  const { value, dialect, textStyle, frameStyle, subjectKey, ref, onChangeText, ...inputProps } = props;
+  const { value, dialect, textStyle, frameStyle, subjectKey, ref, onChangeText, onPasteText, ...inputProps } = props;
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
   const caret = useCaret(inputRef, value, subjectKey);
@@ -55,6 +58,14 @@ export function FeelInput(props: FeelInputProps): ReactNode {
     inputRef.current?.focus();
   }
 
+  /** Returns what replaced the selection, or `''` if `typedText` differs from `value` in another way. */
+  function findInsertedText(typedText: string): string {
+    const { start, end } = caret.getSelection();
+    const trailingText = value.slice(end);
+    const isInsertion = typedText.startsWith(value.slice(0, start)) && typedText.endsWith(trailingText);
+    return isInsertion ? typedText.slice(start, typedText.length - trailingText.length) : '';
+  }
+
   useImperativeHandle(ref, () => ({
     focus: () => inputRef.current?.focus(),
     blur: () => inputRef.current?.blur(),
@@ -63,6 +74,7 @@ export function FeelInput(props: FeelInputProps): ReactNode {
       setTextAroundCaret(value.slice(0, start) + text, closingText + value.slice(end));
     },
     replaceText: (text) => setTextAroundCaret(text, ''),
+    isCaretAtEnd: () => caret.getSelection().start >= value.length,
   }));
 
   const sharedProps: BaseTextInputProps = {
@@ -72,6 +84,10 @@ export function FeelInput(props: FeelInputProps): ReactNode {
     isCode: dialect !== undefined,
     ...caret.inputProps,
     onChangeText(typedText) {
+      const insertedText = findInsertedText(typedText);
+      if (insertedText.length > 1 && onPasteText?.(insertedText)) {
+        return;
+      }
       const text = dialect ? straightenTypedQuote(value, typedText) : typedText;
       onChangeText(text);
       if (text !== typedText) {

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { createLargeTableModel, createTableModel } from '../../../../test/fixtures/tableModels';
 import { pressLabel, readOpenCells, renderLogicScreen, typeInto } from '../../../../test/support/logicScreen';
 import { mockBackAction } from '../../../../test/support/mockBackAction';
 import { getOpenModelText } from '../../../../test/support/renderApp';
+import { useDocumentStore } from '../../../store/documentStore';
 import * as tableLabels from './tableLabels';
 
 afterEach(() => jest.restoreAllMocks());
@@ -16,6 +17,15 @@ describe('editing by touch', () => {
 
     expect(screen.getByTestId('selection-frame')).toHaveTextContent('< 21');
     expect(readOpenCells()[0]).toEqual(['18', '"A"', '"Low"']);
+  });
+
+  it('lets the typed text wrap in a row of one line', async () => {
+    await renderLogicScreen(createTableModel());
+    await pressLabel('Rule 1, Age: 18');
+
+    typeInto('Rule 1 · Age', 'minimum age');
+
+    expect(within(screen.getByTestId('selection-frame')).getByText('minimum age')).toHaveProp('numberOfLines', 2);
   });
 
   it('commits the text and keeps the same input when moving to the next cell', async () => {
@@ -39,6 +49,29 @@ describe('editing by touch', () => {
     await pressLabel('Done');
 
     expect(readOpenCells()[2]).toEqual(['-', '"A"', '']);
+  });
+
+  it('spreads a range that is pasted into the input over the cells, as one undo step', async () => {
+    await renderLogicScreen(createTableModel());
+    await pressLabel('Rule 2, Plan: "B"');
+
+    typeInto('Rule 2 · Plan', '"B""C"\t1\n"D"\t2\n');
+
+    expect(readOpenCells().slice(1)).toEqual([
+      ['65', '"C"', '1'],
+      ['-', '"D"', '2'],
+    ]);
+    expect(useDocumentStore.getState().undoStack).toHaveLength(1);
+  });
+
+  it('drops the final line break of a cell that is pasted into the input', async () => {
+    await renderLogicScreen(createTableModel());
+    await pressLabel('Rule 1, Age: 18');
+
+    typeInto('Rule 1 · Age', '18, 21\n');
+    await pressLabel('Done');
+
+    expect(readOpenCells()[0]).toEqual(['18, 21', '"A"', '"Low"']);
   });
 
   it('writes "-" to an input cell that is emptied', async () => {

@@ -5,6 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../../components/AppText';
 import { IconButton } from '../../../../components/IconButton';
+import { useDocumentStore } from '../../../../store/documentStore';
 import { BAR_MAX_FONT_SCALE, createThemedStyles, SPACING, TEXT_STYLES } from '../../../../theme';
 import { FeelInput, type FeelInputHandle } from '../../feel/FeelInput';
 import { FeelText } from '../../feel/FeelText';
@@ -36,7 +37,9 @@ export function CellInputBar({ selection, isCompact }: CellInputBarProps): React
   const draft = useCellDraft(selection, true);
   const { isEditable } = selection.table;
 
-  useEffect(() => inputRef.current?.focus(), [focusRequestCount]);
+  // In a window with a keyboard, pressing Undo or Redo moves the focus to that button.
+  const redoCount = useDocumentStore((state) => state.redoStack.length);
+  useEffect(() => inputRef.current?.focus(), [focusRequestCount, redoCount]);
   useLogicKeys(({ key, hasShift, hasPrimary, focusTarget }) => {
     const isAdvancing = (key === 'Tab' || key === 'Enter') && !hasShift && !hasPrimary && focusTarget !== 'control';
     if (isAdvancing) {
@@ -97,6 +100,7 @@ export function CellInputBar({ selection, isCompact }: CellInputBarProps): React
             textStyle={[draft.dialect ? TEXT_STYLES.code : TEXT_STYLES.body, styles.text]}
             frameStyle={{ maxHeight: isEditable ? MAX_INPUT_HEIGHT_PT : MAX_READ_ONLY_HEIGHT_PT }}
             onChangeText={draft.changeText}
+            onPasteText={(pastedText) => draft.pasteText(pastedText, inputRef.current)}
             onSubmitEditing={editNextCell}
           />
         </View>

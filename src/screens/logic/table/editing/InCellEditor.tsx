@@ -5,11 +5,10 @@ import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { isCommandEnabled } from '../../../../commands/command';
 import { HISTORY_COMMANDS } from '../../../../commands/historyCommands';
 import { matchesShortcut } from '../../../../commands/matchShortcut';
-import { useRouteStore } from '../../../../navigation/navigation';
-import { useOverlayStore } from '../../../../store/overlayStore';
 import { createThemedStyles, TEXT_STYLES } from '../../../../theme';
 import { FeelInput, type FeelInputHandle } from '../../feel/FeelInput';
 import { requestInputFocus, useLogicStore } from '../../logicStore';
+import { useIsLogicInFront } from '../../useIsLogicInFront';
 import { useLogicKeys } from '../../useLogicKeys';
 import { CELL_PADDING_PT, getCellBounds, type GridLayout } from '../grid/gridLayout';
 import type { GridScroll } from '../grid/useGridScroll';
@@ -51,23 +50,25 @@ export function InCellEditor({ selection, layout, scroll }: InCellEditorProps): 
   const { table, active, cell } = selection;
   const isEditing = useLogicStore((state) => state.isEditing) && cell !== undefined;
   const focusRequestCount = useLogicStore((state) => state.focusRequestCount);
-  const isInFront = useRouteStore((state) => state.routeName === 'Logic');
-  const isCovered = useOverlayStore((state) => state.modalCount > 0);
+  const isInFront = useIsLogicInFront();
   const inputRef = useRef<FeelInputHandle>(null);
   const draft = useCellDraft(selection, isEditing);
   const suggestions = draft.suggestions.slice(0, MAX_LISTED_SUGGESTION_COUNT);
   const [suggestionIndex, setSuggestionIndex] = useState(NO_SUGGESTION);
+  // An edit that typing started, unlike F2 or a click, leaves `focusRequestCount` as it is.
+  const [typingFocusRequestCount, setTypingFocusRequestCount] = useState<number>();
 
   useEffect(() => {
-    if (isInFront && !isCovered) {
+    if (isInFront) {
       inputRef.current?.focus();
     }
-  }, [isInFront, isCovered, focusRequestCount, table, active.ruleIndex, active.gridIndex]);
+  }, [isInFront, focusRequestCount, table, active.ruleIndex, active.gridIndex]);
 
   function changeText(text: string): void {
     if (!isEditing) {
       useLogicStore.setState({ isEditing: true, selection: { active, extent: active } });
       revealPosition(active);
+      setTypingFocusRequestCount(focusRequestCount);
     }
     setSuggestionIndex(NO_SUGGESTION);
     draft.changeText(text);
@@ -87,6 +88,10 @@ export function InCellEditor({ selection, layout, scroll }: InCellEditorProps): 
     }
   }
 
+  function isTypingAtEnd(): boolean {
+    return typingFocusRequestCount === focusRequestCount && (inputRef.current?.isCaretAtEnd() ?? false);
+  }
+
   function handleEditingKey(keyPress: KeyPress): boolean {
     const { key, hasShift, hasAlt, hasPrimary } = keyPress;
     const verticalStep = Number(key === 'ArrowDown') - Number(key === 'ArrowUp');
@@ -98,6 +103,8 @@ export function InCellEditor({ selection, layout, scroll }: InCellEditorProps): 
       inputRef.current?.insertText('\n');
     } else if (key === 'Enter' || key === 'Tab') {
       commitAndMove(keyPress);
+    } else if (key === 'ArrowRight' && !hasShift && isTypingAtEnd()) {
+      selectPosition(clampPosition(table, { ...active, gridIndex: active.gridIndex + 1 }));
     } else if (verticalStep === 0 || hasShift || draft.text.includes('\n')) {
       return false;
     } else if (suggestions.length > 0 && suggestionIndex + verticalStep >= NO_SUGGESTION) {
@@ -160,6 +167,7 @@ export function InCellEditor({ selection, layout, scroll }: InCellEditorProps): 
           textStyle={[draft.dialect ? TEXT_STYLES.codeSmall : TEXT_STYLES.caption, styles.text, { paddingVertical }]}
           frameStyle={{ minHeight: height - 2 * BORDER_WIDTH_PT, maxHeight: Math.max(height, MAX_HEIGHT_PT) }}
           onChangeText={changeText}
+          onPasteText={(pastedText) => draft.pasteText(pastedText, inputRef.current)}
         />
       </View>
       {isEditing && suggestions.length > 0 && (

@@ -1,4 +1,5 @@
-import { listCellSuggestions, type ColumnAddress, type DecisionTable } from '@terrace/dmn';
+import { listCellSuggestions, listModelValues, type ColumnAddress, type DecisionTable } from '@terrace/dmn';
+import { useDocumentStore } from '../../../../store/documentStore';
 
 const MAX_SUGGESTION_COUNT = 12;
 
@@ -9,9 +10,9 @@ export interface Suggestion {
 }
 
 export function listColumnValues(table: DecisionTable, column: ColumnAddress): string[] {
-  const clauses = column.kind === 'input' ? table.inputs : column.kind === 'output' ? table.outputs : [];
-  const isBoolean = clauses[column.columnIndex]?.typeRef?.endsWith('boolean');
-  return [...new Set([...(isBoolean ? ['true', 'false'] : []), ...listCellSuggestions(table, column)])];
+  const { document } = useDocumentStore.getState();
+  const modelValues = document ? listModelValues(document, table, column) : [];
+  return [...new Set([...modelValues, ...listCellSuggestions(table, column)])];
 }
 
 /** Offers the `values` that contain the typed text. After a trailing comma, it offers values to append instead. */

@@ -1,11 +1,14 @@
 import { getCellText, setCellText, type FeelDialect } from '@terrace/dmn';
 import { useLayoutEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { pasteRows } from '../../../../commands/table/cellCommands';
 import { useDraftText } from '../../../../hooks/useDraftText';
 import { applyEdit } from '../../../../store/history';
+import type { FeelInputHandle } from '../../feel/FeelInput';
 import { useLogicStore } from '../../logicStore';
 import type { ResolvedSelection } from '../selection';
 import { getColumnName, getDialect } from '../tableStructure';
+import { parsePastedCells } from './pastedText';
 import { filterSuggestions, listColumnValues, type Suggestion } from './suggestions';
 
 /** The input entry that matches everything. It is edited as an empty field, so that typing replaces it. */
@@ -19,6 +22,8 @@ interface CellDraft {
   readonly dialect: FeelDialect | undefined;
   readonly suggestions: readonly Suggestion[];
   changeText(text: string): void;
+  /** Spreads a pasted range over the table, or inserts a pasted cell into `input`. Returns false for other text. */
+  pasteText(pastedText: string, input: FeelInputHandle | null): boolean;
   cancelEditing(): void;
 }
 
@@ -59,6 +64,20 @@ export function useCellDraft({ table, cell, column, active }: ResolvedSelection,
     dialect: cell && getDialect(cell.kind),
     suggestions: filterSuggestions(values, text, isTyped),
     changeText,
+    pasteText(pastedText, input) {
+      const rows = parsePastedCells(pastedText);
+      const [cellText, ...otherTexts] = rows?.flat() ?? [];
+      if (rows === undefined || cellText === undefined || cellText === pastedText) {
+        return false;
+      }
+      if (otherTexts.length === 0) {
+        input?.insertText(cellText);
+      } else {
+        discardDraft();
+        pasteRows(rows);
+      }
+      return true;
+    },
     cancelEditing() {
       discardDraft();
       useLogicStore.setState({ isEditing: false });

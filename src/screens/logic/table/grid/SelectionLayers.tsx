@@ -7,7 +7,7 @@ import { createThemedStyles, RADIUS, TOUCH_TARGET_PT } from '../../../../theme';
 import { HEADER_INDEX, useLogicStore } from '../../logicStore';
 import { selectRange, useSelection, type ResolvedSelection } from '../selection';
 import { createRangeDrag } from './drags';
-import { CELL_PADDING_PT, getCellBounds, getLineCount, type GridLayout } from './gridLayout';
+import { CELL_PADDING_PT, getCellBounds, type GridLayout } from './gridLayout';
 import { CellContent } from './RuleRow';
 import { useGridDrag } from './useGridDrag';
 import type { GridScroll } from './useGridScroll';
@@ -51,11 +51,11 @@ export function SelectionFrame({ table, layout }: LayerProps): ReactNode {
     return null;
   }
   const bounds = getCellBounds(layout, selection.topLeft, selection.bottomRight);
+  // The row grows only when the text is committed, so until then the text may use its padding.
+  const draftLineCount = Math.floor((bounds.height - 2 * BORDER_WIDTH_PT) / layout.lineHeight);
   return (
     <View testID="selection-frame" style={[styles.frame, draftText !== null && styles.fill, toStyle(bounds)]}>
-      {draftText !== null && (
-        <CellContent text={draftText} column={column} lineCount={getLineCount(layout, bounds.height)} />
-      )}
+      {draftText !== null && <CellContent text={draftText} column={column} lineCount={draftLineCount} />}
     </View>
   );
 }
