@@ -14,7 +14,7 @@ function createTheme(name: ThemeName): Theme {
   const colors = THEME_COLORS[name];
   const floatingSurface = {
     backgroundColor: colors.surface,
-    borderColor: colors.divider,
+    borderColor: colors.floatingBorder,
     borderWidth: 1,
     boxShadow: `0 4px 16px ${colors.shadow}`,
   };

@@ -180,7 +180,7 @@ export function LogicScreen({ route, navigation }: ScreenProps<'Logic'>): ReactN
       <KeyboardAvoidingView
         behavior="padding"
         automaticOffset
-        onPointerDownCapture={({ nativeEvent }) => setTouchInput(nativeEvent.pointerType !== 'mouse')}
+        onPointerDown={({ nativeEvent }) => setTouchInput(nativeEvent.pointerType !== 'mouse')}
         style={styles.content}
       >
         {renderContent()}

@@ -11,7 +11,7 @@ import { PropertiesHeading } from '../properties/PropertiesHeading';
 import { PropertiesPanel } from '../properties/PropertiesPanel';
 import { selectOpenPanels, usePanelStore, type Panel } from './panelStore';
 
-const LIBRARY_WIDTH_PT = 220;
+const LIBRARY_WIDTH_PT = 236;
 const PROPERTIES_WIDTH_PT = 288;
 
 function useIsPaneOpen(panel: Panel): boolean {
