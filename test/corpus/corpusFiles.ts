@@ -37,6 +37,14 @@ function parseSupportedFile({ bytes }: CorpusFile): DmnDocument | undefined {
   }
 }
 
+/** Decodes with Node's own decoder, as a reference for the text that the parsed tree must hold. */
+export function decodeCorpusFile(bytes: Uint8Array): string {
+  const head = Buffer.from(bytes).toString('latin1', 0, 100);
+  const bomEncoding = { '\xff\xfe': 'utf-16le', '\xfe\xff': 'utf-16be' }[head.slice(0, 2)];
+  const declaredEncoding = /^<\?xml[^>]*encoding=["'](?!utf-?16)([^"']+)/i.exec(head)?.[1];
+  return new TextDecoder(bomEncoding ?? declaredEncoding).decode(bytes);
+}
+
 interface CorpusModel extends CorpusFile {
   readonly document: DmnDocument;
 }

@@ -3,7 +3,7 @@ import { getDiagram, parseDocument, serializeDocument, serializeToText, type Dmn
 import { listDanglingReferences } from '../edits/danglingReferences';
 import { describeDocument } from '../edits/describeDocument';
 import { applyEditSequence, RANDOM_EDITS } from '../edits/editSequence';
-import { listCorpusModels } from './corpusFiles';
+import { decodeCorpusFile, listCorpusModels } from './corpusFiles';
 import { listViolations } from './schemaValidation';
 
 const SEEDS_PER_FILE = 2;
@@ -79,7 +79,9 @@ describe.each(sequences)('$name with seed $seed', ({ document, bytes, steps, che
     expect(layoutSteps.filter((step) => getDiagram(step.document, 0).isGenerated)).toEqual([]);
   });
 
+  // Undo restores the first revision, whose nodes the later ones share. The text shows that no edit has mutated them.
   it('saves the original bytes when every edit is undone', () => {
+    expect(serializeToText(document) === decodeCorpusFile(bytes)).toBe(true);
     expect(Buffer.from(serializeDocument(document)).equals(bytes)).toBe(true);
   });
 });

@@ -7,7 +7,7 @@ import {
   serializeToText,
 } from '@terrace/dmn';
 
-import { listCorpusModels } from './corpusFiles';
+import { decodeCorpusFile, listCorpusModels } from './corpusFiles';
 
 const NEW_NAME = 'Renamed in the corpus test';
 
@@ -25,6 +25,11 @@ it('finds models in the corpus', () => {
 it.each(models)('$name opens and saves byte-identical', ({ document, bytes }) => {
   expect(listDiagrams(document).length).toBeGreaterThan(0);
   expect(Buffer.from(serializeDocument(document)).equals(bytes)).toBe(true);
+});
+
+// An unedited document saves a copy of its bytes, so only this test shows that the tree holds all of them.
+it.each(models)('$name serializes from its tree to its own text', ({ document, bytes }) => {
+  expect(serializeToText(document) === decodeCorpusFile(bytes)).toBe(true);
 });
 
 const renameCases = models.flatMap((model) => {
