@@ -5,6 +5,7 @@ import {
   enterName,
   getEdge,
   getRenameField,
+  getSelectedShapes,
   getShape,
   getShapeBox,
   getShapeCenter,
@@ -85,6 +86,30 @@ test('a name that is still being typed is saved', async ({ page, touch }) => {
   await page.keyboard.type('Salary');
 
   expect(await saveModel(page)).toContain('name="Salary"');
+});
+
+test('a tap straight after Fit to view selects the sibling below the selection', async ({ page, touch }) => {
+  await startWithDecision(page, 'Risk');
+  await quickCreate(page, 'Add before: Input data', 'Score');
+  await tapShape(page, touch, 'Risk');
+  await quickCreate(page, 'Add before: Input data', 'Income');
+  await tapShape(page, touch, 'Score');
+  await fitToView(page);
+
+  await tapShape(page, touch, 'Income');
+
+  await expect(getSelectedShapes(page)).toHaveAccessibleName(/^Income, /);
+});
+
+test('the selected decision becomes a decision service, with its input', async ({ page, touch }) => {
+  await openModel(page, CANVAS_MODEL_XML);
+  await tapShape(page, touch, 'Risk');
+
+  await page.getByRole('button', { name: 'Actions' }).tap();
+  await page.getByRole('menuitem', { name: 'Make a decision service' }).tap();
+  await enterName(page, 'Rating');
+
+  expect(await saveModel(page)).toMatch(/name="Rating".*<outputDecision href="#risk".*<inputData href="#score"/s);
 });
 
 test('a note takes several lines', async ({ page }) => {

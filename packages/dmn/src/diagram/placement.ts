@@ -1,6 +1,9 @@
 import {
   createCenteredBounds,
+  expandBounds,
   findFreeBounds,
+  getBoundingBox,
+  getCenter,
   roundPoint,
   translateBounds,
   type Bounds,
@@ -14,6 +17,8 @@ import { DEFAULT_SIZES } from './shapeGeometry';
 import type { Shape } from './types';
 
 const FREE_SPACE_GAP_PT = 20;
+const FRAME_PADDING_PT = 16;
+const FRAME_TITLE_HEIGHT_PT = 18;
 
 export function createRoundedBounds(center: Point, size: Size): Bounds {
   return { ...roundPoint(createCenteredBounds(center, size)), width: size.width, height: size.height };
@@ -44,6 +49,13 @@ export function createShape(elementKey: NodeKey, kind: ElementKind, bounds: Boun
 
 export function createDefaultBounds(kind: ElementKind, center: Point): Bounds {
   return createRoundedBounds(center, DEFAULT_SIZES[kind]);
+}
+
+/** Returns the bounds of a group or a decision service around `shapes`, with space for its title. */
+export function createFrameBounds(shapes: readonly Shape[]): Bounds {
+  const body = expandBounds(getBoundingBox(shapes.map(({ bounds }) => bounds)), FRAME_PADDING_PT);
+  const frame = { ...body, y: body.y - FRAME_TITLE_HEIGHT_PT, height: body.height + FRAME_TITLE_HEIGHT_PT };
+  return createRoundedBounds(getCenter(frame), { width: Math.ceil(frame.width), height: Math.ceil(frame.height) });
 }
 
 export function translateShape(shape: Shape, offset: Point): Shape {

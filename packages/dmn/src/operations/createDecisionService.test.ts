@@ -3,6 +3,7 @@ import { findServiceRole } from '../diagram/containment';
 import {
   createElementXml,
   createInformationXml,
+  createShapeXml,
   describeService,
   findShape,
   listKeys,
@@ -43,6 +44,18 @@ it('draws each member in its compartment, and other decisions outside', () => {
     .map((shape) => service && shape && findServiceRole(service, shape));
 
   expect(roles).toEqual(['outputDecision', undefined, 'outputDecision']);
+});
+
+it('encloses the decisions where they are when the output lies above the rest', () => {
+  const diagram = createShapeXml('offer', [0, 0, 100, 40]) + createShapeXml('risk', [50, 100, 100, 40]);
+
+  const document = createService(parseModel(CHAIN_CONTENT, { diagrams: [diagram] }), 'risk', 'offer');
+
+  expect(findShape(document, 'created')).toMatchObject({
+    bounds: { x: -16, y: -34, width: 182, height: 190 },
+    dividerY: 70,
+  });
+  expect(findShape(document, 'risk')?.bounds).toMatchObject({ x: 50, y: 100 });
 });
 
 it('outputs every decision of a cycle', () => {

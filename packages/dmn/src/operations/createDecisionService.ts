@@ -1,12 +1,12 @@
-import { getBoundingBox, getCenter } from '@terrace/layout';
+import { getBoundingBox, getCenter, intersectsBounds } from '@terrace/layout';
 import { updateElement, type NodeKey } from '@terrace/xml';
 
 import { listContents, listExpandedServices } from '../diagram/containment';
-import { beginDiagramEdit, storeDiagram, writeGeometry } from '../diagram/diagramEdit';
-import { createRoundedBounds, createShape } from '../diagram/placement';
+import { beginDiagramEdit, storeDiagram, writeGeometry, type DiagramEdit } from '../diagram/diagramEdit';
+import { createFrameBounds, createRoundedBounds, createShape } from '../diagram/placement';
 import { getDiagram, lookUpKeys } from '../diagram/queries';
 import { COLLAPSED_SERVICE_SIZE } from '../diagram/shapeGeometry';
-import type { Shape } from '../diagram/types';
+import type { Diagram, Shape } from '../diagram/types';
 import type { DmnDocument } from '../document/DmnDocument';
 import { insertInSchemaOrder } from '../document/schemaOrder';
 import { ensureReferenceableIds, getHref } from '../editing/elementIds';
@@ -17,6 +17,8 @@ import { getElement } from '../model/queries';
 import type { AddedElement } from './addElement';
 import type { ShapeSelection } from './moveShapes';
 import { setServiceCollapsed } from './setServiceCollapsed';
+
+const EMPTY_COMPARTMENT_HEIGHT_PT = 20;
 
 /** Lists the selected decisions that a new service can take: those of this model that lie in no other service. */
 export function listServiceCandidates(document: DmnDocument, { diagramIndex, shapeKeys }: ShapeSelection): Shape[] {
@@ -42,8 +44,37 @@ function collectEncapsulatedKeys({ connections }: ModelIndex, memberKeys: readon
   return requiredKeys.size < members.size ? requiredKeys : new Set();
 }
 
+/** Returns a frame around `members` as they lie, unless it would cover another shape or no divider could part them. */
+function findEnclosingFrame(
+  diagram: Diagram,
+  members: readonly Shape[],
+  encapsulatedKeys: ReadonlySet<NodeKey>,
+): Pick<Shape, 'bounds' | 'dividerY'> | undefined {
+  const frame = createFrameBounds(members);
+  const outputs = getBoundingBox(members.filter(({ key }) => !encapsulatedKeys.has(key)).map(({ bounds }) => bounds));
+  const outputsBottom = outputs.y + outputs.height;
+  const bounds = { ...frame, height: frame.height + (encapsulatedKeys.size === 0 ? EMPTY_COMPARTMENT_HEIGHT_PT : 0) };
+  const encapsulatedTop = members
+    .filter(({ key }) => encapsulatedKeys.has(key))
+    .reduce((top, member) => Math.min(top, member.bounds.y), bounds.y + bounds.height);
+  const memberSet = new Set(members);
+  const coversOther = diagram.shapes.some(
+    (shape) => shape.kind !== 'group' && !memberSet.has(shape) && intersectsBounds(bounds, shape.bounds),
+  );
+  if (coversOther || encapsulatedTop < outputsBottom) return undefined;
+  return { bounds, dividerY: Math.round((outputsBottom + encapsulatedTop) / 2) };
+}
+
+/** Expanding a collapsed service lays its members out in its compartments, in free space. */
+function layOutMembers(edit: DiagramEdit, serviceKey: NodeKey, members: readonly Shape[]): DmnDocument {
+  const center = getCenter(getBoundingBox(members.map(({ bounds }) => bounds)));
+  const shape = createShape(serviceKey, 'decisionService', createRoundedBounds(center, COLLAPSED_SERVICE_SIZE));
+  const document = writeGeometry(edit, { shapes: [{ ...shape, dividerY: undefined, isCollapsed: true }], edges: [] });
+  return setServiceCollapsed(document, { diagramIndex: edit.diagramIndex, shapeKey: serviceKey, isCollapsed: false });
+}
+
 /**
- * Adds a decision service of the selected decisions, and lays them out in its compartments.
+ * Adds a decision service of the selected decisions. They move only if it cannot enclose them where they are.
  * @throws RangeError if `listServiceCandidates` lists none.
  */
 export function createDecisionService(
@@ -67,14 +98,10 @@ export function createDecisionService(
     updateElement(extendedDocument, element.key, (node) => insertInSchemaOrder(document, node, references)),
   );
 
-  const center = getCenter(getBoundingBox(members.map(({ bounds }) => bounds)));
-  const shape = createShape(element.key, 'decisionService', createRoundedBounds(center, COLLAPSED_SERVICE_SIZE));
-  const collapsedDocument = writeGeometry(
-    { ...edit, document: filledDocument },
-    { shapes: [{ ...shape, dividerY: undefined, isCollapsed: true }], edges: [] },
-  );
-  return {
-    document: setServiceCollapsed(collapsedDocument, { diagramIndex, shapeKey: element.key, isCollapsed: false }),
-    elementKey: element.key,
-  };
+  const filledEdit = { ...edit, document: filledDocument };
+  const frame = findEnclosingFrame(edit.diagram, members, encapsulatedKeys);
+  if (frame === undefined)
+    return { document: layOutMembers(filledEdit, element.key, members), elementKey: element.key };
+  const shape = { ...createShape(element.key, 'decisionService', frame.bounds), dividerY: frame.dividerY };
+  return { document: writeGeometry(filledEdit, { shapes: [shape], edges: [] }), elementKey: element.key };
 }

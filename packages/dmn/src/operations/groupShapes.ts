@@ -1,15 +1,10 @@
-import { expandBounds, getBoundingBox, getCenter } from '@terrace/layout';
-
 import { beginDiagramEdit, writeGeometry } from '../diagram/diagramEdit';
-import { createRoundedBounds, createShape } from '../diagram/placement';
+import { createFrameBounds, createShape } from '../diagram/placement';
 import { lookUpKeys } from '../diagram/queries';
 import type { DmnDocument } from '../document/DmnDocument';
 import { insertElementNode } from '../editing/modelNodes';
 import type { AddedElement } from './addElement';
 import type { ShapeSelection } from './moveShapes';
-
-const PADDING_PT = 16;
-const TITLE_HEIGHT_PT = 18;
 
 /** Adds a group around the shapes, which stay where they are. @throws RangeError if `shapeKeys` has no shape. */
 export function groupShapes(
@@ -19,11 +14,8 @@ export function groupShapes(
   const edit = beginDiagramEdit(document, diagramIndex);
   const shapes = lookUpKeys(edit.diagram.shapesByKey, shapeKeys);
   if (shapes.length === 0) throw new RangeError(`shapeKeys [${shapeKeys}] has no shape of diagram ${diagramIndex}`);
-  const body = expandBounds(getBoundingBox(shapes.map(({ bounds }) => bounds)), PADDING_PT);
-  const frame = { ...body, y: body.y - TITLE_HEIGHT_PT, height: body.height + TITLE_HEIGHT_PT };
-  const size = { width: Math.ceil(frame.width), height: Math.ceil(frame.height) };
   const { document: extendedDocument, element } = insertElementNode(edit.document, 'group', name);
-  const group = createShape(element.key, 'group', createRoundedBounds(getCenter(frame), size));
+  const group = createShape(element.key, 'group', createFrameBounds(shapes));
   return {
     document: writeGeometry({ ...edit, document: extendedDocument }, { shapes: [group], edges: [] }),
     elementKey: element.key,
