@@ -1,5 +1,5 @@
 import { intersectsBounds, type Point } from '@terrace/layout';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -31,9 +31,28 @@ function revealContent(): void {
   revealKeys(selection.length > 0 ? selection : shapes.map(({ key }) => key));
 }
 
+/** Takes the keyboard focus for the canvas. Its ring shows only while no selection outline marks the focus. */
+function FocusFrame({ ref, children }: { readonly ref: Ref<View>; readonly children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const hasSelection = useDocumentStore(({ selection }) => selection.length > 0);
+  return (
+    <View
+      ref={ref}
+      role="application"
+      aria-label={t('editor.diagramEditor')}
+      tabIndex={0}
+      // Android would otherwise mount the drawing as a sibling beneath this view, which then takes every touch.
+      collapsable={false}
+      style={[styles.canvas, hasSelection && styles.withoutFocusRing]}
+    >
+      <View style={styles.drawing}>{children}</View>
+    </View>
+  );
+}
+
 /** The canvas with whatever floats above it: the controls, or on a phone the open sheet. */
 export function CanvasArea(): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const services = useServices();
   const windowSize = useWindowDimensions();
@@ -70,24 +89,14 @@ export function CanvasArea(): ReactNode {
 
   return (
     <View style={styles.area} onLayout={handleLayout}>
-      <View
-        ref={canvasRef}
-        role="application"
-        aria-label={t('editor.diagramEditor')}
-        tabIndex={0}
-        // Android would otherwise mount the drawing as a sibling beneath this view, which then takes every touch.
-        collapsable={false}
-        style={styles.canvas}
-      >
-        <View style={styles.drawing}>
-          <DiagramCanvas
-            insets={insets}
-            hidesHandles={sheet !== undefined}
-            onOpenLogic={openLogic}
-            onContextMenu={handleContextMenu}
-          />
-        </View>
-      </View>
+      <FocusFrame ref={canvasRef}>
+        <DiagramCanvas
+          insets={insets}
+          hidesHandles={sheet !== undefined}
+          onOpenLogic={openLogic}
+          onContextMenu={handleContextMenu}
+        />
+      </FocusFrame>
       {sheet === undefined ? (
         <CanvasControls toolbarWidth={getToolbarWidth(canvasWidth)} isSingleRow={!hasTopControls} />
       ) : (
@@ -100,6 +109,7 @@ export function CanvasArea(): ReactNode {
 const useStyles = createThemedStyles(({ colors }) => ({
   area: { flex: 1, overflow: 'hidden' },
   canvas: { flex: 1, outlineColor: colors.selection, outlineOffset: -2 },
+  withoutFocusRing: { outlineStyle: 'solid', outlineWidth: 0 },
   // Lies beneath its parent's keyboard focus ring.
   drawing: { flex: 1, zIndex: -1 },
 }));

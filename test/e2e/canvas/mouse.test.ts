@@ -83,6 +83,15 @@ test('Shift extends the selection by a click and by a rectangle', async ({ page 
   await expect(getSelectedShapes(page)).toHaveCount(3);
 });
 
+test('Shift and a click draw no focus ring around the canvas', async ({ page }) => {
+  await clickShape(page, 'Score');
+
+  await page.keyboard.down('Shift');
+  await clickShape(page, 'Income');
+
+  await expect(page.getByRole('application')).toHaveCSS('outline-width', '0px');
+});
+
 test('a right click selects and opens the menu', async ({ page }) => {
   await clickShape(page, 'Income', { button: 'right' });
 

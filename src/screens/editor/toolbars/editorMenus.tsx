@@ -1,3 +1,4 @@
+import type { ElementKind, ResolvedSelection } from '@terrace/dmn';
 import type { Point } from '@terrace/layout';
 import type { Services } from '@terrace/services';
 import { View } from 'react-native';
@@ -21,7 +22,11 @@ import {
   renameCommand,
 } from '../../../commands/diagram/editCommands';
 import { selectAllCommand, selectSeveralCommand } from '../../../commands/diagram/selectionCommands';
-import { CONNECTION_TOOL_ENTRIES, connectToolCommand } from '../../../commands/diagram/toolCommands';
+import {
+  CONNECTION_TOOL_ENTRIES,
+  connectToolCommand,
+  ELEMENT_TOOL_ENTRIES,
+} from '../../../commands/diagram/toolCommands';
 import {
   fitToViewCommand,
   modelPropertiesCommand,
@@ -31,12 +36,22 @@ import { Icon } from '../../../components/Icon';
 import { ConnectionGlyph } from '../../../components/scene/ConnectionGlyph';
 import { i18n } from '../../../i18n';
 import { showMenu, type MenuRequest } from '../../../store/overlayStore';
+import { createElement } from '../canvas/elementActions';
 import { convertWindowPoint } from '../canvas/viewport/viewportStore';
 import { getElementLabel } from '../elementLabels';
 import { isPanelOpen } from '../panels/panelStore';
 import { countSelectedItems, findSoleElement, getResolvedSelection } from '../selection';
 
 const GLYPH_WIDTH_PT = 32;
+/** The kinds that are added most. All seven would make the diagram's menu too long for a phone. */
+const MENU_ELEMENT_KINDS: readonly ElementKind[] = ['decision', 'inputData', 'textAnnotation'];
+
+const ADD_LOGIC_ACTION: Command = {
+  ...openLogicCommand,
+  labelKey: 'editor.toolbar.addLogic',
+  icon: 'table-plus',
+  isMutation: true,
+};
 
 /** The pane toggle, as one of the selection's actions. */
 export const SHOW_PROPERTIES_ACTION: Command = {
@@ -54,31 +69,44 @@ function createContextualMenu(title: string, sections: readonly Command[][], ser
 
 function createCanvasMenu(services: Services, center: Point | undefined): MenuRequest {
   const pasteHereCommand = { ...pasteCommand, executeCommand: () => pasteClipboard(services, center) };
+  const addHereCommands = ELEMENT_TOOL_ENTRIES.filter(({ kind }) => MENU_ELEMENT_KINDS.includes(kind)).map(
+    ({ kind, command }) => ({ ...command, isActive: undefined, executeCommand: () => createElement(kind, center) }),
+  );
   const sections = [
-    [pasteHereCommand],
+    [...addHereCommands, pasteHereCommand],
     [selectSeveralCommand, selectAllCommand],
     [autoLayoutCommand, fitToViewCommand, modelPropertiesCommand],
   ];
   return createContextualMenu(i18n.t('editor.diagram'), sections, services);
 }
 
-/** Creates the menu of the selection, or of the diagram if nothing is selected. Paste goes to `center`. */
+function getSelectionTitle(selection: ResolvedSelection): string {
+  const count = countSelectedItems(selection);
+  const element = findSoleElement(selection);
+  const [connection] = selection.connections;
+  if (element) {
+    return getElementLabel(element);
+  }
+  return connection && count === 1
+    ? i18n.t(`common.connectionKinds.${connection.kind}`)
+    : i18n.t('editor.properties.selection', { count });
+}
+
+/** Creates the menu of the selection, or of the diagram if nothing is selected. New elements go to `center`. */
 export function createActionsMenu(services: Services, center?: Point): MenuRequest {
   const selection = getResolvedSelection();
-  const count = countSelectedItems(selection);
-  if (count === 0) {
+  if (countSelectedItems(selection) === 0) {
     return createCanvasMenu(services, center);
   }
-  const element = findSoleElement(selection);
-  const title = element ? getElementLabel(element) : i18n.t('editor.properties.selection', { count });
+  const logicCommand = findSoleElement(selection)?.logicKind === undefined ? ADD_LOGIC_ACTION : openLogicCommand;
   const sections = [
-    [openLogicCommand, renameCommand, SHOW_PROPERTIES_ACTION, addToDiagramCommand],
+    [logicCommand, renameCommand, SHOW_PROPERTIES_ACTION, addToDiagramCommand],
     [connectToCommand, quickCreateCommand, ...SERVICE_COMMANDS, straightenCommand],
     [cutCommand, copyCommand, duplicateCommand],
     [...(selection.shapes.length > 1 ? [arrangeCommand] : []), ...CONTAINER_COMMANDS, selectSeveralCommand],
     [removeFromDiagramCommand, deleteCommand],
   ];
-  return createContextualMenu(title, sections, services);
+  return createContextualMenu(getSelectionTitle(selection), sections, services);
 }
 
 export function showContextMenu(services: Services, windowPoint: Point): void {
