@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { CANVAS_MODEL_XML } from '../../fixtures/canvasModel';
 import { LENDING_MODEL_XML, TWO_DIAGRAMS_MODEL_XML } from '../../fixtures/editorModels';
 import { DESKTOP, LANDSCAPE_PHONE, PHONE, SMALL_PHONE } from '../support/devices';
 import { enterName, getEdge, getSelectedShapes, getShape, getShapeBox, tapShape } from '../support/diagram';
@@ -59,6 +60,20 @@ test('keeps the selection and typed text through a rotation and a change to pane
   await expect(getButton(page, 'Library')).toBeVisible();
   await expect(getField(page, 'Name')).toHaveValue('Risk category');
   await expect(getSelectedShapes(page)).toHaveAccessibleName(/^Risk category, /);
+});
+
+test('keeps a selection near the bottom in view through a rotation', async ({ page, touch }) => {
+  await openModel(page, CANVAS_MODEL_XML);
+  await tapShape(page, touch, 'Offer');
+
+  await page.setViewportSize(LANDSCAPE_PHONE.viewport);
+
+  await expect(async () => {
+    const { y, height } = await getShapeBox(page, 'Offer');
+    expect(height).toBe(80);
+    expect(y + height).toBeLessThan((await page.getByRole('toolbar').boundingBox())?.y ?? 0);
+    expect(y + height).toBeLessThan(LANDSCAPE_PHONE.viewport.height);
+  }).toPass();
 });
 
 test('shows a refused ID with its error, also after a change from panes to sheets', async ({ page, touch }) => {

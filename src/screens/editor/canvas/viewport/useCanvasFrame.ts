@@ -3,19 +3,25 @@ import { useWindowDimensions, type LayoutChangeEvent, type View } from 'react-na
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useDocumentStore } from '../../../../store/documentStore';
 import type { Insets } from './viewport';
-import { getFittedViewport, jumpToViewport, revealKeys, useViewportStore } from './viewportStore';
+import { getFittedViewport, isCenterInView, jumpToViewport, revealKeys, useViewportStore } from './viewportStore';
 
-/** Fits the diagram on the first layout. After a rotation or a resize, what was in the middle stays there. */
+/**
+ * Fits the diagram on the first layout. After a rotation or a resize, what was in the middle stays there, unless that
+ * would hide a selection that was in view.
+ */
 function resizeCanvas(width: number, height: number): void {
   const { frame, viewport } = useViewportStore.getState();
   // A screen that another one covers is laid out without a size.
   if (width === 0 || height === 0 || (width === frame.width && height === frame.height)) return;
+  const { selection } = useDocumentStore.getState();
+  const wasSelectionInView = isCenterInView(selection);
   useViewportStore.setState({ frame: { ...frame, width, height } });
   if (frame.width === 0) {
     jumpToViewport(getFittedViewport());
   } else {
     const x = viewport.x + (width - frame.width) / 2;
     jumpToViewport({ ...viewport, x, y: viewport.y + (height - frame.height) / 2 });
+    if (wasSelectionInView && !isCenterInView(selection)) revealKeys(selection);
   }
 }
 

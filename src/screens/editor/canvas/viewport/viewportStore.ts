@@ -138,6 +138,13 @@ function findBoundsOnDiagram(keys: readonly NodeKey[]): Bounds | undefined {
   return diagram && findKeyBounds(diagram, keys);
 }
 
+/** Tests whether the center of the shapes and edges of `keys` lies in the free area. */
+export function isCenterInView(keys: readonly NodeKey[]): boolean {
+  const bounds = findBoundsOnDiagram(keys);
+  const state = useViewportStore.getState();
+  return bounds !== undefined && containsPoint(getFreeArea(state), toViewPoint(state.viewport, getCenter(bounds)));
+}
+
 function addRevealMargin({ x, y, width, height }: Bounds): Bounds {
   const margin = REVEAL_MARGIN;
   return {
