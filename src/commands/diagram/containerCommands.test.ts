@@ -1,9 +1,12 @@
+import { moveShapes } from '@terrace/dmn';
 import { getItem } from '@terrace/layout';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { CANVAS_MODEL_XML } from '../../../test/fixtures/canvasModel';
 import { getElementKey, listSelectedNames, openModelText, selectElements } from '../../../test/support/editorState';
 import { useCanvasStore } from '../../screens/editor/canvas/canvasStore';
 import { useDocumentStore } from '../../store/documentStore';
+import { applyEdit } from '../../store/history';
+import { useOverlayStore } from '../../store/overlayStore';
 import { isCommandEnabled, runCommand } from '../command';
 import { CONTAINER_COMMANDS } from './containerCommands';
 
@@ -33,4 +36,18 @@ it.each([
   selectElements(...names);
 
   expect(CONTAINER_COMMANDS.map(isCommandEnabled)).toEqual(expectedStates);
+});
+
+it.each([
+  [0, undefined],
+  [250, 'Auto layout'],
+])('with Income moved down by %d, offers %s after a service is made', (offsetY, expectedLabel) => {
+  openModelText(CANVAS_MODEL_XML);
+  const move = { diagramIndex: 0, shapeKeys: [getElementKey('Income')], delta: { x: 0, y: offsetY } };
+  applyEdit('canvas.edits.move', (document) => moveShapes(document, move));
+  selectElements('Risk', 'Offer');
+
+  runCommand(getItem(CONTAINER_COMMANDS, 1), createFakeServices());
+
+  expect(useOverlayStore.getState().snackbar?.action?.label).toBe(expectedLabel);
 });

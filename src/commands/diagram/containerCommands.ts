@@ -1,7 +1,14 @@
 import { createDecisionService, groupShapes, listServiceCandidates } from '@terrace/dmn';
+import type { Services } from '@terrace/services';
+import { shallow } from 'zustand/shallow';
+import { i18n } from '../../i18n';
 import { addAndRename } from '../../screens/editor/canvas/elementActions';
+import { findOpenDiagram } from '../../screens/editor/canvas/openDiagram';
+import { getResolvedSelection } from '../../screens/editor/selection';
 import { useDocumentStore } from '../../store/documentStore';
-import type { Command } from '../command';
+import { showSnackbar } from '../../store/overlayStore';
+import { runCommand, type Command } from '../command';
+import { autoLayoutCommand } from './arrangeCommands';
 import { defineDiagramCommand } from './defineDiagramCommand';
 import { getSelectedShapes, hasSelectedShapes } from './selectedShapes';
 import { describeMissingVersion, findMissingVersion } from './toolCommands';
@@ -9,6 +16,19 @@ import { describeMissingVersion, findMissingVersion } from './toolCommands';
 function hasServiceCandidates(): boolean {
   const { document } = useDocumentStore.getState();
   return document !== null && listServiceCandidates(document, getSelectedShapes()).length > 0;
+}
+
+/** Decisions that had to move take their edges across the diagram, so the user is offered auto layout. */
+function createServiceFromSelection(services: Services): void {
+  const selectedShapes = getSelectedShapes();
+  const { shapes } = getResolvedSelection();
+  addAndRename('decisionService', (document, { name }) => createDecisionService(document, { ...selectedShapes, name }));
+  const shapesByKey = findOpenDiagram()?.diagram.shapesByKey;
+  if (shapes.every(({ key, bounds }) => shallow(bounds, shapesByKey?.get(key)?.bounds))) return;
+  showSnackbar({
+    message: i18n.t('editor.messages.movedIntoService'),
+    action: { label: i18n.t('editor.commands.autoLayout'), onPress: () => runCommand(autoLayoutCommand, services) },
+  });
 }
 
 const groupCommand = defineDiagramCommand({
@@ -33,10 +53,7 @@ const createServiceCommand = defineDiagramCommand({
   isMutation: true,
   isEnabled: () => findMissingVersion('decisionService') === undefined && hasServiceCandidates(),
   getDisabledReason: () => describeMissingVersion('decisionService'),
-  executeCommand: () =>
-    addAndRename('decisionService', (document, { name }) =>
-      createDecisionService(document, { ...getSelectedShapes(), name }),
-    ),
+  executeCommand: createServiceFromSelection,
 });
 
 /** Each adds a container that holds the selection. */
