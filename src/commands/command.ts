@@ -3,7 +3,7 @@ import type { IconName } from '../components/Icon';
 import { i18n, type TranslationKey } from '../i18n';
 import type { RouteName } from '../navigation/routes';
 import { commitPendingInput, selectIsReadOnly, useDocumentStore } from '../store/documentStore';
-import { showDialog } from '../store/overlayStore';
+import { showErrorDialog } from '../store/overlayStore';
 
 /** The desktop menu that lists a command. */
 export type CommandGroup = 'file' | 'edit' | 'insert' | 'arrange' | 'table' | 'view' | 'help';
@@ -51,11 +51,9 @@ export async function runCommand(command: Command, services: Services): Promise<
     commitPendingInput();
     await command.executeCommand(services);
   } catch (error) {
-    await showDialog({
+    await showErrorDialog({
       title: i18n.t('common.commandFailed', { command: i18n.t(command.labelKey) }),
       message: i18n.t('common.commandFailedDetail', { cause: error instanceof Error ? error.message : String(error) }),
-      isError: true,
-      actions: [{ choice: 'ok', label: i18n.t('common.ok') }],
     });
   }
 }

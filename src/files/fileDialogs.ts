@@ -1,7 +1,7 @@
 import { DmnParseError } from '@terrace/dmn';
 import { FileError, type FileDialogLabels, type FileReference } from '@terrace/services';
 import { i18n, type TranslationKey } from '../i18n';
-import { showDialog, type DialogAction } from '../store/overlayStore';
+import { showDialog, showErrorDialog, type DialogAction } from '../store/overlayStore';
 
 export function createDialogLabels(titleKey: TranslationKey): FileDialogLabels {
   return { title: i18n.t(titleKey), fileTypeName: i18n.t('files.typeName') };
@@ -17,12 +17,11 @@ function describeOpenError({ code }: FileError): string {
 
 /** Explains a `DmnParseError` or a `FileError`, and rethrows any other error. */
 export async function showOpenError(error: unknown): Promise<void> {
-  const dialog = { isError: true, actions: [{ choice: 'ok', label: i18n.t('common.ok') }] };
   if (error instanceof DmnParseError) {
     const message = i18n.t(`files.readError.${error.code}`, { replace: error.failure });
-    await showDialog({ ...dialog, title: i18n.t('files.readError.title'), message, icon: 'file-alert-outline' });
+    await showErrorDialog({ title: i18n.t('files.readError.title'), message, icon: 'file-alert-outline' });
   } else if (error instanceof FileError) {
-    await showDialog({ ...dialog, title: i18n.t('files.openError.title'), message: describeOpenError(error) });
+    await showErrorDialog({ title: i18n.t('files.openError.title'), message: describeOpenError(error) });
   } else {
     throw error;
   }

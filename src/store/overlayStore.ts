@@ -2,6 +2,7 @@ import type { Bounds } from '@terrace/layout';
 import type { ReactElement } from 'react';
 import type { ButtonVariant } from '../components/Button';
 import type { IconName } from '../components/Icon';
+import { i18n } from '../i18n';
 import { createStore } from './createStore';
 
 export interface SnackbarRequest {
@@ -92,6 +93,11 @@ export function showDialog<Choice extends string>(content: DialogContent<Choice>
     };
     useOverlayStore.setState(({ dialogs }) => ({ dialogs: [...dialogs, request] }));
   });
+}
+
+/** Resolves when the user has closed the dialog, whose only action is OK. */
+export async function showErrorDialog(content: Omit<DialogContent, 'isError' | 'actions'>): Promise<void> {
+  await showDialog({ ...content, isError: true, actions: [{ choice: 'ok', label: i18n.t('common.ok') }] });
 }
 
 export function showMenu(menu: MenuRequest): void {

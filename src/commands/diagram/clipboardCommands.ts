@@ -6,20 +6,12 @@ import { getViewCenter, revealKeys } from '../../screens/editor/canvas/viewport/
 import { getResolvedSelection } from '../../screens/editor/selection';
 import { useDocumentStore } from '../../store/documentStore';
 import { applyEditWithResult, offerUndo } from '../../store/history';
-import { showDialog, showSnackbar } from '../../store/overlayStore';
+import { showSnackbar } from '../../store/overlayStore';
 import type { Command } from '../command';
+import { showClipboardError } from '../showClipboardError';
 import { defineDiagramCommand } from './defineDiagramCommand';
 import { deleteSelection, hasOwnShapes } from './editCommands';
 import { getSelectedShapes } from './selectedShapes';
-
-function showFailure(title: 'copyFailed' | 'pasteFailed', message: string): void {
-  void showDialog({
-    title: i18n.t(`editor.clipboard.${title}`),
-    message,
-    isError: true,
-    actions: [{ choice: 'ok', label: i18n.t('common.ok') }],
-  });
-}
 
 /** Resolves to whether the clipboard now holds the selected shapes. */
 async function copySelection({ clipboard }: Services): Promise<boolean> {
@@ -32,7 +24,7 @@ async function copySelection({ clipboard }: Services): Promise<boolean> {
     await clipboard.writeText(text);
     return true;
   } catch {
-    showFailure('copyFailed', i18n.t('editor.clipboard.writeRefused'));
+    showClipboardError('copyFailed', i18n.t('editor.clipboard.writeRefused'));
     return false;
   }
 }
@@ -49,7 +41,7 @@ function pasteText(text: string, center: Point): void {
     if (!(error instanceof PasteError)) {
       throw error;
     }
-    showFailure('pasteFailed', i18n.t(`editor.clipboard.${error.reason}`, { version: targetDocument?.version }));
+    showClipboardError('pasteFailed', i18n.t(`editor.clipboard.${error.reason}`, { version: targetDocument?.version }));
   }
 }
 
@@ -58,7 +50,7 @@ export async function pasteClipboard({ clipboard }: Services, center?: Point): P
   const { openCount } = useDocumentStore.getState();
   const text = await clipboard.readText().catch(() => null);
   if (text === null) {
-    showFailure('pasteFailed', i18n.t('editor.clipboard.readRefused'));
+    showClipboardError('pasteFailed', i18n.t('editor.clipboard.readRefused'));
   } else if (useDocumentStore.getState().openCount === openCount) {
     pasteText(text, center ?? getViewCenter());
   }

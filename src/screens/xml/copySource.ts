@@ -2,7 +2,7 @@ import { serializeToText } from '@terrace/dmn';
 import type { Services } from '@terrace/services';
 import { i18n } from '../../i18n';
 import { useDocumentStore } from '../../store/documentStore';
-import { showDialog, showSnackbar } from '../../store/overlayStore';
+import { showErrorDialog, showSnackbar } from '../../store/overlayStore';
 
 /** Puts the XML of the open document on the clipboard, and says whether that worked. */
 export async function copySource({ clipboard }: Services): Promise<void> {
@@ -13,11 +13,9 @@ export async function copySource({ clipboard }: Services): Promise<void> {
     await clipboard.writeText(source);
     showSnackbar({ message: i18n.t('review.xml.copied') });
   } catch {
-    await showDialog({
+    await showErrorDialog({
       title: i18n.t('review.xml.copyFailed'),
       message: i18n.t('review.xml.copyFailedDetail'),
-      isError: true,
-      actions: [{ choice: 'ok', label: i18n.t('common.ok') }],
     });
   }
 }
