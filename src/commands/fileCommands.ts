@@ -1,4 +1,4 @@
-import type { Services } from '@terrace/services';
+import type { FileReference, Services } from '@terrace/services';
 import { openExampleModel, openNewModel, openPickedFile, openRecentFile } from '../files/openDocuments';
 import { queueFileOperation } from '../files/queueFileOperation';
 import { saveDocument, saveDocumentAs, saveDocumentCopy } from '../files/saveDocument';
@@ -46,7 +46,11 @@ export function runEntryAction(services: Services, labelKey: TranslationKey, ope
   void runCommand({ ...openCommand, labelKey, executeCommand: operation }, services);
 }
 
-const openRecentCommand: Command = {
+export function listRecentMenuFiles(): FileReference[] {
+  return (useFileStore.getState().recentFiles ?? []).slice(0, MAX_RECENT_MENU_ITEM_COUNT).map(({ file }) => file);
+}
+
+export const openRecentCommand: Command = {
   id: 'file.openRecent',
   labelKey: 'files.openRecent',
   icon: 'history',
@@ -55,8 +59,7 @@ const openRecentCommand: Command = {
   shortcut: 'Mod+Shift+O',
   isEnabled: () => Boolean(useFileStore.getState().recentFiles?.length),
   executeCommand(services) {
-    const recentFiles = useFileStore.getState().recentFiles?.slice(0, MAX_RECENT_MENU_ITEM_COUNT) ?? [];
-    const items = recentFiles.map(({ file }) => ({
+    const items = listRecentMenuFiles().map((file) => ({
       label: file.name,
       description: file.location || undefined,
       icon: 'file-outline' as const,

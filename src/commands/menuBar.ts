@@ -1,17 +1,20 @@
 import type { FileReference, MenuEntry, MenuItemEntry, Services, TextAction } from '@terrace/services';
 import { openRecentFile } from '../files/openDocuments';
 import { i18n, type TranslationKey } from '../i18n';
-import { useFileStore } from '../store/fileStore';
 import { useOverlayStore } from '../store/overlayStore';
 import { isCommandAvailable, listDistinctCommands } from './availability';
 import { runCommand, type Command } from './command';
 import { COMMAND_GROUPS, SECTION_START_IDS } from './commandGroups';
-import { closeCommand, runAsOpenCommand, settingsCommand } from './fileCommands';
+import {
+  closeCommand,
+  listRecentMenuFiles,
+  openRecentCommand,
+  runAsOpenCommand,
+  settingsCommand,
+} from './fileCommands';
 import { quitCommand } from './helpCommands';
 
 const RECENT_ITEM_PREFIX = 'recent:';
-const MAX_RECENT_ITEM_COUNT = 10;
-const OPEN_RECENT_COMMAND_ID = 'file.openRecent';
 
 const TEXT_ACTIONS_BY_SHORTCUT: Record<string, TextAction> = {
   'Mod+Z': 'undo',
@@ -33,20 +36,16 @@ function isMenuItemEnabled(command: Command): boolean {
   return command === quitCommand || (!isModalOpen() && isCommandAvailable(command));
 }
 
-function listRecentFiles(): FileReference[] {
-  return (useFileStore.getState().recentFiles ?? []).slice(0, MAX_RECENT_ITEM_COUNT).map(({ file }) => file);
-}
-
 function createRecentItem({ uri, name, location }: FileReference): MenuItemEntry {
   const label = i18n.t('desktop.recentFile', { name, location });
   return { kind: 'item', id: RECENT_ITEM_PREFIX + uri, label, accelerator: null, isEnabled: !isModalOpen() };
 }
 
 function createCommandEntry(command: Command): MenuEntry {
-  const { id, labelKey, shortcut } = command;
+  const { labelKey, shortcut } = command;
   const label = i18n.t(labelKey);
-  if (id === OPEN_RECENT_COMMAND_ID) {
-    return { kind: 'submenu', label, entries: listRecentFiles().map(createRecentItem) };
+  if (command === openRecentCommand) {
+    return { kind: 'submenu', label, entries: listRecentMenuFiles().map(createRecentItem) };
   }
   return {
     kind: 'item',
@@ -86,7 +85,7 @@ export function createMenuBar(services: Services): MenuEntry[] {
 /** Checks the item's availability again, because the native menu follows the stores with a delay. */
 export function runMenuItem(itemId: string, services: Services): void {
   const command = listDistinctCommands(services).find(({ labelKey }) => i18n.t(labelKey) === itemId);
-  const recentFile = listRecentFiles().find(({ uri }) => RECENT_ITEM_PREFIX + uri === itemId);
+  const recentFile = listRecentMenuFiles().find(({ uri }) => RECENT_ITEM_PREFIX + uri === itemId);
   if (command !== undefined && isMenuItemEnabled(command)) {
     void runCommand(command, services);
   } else if (recentFile !== undefined && !isModalOpen()) {
