@@ -1,6 +1,7 @@
-import { listDiagrams, type DecisionTable, type DmnDocument } from '@terrace/dmn';
+import { listDiagrams, type DmnDocument } from '@terrace/dmn';
 import type { PrintLabels, PrintOptions, SvgFonts } from '@terrace/render';
 import { i18n } from '../../i18n';
+import { describeHitPolicy } from '../../i18n/describeHitPolicy';
 import { useSettingsStore } from '../../store/settingsStore';
 import { FONT_FAMILIES, type Theme } from '../../theme';
 
@@ -13,16 +14,6 @@ const PRINT_FONTS: SvgFonts = {
 };
 
 const DATE_FORMAT = { year: 'numeric', month: 'long', day: 'numeric' } as const;
-
-function formatHitPolicy({ hitPolicy, aggregation }: DecisionTable): string {
-  const name = i18n.t(`export.document.hitPolicies.${hitPolicy}`);
-  return aggregation
-    ? i18n.t('export.document.aggregatedHitPolicy', {
-        name,
-        aggregation: i18n.t(`export.document.aggregations.${aggregation}`),
-      })
-    : i18n.t('export.document.hitPolicy', { name });
-}
 
 export function createPrintLabels(document: DmnDocument, title: string): PrintLabels {
   const { t } = i18n;
@@ -45,7 +36,7 @@ export function createPrintLabels(document: DmnDocument, title: string): PrintLa
       hasSeveralDiagrams
         ? name.trim() || t('editor.numberedDiagram', { number: diagramIndex + 1 })
         : t('export.document.diagram'),
-    formatHitPolicy,
+    formatHitPolicy: describeHitPolicy,
     formatRuleCount: (count) => t('export.document.ruleCount', { count }),
     formatRuleRange: (range) => t('export.document.ruleRange', { ...range }),
     formatColumnRange: (range) => t('export.document.columnRange', { ...range }),

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { describeHitPolicy } from '../../../i18n/describeHitPolicy';
 import { useTheme } from '../../../theme';
 import { HEADER_FILLS, useCellStyles } from '../table/grid/cellStyles';
 import { ColumnTitle } from '../table/grid/ColumnHeader';
 import { layOutColumns, type LayoutColumn } from '../table/grid/gridLayout';
 import { CellContent } from '../table/grid/RuleRow';
 import { HitPolicyBadge } from '../table/HitPolicyBadge';
-import { describeHitPolicy } from '../table/tableLabels';
 import { getEntryText } from '../table/tableStructure';
 import { useBoxStyles } from './Box';
 

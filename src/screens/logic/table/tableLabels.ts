@@ -1,17 +1,8 @@
 import type { DecisionTable } from '@terrace/dmn';
 import { i18n } from '../../../i18n';
+import { describeHitPolicy } from '../../../i18n/describeHitPolicy';
 import type { GridPosition } from '../logicStore';
 import { getColumnName, getEntryText, getTableStructure } from './tableStructure';
-
-export function describeHitPolicy({ hitPolicy, aggregation }: DecisionTable): string {
-  const name = i18n.t(`export.document.hitPolicies.${hitPolicy}`);
-  return aggregation
-    ? i18n.t('export.document.aggregatedHitPolicy', {
-        name,
-        aggregation: i18n.t(`export.document.aggregations.${aggregation}`),
-      })
-    : i18n.t('export.document.hitPolicy', { name });
-}
 
 export function describeCell(ruleIndex: number, columnName: string, text: string | undefined): string {
   return i18n.t('logic.grid.cell', {
