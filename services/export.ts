@@ -1,7 +1,7 @@
 import type { View } from 'react-native';
 import type { FileDialogLabels } from './files';
 
-export type ExportOutcome = 'completed' | 'cancelled';
+export type ExportOutcome = 'completed' | 'canceled';
 
 export interface ExportPngParameters {
   readonly fileName: string;

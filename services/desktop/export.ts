@@ -9,7 +9,7 @@ async function exportPng(parameters: ExportPngParameters, dialogs: FileDialogs):
   const bytes = await rasterizeView(parameters);
   const path = await dialogs.pickSavePath(parameters.fileName, 'png', parameters.labels);
   if (path === null) {
-    return 'cancelled';
+    return 'canceled';
   }
   await replaceNativeFile(path, bytes);
   return 'completed';

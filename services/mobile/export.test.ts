@@ -61,7 +61,7 @@ describe('createMobileExport', () => {
   it('reports a dismissed print dialog as canceled', async () => {
     jest.mocked(printAsync).mockRejectedValue(Object.assign(new Error('incomplete'), { code: 'ERR_PRINT_INCOMPLETE' }));
 
-    await expect(createMobileExport().printDocument(PRINT_JOB)).resolves.toBe('cancelled');
+    await expect(createMobileExport().printDocument(PRINT_JOB)).resolves.toBe('canceled');
   });
 
   it('rejects when printing fails', async () => {

@@ -6,7 +6,7 @@ import { captureRef } from 'react-native-view-shot';
 import type { ExportService, PrintParameters } from '../export';
 
 /** The code with which iOS rejects when the user dismisses the print dialog. */
-const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
+const PRINT_CANCELED_CODE = 'ERR_PRINT_INCOMPLETE';
 
 function getPageOptions({ html, pageWidthPt, pageHeightPt, marginPt }: PrintParameters): FilePrintOptions {
   const margins = { top: marginPt, right: marginPt, bottom: marginPt, left: marginPt };
@@ -22,7 +22,7 @@ async function shareFile(temporaryUri: string, fileName: string, options: Sharin
   await shareAsync(namedFile.uri, { ...options, anchor: { x: width / 2, y: height / 2 } });
 }
 
-/** Neither system reports a dismissed share sheet, so sharing never has the outcome `cancelled`. */
+/** Neither system reports a dismissed share sheet, so sharing never has the outcome `canceled`. */
 export function createMobileExport(): ExportService {
   return {
     async exportPng({ view, fileName, labels }) {
@@ -46,7 +46,7 @@ export function createMobileExport(): ExportService {
         await printAsync({ ...getPageOptions(parameters), orientation: Orientation.landscape });
         return 'completed';
       } catch (error) {
-        if (error instanceof Error && 'code' in error && error.code === PRINT_CANCELLED_CODE) return 'cancelled';
+        if (error instanceof Error && 'code' in error && error.code === PRINT_CANCELED_CODE) return 'canceled';
         throw error;
       }
     },

@@ -5,7 +5,7 @@ import { isCommandEnabled, type Command } from './command';
 import { quitCommand } from './helpCommands';
 import { COMMANDS } from './registry';
 
-export function isCommandOnRoute(command: Command): boolean {
+function isCommandOnRoute(command: Command): boolean {
   return command.routes.includes(useRouteStore.getState().routeName);
 }
 

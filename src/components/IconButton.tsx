@@ -5,7 +5,7 @@ import { RADIUS, TOUCH_TARGET_PT, type ColorToken } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export interface IconButtonProps extends Omit<TouchableProps, 'ref'> {
+interface IconButtonProps extends Omit<TouchableProps, 'ref'> {
   /** Leave out to draw `children` instead. */
   readonly icon?: IconName;
   readonly color?: ColorToken;

@@ -17,7 +17,7 @@ function queueChange(change: () => Promise<void>): Promise<void> {
 /** Deletes the open document's recovery copy. No new one is written until the next edit. */
 export async function discardRecoveryCopy({ privateFiles }: Services): Promise<void> {
   const { recoveryName } = useFileStore.getState();
-  useFileStore.setState({ recoveryName: null, settledDocument: useDocumentStore.getState().document });
+  useFileStore.setState({ recoveryName: null, recoveryBaseline: useDocumentStore.getState().document });
   if (recoveryName !== null) {
     await queueChange(() => privateFiles.deleteFile(recoveryName));
   }
@@ -26,29 +26,29 @@ export async function discardRecoveryCopy({ privateFiles }: Services): Promise<v
 /** Writes the open document's recovery copy if the document has unsaved changes, and deletes the copy if not. */
 export async function updateRecoveryCopy(services: Services): Promise<void> {
   const { document, savedDocument, file } = useDocumentStore.getState();
-  const { recoveryName, settledDocument, fileChecksum } = useFileStore.getState();
+  const { recoveryName, recoveryBaseline, fileChecksum } = useFileStore.getState();
   if (document === null) {
     return;
   }
   if (document === savedDocument) {
     return discardRecoveryCopy(services);
   }
-  if (document === settledDocument) {
+  if (document === recoveryBaseline) {
     return;
   }
   const name = recoveryName ?? createRecoveryName();
   const copy = { ...describeDocument(document, file), name, file, fileChecksum, editedAtMs: Date.now() };
-  useFileStore.setState({ recoveryName: name, settledDocument: document });
+  useFileStore.setState({ recoveryName: name, recoveryBaseline: document });
   try {
     await queueChange(() => writeRecoveryCopy(services.privateFiles, copy, serializeDocument(document)));
   } catch (error) {
-    useFileStore.setState((state) => (state.settledDocument === document ? { settledDocument: null } : state));
+    useFileStore.setState((state) => (state.recoveryBaseline === document ? { recoveryBaseline: null } : state));
     throw error;
   }
 }
 
 /** As `updateRecoveryCopy`, but always rewrites, and never rejects: a full device must not block a save elsewhere. */
 export async function renewRecoveryCopy(services: Services): Promise<void> {
-  useFileStore.setState({ settledDocument: null });
+  useFileStore.setState({ recoveryBaseline: null });
   await Promise.allSettled([updateRecoveryCopy(services)]);
 }

@@ -15,7 +15,7 @@ const SLOW_READ_MS = 200;
 /** Parsing this much takes a noticeable time on a phone. */
 const LARGE_FILE_BYTES = 64 * 1024;
 
-export interface LoadedDocument {
+interface LoadedDocument {
   readonly document: DmnDocument;
   readonly checksum: string;
 }

@@ -30,7 +30,7 @@ function showDocument(document: DmnDocument, { file, fileChecksum, recoveryName 
   const isEditorOnStack = useDocumentStore.getState().document !== null;
   hideMenu();
   openDocument({ document, file, isDirty: recoveryName !== null });
-  useFileStore.setState({ fileChecksum, recoveryName, settledDocument: document, isFileDamaged: false });
+  useFileStore.setState({ fileChecksum, recoveryName, recoveryBaseline: document, isFileDamaged: false });
   // After a render error there is no navigator. The next one starts at the editor.
   if (navigationRef.isReady()) {
     if (!isEditorOnStack) {

@@ -19,17 +19,17 @@ export function useTooltip(viewRef: RefObject<View | null>, label: string, short
     if (delayMs === null) {
       return undefined;
     }
-    let isCancelled = false;
+    let isCanceled = false;
     const timer = setTimeout(() => {
       viewRef.current?.measureInWindow((x, y, width, height) => {
         // A width of zero means that the control's screen has been covered meanwhile.
-        if (!isCancelled && width > 0) {
+        if (!isCanceled && width > 0) {
           setTooltip({ label, shortcut, anchor: { x, y, width, height } });
         }
       });
     }, delayMs);
     return () => {
-      isCancelled = true;
+      isCanceled = true;
       clearTimeout(timer);
       setTooltip(null);
     };

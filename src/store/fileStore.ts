@@ -16,7 +16,7 @@ interface FileState {
   /** The private file that holds the open document's recovery copy. Null while it has none. */
   readonly recoveryName: string | null;
   /** The revision that needs no new recovery copy: it has one, or the user has discarded it. */
-  readonly settledDocument: DmnDocument | null;
+  readonly recoveryBaseline: DmnDocument | null;
   readonly isLoading: boolean;
   /** Null until it has been read. */
   readonly recentFiles: readonly ListedRecentFile[] | null;
@@ -30,7 +30,7 @@ export const useFileStore = createStore<FileState>({
   fileChecksum: null,
   isFileDamaged: false,
   recoveryName: null,
-  settledDocument: null,
+  recoveryBaseline: null,
   isLoading: false,
   recentFiles: null,
   recoveryCopies: null,

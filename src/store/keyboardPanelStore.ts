@@ -1,6 +1,6 @@
 import { createStore } from './createStore';
 
-export type KeyboardPanel = 'palette' | 'shortcuts';
+type KeyboardPanel = 'palette' | 'shortcuts';
 
 export const useKeyboardPanelStore = createStore<{ readonly panel: KeyboardPanel | null }>({ panel: null });
 

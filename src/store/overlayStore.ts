@@ -5,7 +5,7 @@ import type { IconName } from '../components/Icon';
 import { i18n } from '../i18n';
 import { createStore } from './createStore';
 
-export interface SnackbarRequest {
+interface SnackbarRequest {
   readonly message: string;
   readonly action?: { readonly label: string; onPress(): void };
 }
@@ -16,7 +16,7 @@ export interface DialogAction<Choice extends string = string> {
   readonly variant?: ButtonVariant;
 }
 
-export interface DialogContent<Choice extends string = string> {
+interface DialogContent<Choice extends string = string> {
   readonly title: string;
   readonly message?: string;
   readonly icon?: IconName;
@@ -48,7 +48,7 @@ export interface MenuRequest {
   readonly anchor?: Bounds;
 }
 
-export interface TooltipRequest {
+interface TooltipRequest {
   readonly label: string;
   readonly shortcut?: string;
   readonly anchor: Bounds;

@@ -1,6 +1,6 @@
 import type { NativeDocumentsModule } from '@terrace/services/mobile/nativeModules';
 
-export interface FakeDocumentsModule extends NativeDocumentsModule {
+interface FakeDocumentsModule extends NativeDocumentsModule {
   readonly contents: Map<string, Uint8Array>;
   /** The URIs that the app may access. */
   readonly permittedUris: Set<string>;

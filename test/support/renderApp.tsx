@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { App } from '../../src';
 import { AppProviders } from '../../src/AppProviders';
 import { navigateTo } from '../../src/navigation/navigation';
-import { openDocument, useDocumentStore } from '../../src/store/documentStore';
+import { openDocument } from '../../src/store/documentStore';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import { getOpenDocument } from './editorState';
 
 /** Mounts the whole app and waits for the Start screen. */
 export async function renderApp(services = createFakeServices()): Promise<FakeServices> {
@@ -32,9 +33,5 @@ export function renderComponent(element: ReactElement, services = createFakeServ
 
 /** Returns the XML that saving the open document would write. */
 export function getOpenModelText(): string {
-  const { document } = useDocumentStore.getState();
-  if (document === null) {
-    throw new Error('No document is open');
-  }
-  return serializeToText(document);
+  return serializeToText(getOpenDocument());
 }

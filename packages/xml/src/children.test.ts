@@ -68,7 +68,7 @@ describe('a removed element', () => {
 });
 
 describe('an element from another document', () => {
-  const paste = (source: string, target: string) =>
+  const pasteElement = (source: string, target: string) =>
     serializeElement(
       appendChildren(
         parseRoot(target),
@@ -78,18 +78,21 @@ describe('an element from another document', () => {
 
   it('takes the prefix and indentation of the target', () => {
     expect(
-      paste('<a xmlns="urn:1">\n\t<b>\n\t\t<c> x </c>\n\t</b>\n</a>', '<p:a xmlns:p="urn:1">\n  <p:z/>\n</p:a>'),
+      pasteElement('<a xmlns="urn:1">\n\t<b>\n\t\t<c> x </c>\n\t</b>\n</a>', '<p:a xmlns:p="urn:1">\n  <p:z/>\n</p:a>'),
     ).toBe('<p:a xmlns:p="urn:1">\n  <p:z/>\n  <p:b>\n    <p:c> x </p:c>\n  </p:b>\n</p:a>');
   });
 
   it('declares the prefixes of its name, its attributes and its qualified values', () => {
     expect(
-      paste('<a xmlns:p="urn:1" xmlns:q="urn:2" xmlns:r="urn:3"><p:b q:x="r:y"/></a>', '<a xmlns:q="urn:other"/>'),
+      pasteElement(
+        '<a xmlns:p="urn:1" xmlns:q="urn:2" xmlns:r="urn:3"><p:b q:x="r:y"/></a>',
+        '<a xmlns:q="urn:other"/>',
+      ),
     ).toBe('<a xmlns:q="urn:other"><p:b q:x="r:y" xmlns:q="urn:2" xmlns:r="urn:3" xmlns:p="urn:1"/></a>');
   });
 
   it('stays outside the default namespace of the target', () => {
-    expect(paste('<a><b/></a>', '<a xmlns="urn:1"/>')).toBe('<a xmlns="urn:1"><b xmlns=""/></a>');
+    expect(pasteElement('<a><b/></a>', '<a xmlns="urn:1"/>')).toBe('<a xmlns="urn:1"><b xmlns=""/></a>');
   });
 
   it('can be converted to the namespace of the target', () => {

@@ -64,13 +64,14 @@ function rebindPrefixes(element: XmlElement, parent: XmlElement): XmlElement {
 function adaptSubtree(element: XmlElement, parent: XmlElement, lineBreak: string): XmlElement {
   const { format } = parent;
   const rebound = copyElement(rebindPrefixes(element, parent), { format });
-  const reindent = (markup: string, replacement: string): string =>
+  const reindentMarkup = (markup: string, replacement: string): string =>
     isWhitespace(markup) && /[\r\n]/.test(markup) ? replacement : markup;
   const childLineBreak = indentLineBreak(lineBreak, format);
   return copyElement(rebound, {
-    leadingMarkup: reindent(element.leadingMarkup, lineBreak),
+    leadingMarkup: reindentMarkup(element.leadingMarkup, lineBreak),
     children: element.children.map((child) => adaptSubtree(child, rebound, childLineBreak)),
-    trailingMarkup: element.children.length > 0 ? reindent(element.trailingMarkup, lineBreak) : element.trailingMarkup,
+    trailingMarkup:
+      element.children.length > 0 ? reindentMarkup(element.trailingMarkup, lineBreak) : element.trailingMarkup,
   });
 }
 

@@ -60,7 +60,7 @@ function ExportNotice({ format, status, picture }: ExportActionsProps): ReactNod
     const message = t('export.failedDetail', { cause: status.cause.slice(0, MAX_CAUSE_LENGTH) });
     return <Banner icon="close-octagon" tone="error" title={t(`export.formats.${format}.failed`)} message={message} />;
   }
-  if (status.kind === 'cancelled') return <Banner icon="information-outline" message={t('export.cancelled')} />;
+  if (status.kind === 'canceled') return <Banner icon="information-outline" message={t('export.canceled')} />;
   if (format !== 'png') return null;
   if (picture.scene.items.length === 0) return <Banner icon="information-outline" message={t('export.emptyPng')} />;
   return picture.isLegible ? null : <Banner icon="alert" tone="warning" message={t('export.smallText')} />;

@@ -9,7 +9,7 @@ import { navigateBack } from '../../navigation/navigation';
 import { useSettingsStore } from '../../store/settingsStore';
 import { yieldToInterface } from './runTask';
 
-const CANCELLED_MESSAGE = 'Canceled. Nothing was exported or printed.';
+const CANCELED_MESSAGE = 'Canceled. Nothing was exported or printed.';
 
 it('says what the PDF will contain', async () => {
   await renderReviewScreen('Export', THREE_TABLES_MODEL_XML);
@@ -86,11 +86,11 @@ it('shows the cause of a failure, and exports on the next attempt', async () => 
 
 it("says when the system's dialog was dismissed", async () => {
   const services = await renderReviewScreen('Export', THREE_TABLES_MODEL_XML);
-  services.export.outcome = 'cancelled';
+  services.export.outcome = 'canceled';
 
   await pressControl('Export PDF');
 
-  expect(await screen.findByText(CANCELLED_MESSAGE)).toBeOnTheScreen();
+  expect(await screen.findByText(CANCELED_MESSAGE)).toBeOnTheScreen();
 });
 
 // The presses below are synchronous, so they come before the job's first time slice.
@@ -102,7 +102,7 @@ it('hands nothing to the system after Cancel', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
 
   await act(yieldToInterface);
-  expect(screen.getByText(CANCELLED_MESSAGE)).toBeOnTheScreen();
+  expect(screen.getByText(CANCELED_MESSAGE)).toBeOnTheScreen();
   expect(services.export.pdfExports).toEqual([]);
 });
 

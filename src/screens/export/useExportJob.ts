@@ -13,7 +13,7 @@ import { createPrintOptions } from './printOptions';
 import { runTask, yieldToInterface } from './runTask';
 
 export type ExportStatus =
-  | { readonly kind: 'idle' | 'waiting' | 'cancelled' }
+  | { readonly kind: 'idle' | 'waiting' | 'canceled' }
   /** `progress` is from 0 to 1, and undefined for work that cannot report any. */
   | { readonly kind: 'preparing'; readonly progress: number | undefined }
   | { readonly kind: 'failed'; readonly cause: string };
@@ -50,7 +50,7 @@ export function useExportJob({ document, title, picture, paperTheme }: ExportSou
   async function exportPages(format: 'pdf' | 'print', signal: AbortSignal): Promise<ExportOutcome> {
     const task = renderPrintHtml(document, createPrintOptions(document, title, paperTheme));
     const html = await runTask(task, signal, (progress) => setStatus({ kind: 'preparing', progress }));
-    if (html === undefined) return 'cancelled';
+    if (html === undefined) return 'canceled';
     setStatus({ kind: 'waiting' });
     const parameters = { ...PRINT_PAGE, html, fileName: createFileName(title, 'pdf') };
     return format === 'pdf' ? services.export.exportPdf(parameters) : services.export.printDocument(parameters);
@@ -58,9 +58,9 @@ export function useExportJob({ document, title, picture, paperTheme }: ExportSou
 
   async function exportPicture(signal: AbortSignal): Promise<ExportOutcome> {
     await yieldToInterface();
-    if (signal.aborted) return 'cancelled';
+    if (signal.aborted) return 'canceled';
     const view = await new Promise<View>((onPainted) => setPngStage({ picture, onPainted }));
-    if (signal.aborted) return 'cancelled';
+    if (signal.aborted) return 'canceled';
     setStatus({ kind: 'waiting' });
     const { fileName, widthPx, heightPx } = picture;
     const labels = { title: i18n.t('export.formats.png.action'), fileTypeName: i18n.t('export.formats.png.name') };
@@ -79,7 +79,7 @@ export function useExportJob({ document, title, picture, paperTheme }: ExportSou
     const { signal } = controllerRef.current;
     setStatus({ kind: 'preparing', progress: format === 'png' ? undefined : 0 });
     void (format === 'png' ? exportPicture(signal) : exportPages(format, signal))
-      .then((outcome): ExportStatus => ({ kind: outcome === 'completed' ? 'idle' : 'cancelled' }))
+      .then((outcome): ExportStatus => ({ kind: outcome === 'completed' ? 'idle' : 'canceled' }))
       .catch((error: unknown): ExportStatus => ({
         kind: 'failed',
         cause: error instanceof Error ? error.message : String(error),
@@ -89,7 +89,7 @@ export function useExportJob({ document, title, picture, paperTheme }: ExportSou
 
   function cancelExport(): void {
     controllerRef.current?.abort();
-    finishJob({ kind: 'cancelled' });
+    finishJob({ kind: 'canceled' });
   }
 
   return { status, pngStage, startExport, cancelExport, resetStatus: () => setStatus({ kind: 'idle' }) };

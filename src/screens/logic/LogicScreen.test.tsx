@@ -91,19 +91,22 @@ describe('the literal editor', () => {
 });
 
 describe('the boxed view', () => {
-  const wrap = (name: string, text: string) => `<${name}>${createLiteral(text)}</${name}>`;
+  const wrapLiteral = (name: string, text: string) => `<${name}>${createLiteral(text)}</${name}>`;
 
   it.each([
-    ['conditional', `<conditional>${wrap('if', 'a')}${wrap('then', 'b')}${wrap('else', 'inner')}</conditional>`],
-    ['filter', `<filter>${wrap('in', 'a')}${wrap('match', 'inner')}</filter>`],
-    ['for', `<for iteratorVariable="i">${wrap('in', 'a')}${wrap('return', 'inner')}</for>`],
-    ['some', `<some iteratorVariable="i">${wrap('in', 'a')}${wrap('satisfies', 'inner')}</some>`],
-    ['function', `<functionDefinition><formalParameter name="a"/>${wrap('list', 'inner')}</functionDefinition>`],
+    [
+      'conditional',
+      `<conditional>${wrapLiteral('if', 'a')}${wrapLiteral('then', 'b')}${wrapLiteral('else', 'inner')}</conditional>`,
+    ],
+    ['filter', `<filter>${wrapLiteral('in', 'a')}${wrapLiteral('match', 'inner')}</filter>`],
+    ['for', `<for iteratorVariable="i">${wrapLiteral('in', 'a')}${wrapLiteral('return', 'inner')}</for>`],
+    ['some', `<some iteratorVariable="i">${wrapLiteral('in', 'a')}${wrapLiteral('satisfies', 'inner')}</some>`],
+    ['function', `<functionDefinition><formalParameter name="a"/>${wrapLiteral('list', 'inner')}</functionDefinition>`],
     [
       'invocation',
       `<invocation>${createLiteral('f')}<binding><parameter name="a"/>${createLiteral('inner')}</binding></invocation>`,
     ],
-    ['relation', `<relation><column name="a"/>${wrap('row', 'inner')}</relation>`],
+    ['relation', `<relation><column name="a"/>${wrapLiteral('row', 'inner')}</relation>`],
   ])('shows the innermost text of a %s, with the notice', async (_kind, logic) => {
     await renderLogicScreen(createDecisionModel(logic));
 
@@ -112,7 +115,7 @@ describe('the boxed view', () => {
   });
 
   it('shows a long relation one page at a time', async () => {
-    const rows = Array.from({ length: 5000 }, (_, index) => wrap('row', `v${index + 1}`));
+    const rows = Array.from({ length: 5000 }, (_, index) => wrapLiteral('row', `v${index + 1}`));
     await renderLogicScreen(createDecisionModel(`<relation><column name="a"/>${rows.join('')}</relation>`));
     expect(screen.queryByText('v21')).toBeNull();
 

@@ -25,7 +25,7 @@ export interface ReorderPreview {
   readonly toIndex: number;
 }
 
-export type TableSheet =
+type TableSheet =
   { readonly name: 'hitPolicy' } | { readonly name: 'column'; readonly kind: ColumnKind; readonly columnIndex: number };
 
 interface LogicState {

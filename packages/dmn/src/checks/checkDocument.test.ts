@@ -6,17 +6,20 @@ const LOGIC = '<literalExpression/>';
 
 const requireDecision = (href: string) =>
   `<informationRequirement><requiredDecision href="${href}"/></informationRequirement>`;
-const decision = (id: string, ...hrefs: string[]) =>
+const createDecisionXml = (id: string, ...hrefs: string[]) =>
   `<decision id="${id}" name="${id}">${hrefs.map(requireDecision).join('')}${LOGIC}</decision>`;
 const checkBody = (body: string) => checkDocument(parseModelBody(body));
 
 it.each([
-  ['a bare ID', decision('A') + decision('B', 'A')],
-  ['a reference in the own namespace', decision('A') + decision('B', 'urn:model#A')],
-  ['a reference into a declared import', `<import name="i" namespace="urn:other"/>${decision('B', 'urn:other#A')}`],
+  ['a bare ID', createDecisionXml('A') + createDecisionXml('B', 'A')],
+  ['a reference in the own namespace', createDecisionXml('A') + createDecisionXml('B', 'urn:model#A')],
+  [
+    'a reference into a declared import',
+    `<import name="i" namespace="urn:other"/>${createDecisionXml('B', 'urn:other#A')}`,
+  ],
   [
     'an imported source of unknown kind',
-    `<import name="i" namespace="urn:other"/>${decision('B', 'urn:other#A')}
+    `<import name="i" namespace="urn:other"/>${createDecisionXml('B', 'urn:other#A')}
     <businessKnowledgeModel name="C"><knowledgeRequirement><requiredKnowledge href="urn:other#A"/></knowledgeRequirement></businessKnowledgeModel>`,
   ],
   [
@@ -40,9 +43,15 @@ it.each([
   ['absent and empty IDs', '<group/><group/><group id=""/><group id=""/>'],
   [
     'an ID that a vendor element repeats',
-    `<extensionElements><v:style xmlns:v="urn:v" id="A"/></extensionElements>${decision('A')}`,
+    `<extensionElements><v:style xmlns:v="urn:v" id="A"/></extensionElements>${createDecisionXml('A')}`,
   ],
-  ['a diamond', decision('A') + decision('B', '#A') + decision('C', '#A') + decision('D', '#B', '#C')],
+  [
+    'a diamond',
+    createDecisionXml('A') +
+      createDecisionXml('B', '#A') +
+      createDecisionXml('C', '#A') +
+      createDecisionXml('D', '#B', '#C'),
+  ],
   [
     'a cycle of authority requirements',
     '<knowledgeSource id="k" name="K"><authorityRequirement><requiredAuthority href="#k"/></authorityRequirement></knowledgeSource>',
@@ -58,13 +67,13 @@ it.each([
 it.each([
   [
     'a dangling requirement',
-    decision('A', '#gone'),
+    createDecisionXml('A', '#gone'),
     { code: 'missingReference', elementName: 'A', referenceKind: 'information', href: '#gone' },
   ],
-  ['an undeclared import', decision('A', 'urn:other#A'), { code: 'missingReference', href: 'urn:other#A' }],
+  ['an undeclared import', createDecisionXml('A', 'urn:other#A'), { code: 'missingReference', href: 'urn:other#A' }],
   [
     'a dangling association',
-    `${decision('A')}<association><sourceRef href="#A"/><targetRef href="#gone"/></association>`,
+    `${createDecisionXml('A')}<association><sourceRef href="#A"/><targetRef href="#gone"/></association>`,
     { code: 'missingReference', elementName: 'A', referenceKind: 'association' },
   ],
   [
@@ -74,7 +83,7 @@ it.each([
   ],
   [
     'information from a BKM',
-    `<businessKnowledgeModel id="b" name="B"/>${decision('A', '#b')}`,
+    `<businessKnowledgeModel id="b" name="B"/>${createDecisionXml('A', '#b')}`,
     {
       code: 'forbiddenRequirement',
       elementName: 'A',
@@ -83,13 +92,16 @@ it.each([
       sourceName: 'B',
     },
   ],
-  ['a decision that requires itself', decision('A', '#A'), { code: 'cycle', memberNames: ['A'] }],
+  ['a decision that requires itself', createDecisionXml('A', '#A'), { code: 'cycle', memberNames: ['A'] }],
   [
     'a cycle once, at its first member',
-    decision('X', '#C') + decision('A', '#C') + decision('B', '#A') + decision('C', '#B', '#A'),
+    createDecisionXml('X', '#C') +
+      createDecisionXml('A', '#C') +
+      createDecisionXml('B', '#A') +
+      createDecisionXml('C', '#B', '#A'),
     { code: 'cycle', elementName: 'A', memberNames: ['A', 'B', 'C'] },
   ],
-  ['an ID with three uses once', decision('A').repeat(3), { code: 'duplicateId', duplicateId: 'A' }],
+  ['an ID with three uses once', createDecisionXml('A').repeat(3), { code: 'duplicateId', duplicateId: 'A' }],
   [
     'a repeated ID outside the elements',
     '<itemDefinition id="t"/><itemDefinition id="t"/>',
@@ -132,7 +144,7 @@ it.each([
 });
 
 it('lists errors before warnings', () => {
-  expect(checkBody(`<inputData name="I"/>${decision('A', '#A')}`).map(({ code }) => code)).toEqual([
+  expect(checkBody(`<inputData name="I"/>${createDecisionXml('A', '#A')}`).map(({ code }) => code)).toEqual([
     'cycle',
     'unusedInput',
   ]);
@@ -140,14 +152,19 @@ it('lists errors before warnings', () => {
 
 it('reports two separate cycles', () => {
   expect(
-    checkBody(decision('A', '#B') + decision('B', '#A') + decision('C', '#D', '#B') + decision('D', '#C')),
+    checkBody(
+      createDecisionXml('A', '#B') +
+        createDecisionXml('B', '#A') +
+        createDecisionXml('C', '#D', '#B') +
+        createDecisionXml('D', '#C'),
+    ),
   ).toMatchObject([{ memberNames: ['A', 'B'] }, { memberNames: ['C', 'D'] }]);
 });
 
 it('finds a cycle that is longer than the call stack is deep', () => {
-  const body = Array.from({ length: 12_000 }, (_, index) => decision(`d${index}`, `#d${(index + 1) % 12_000}`)).join(
-    '',
-  );
+  const body = Array.from({ length: 12_000 }, (_, index) =>
+    createDecisionXml(`d${index}`, `#d${(index + 1) % 12_000}`),
+  ).join('');
 
   expect(checkBody(body).map(({ code }) => code)).toEqual(['cycle']);
 });

@@ -32,10 +32,10 @@ it.each([
 });
 
 describe('a duplicate ID', () => {
-  const shape = (x: number) =>
+  const createShapeXml = (x: number) =>
     `<d:DMNShape dmnElementRef="g"><d:Bounds x="${x}" y="0" width="50" height="50"/></d:DMNShape>`;
   const document = parseModelBody(`<group id="g" name="First"/><group id="g" name="Second"/>
-    <d:DMNDI xmlns:d="https://www.omg.org/spec/DMN/20230324/DMNDI/"><d:DMNDiagram>${shape(0)}${shape(100)}</d:DMNDiagram></d:DMNDI>`);
+    <d:DMNDI xmlns:d="https://www.omg.org/spec/DMN/20230324/DMNDI/"><d:DMNDiagram>${createShapeXml(0)}${createShapeXml(100)}</d:DMNDiagram></d:DMNDI>`);
 
   it('stays with its first element', () => {
     expect(listElements(fixFirstProblem(document))[0]?.id).toBe('g');

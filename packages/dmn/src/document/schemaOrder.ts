@@ -115,7 +115,7 @@ function getRanks(version: DmnVersion, parentName: string): ReadonlyMap<string, 
 }
 
 /** Returns the index after the last child of `parent` that the schema puts before, or beside, one named `localName`. */
-export function findSchemaIndex(version: DmnVersion, parent: XmlElement, localName: string): number {
+function findSchemaIndex(version: DmnVersion, parent: XmlElement, localName: string): number {
   const ranks = getRanks(version, parent.localName);
   const rank = ranks.get(localName);
   if (rank === undefined) throw new RangeError(`localName ${localName} is not a child of ${parent.localName} in DMN`);

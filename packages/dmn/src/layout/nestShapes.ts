@@ -59,7 +59,7 @@ function listServices(shapes: readonly LayoutShape[]): Container[] {
     if (!members || shape.current?.isCollapsed) return [];
     const findMemberShapes = (elementKey: NodeKey): LayoutShape[] => {
       const candidates = shapesByElementKey.get(elementKey) ?? [];
-      const memberShape = candidates.find((candidate) => encloses(shape, candidate)) ?? candidates[0];
+      const memberShape = candidates.find((candidate) => enclosesShape(shape, candidate)) ?? candidates[0];
       return memberShape ? [memberShape] : [];
     };
     const outputs = new Set(members.outputDecisionKeys.flatMap(findMemberShapes));
@@ -77,7 +77,7 @@ function listGroups(shapes: readonly LayoutShape[]): Container[] {
   const otherShapes = shapes.filter(({ element }) => element.kind !== 'group');
   return groupShapes
     .map((shape, index) => {
-      const contents = [...otherShapes, ...groupShapes.slice(0, index)].filter((other) => encloses(shape, other));
+      const contents = [...otherShapes, ...groupShapes.slice(0, index)].filter((other) => enclosesShape(shape, other));
       return { shape, compartments: [new Set(contents)] };
     })
     .filter((group) => countContents(group) > 0);
@@ -88,7 +88,7 @@ function fitsCompartment(group: Container, service: Container): boolean {
   return service.compartments.some((members) => contents.every((shape) => members.has(shape)));
 }
 
-function encloses(outer: LayoutShape, inner: LayoutShape): boolean {
+function enclosesShape(outer: LayoutShape, inner: LayoutShape): boolean {
   return !!outer.current && !!inner.current && containsBounds(outer.current.bounds, inner.current.bounds);
 }
 

@@ -7,7 +7,7 @@ import {
 import { getLogic, listDecisionTables } from './getLogic';
 import { setCellText } from './operations/setCellText';
 
-const literal = (text: string) => `<literalExpression><text>${text}</text></literalExpression>`;
+const createLiteralXml = (text: string) => `<literalExpression><text>${text}</text></literalExpression>`;
 
 function projectLogic(logic: string) {
   const document = parseModelBody(`<decision id="d"><variable name="d"/>${logic}</decision>`);
@@ -30,59 +30,59 @@ it('projects a decision table', () => {
 });
 
 it.each([
-  ['literal', literal('1'), { isEditable: true, text: '1' }],
+  ['literal', createLiteralXml('1'), { isEditable: true, text: '1' }],
   [
     'context',
-    `<context><contextEntry><variable name="a"/>${literal('1')}</contextEntry><contextEntry>${literal('a')}</contextEntry></context>`,
+    `<context><contextEntry><variable name="a"/>${createLiteralXml('1')}</contextEntry><contextEntry>${createLiteralXml('a')}</contextEntry></context>`,
     { entries: [{ variable: { name: 'a' }, expression: { text: '1', isEditable: false } }, { variable: undefined }] },
   ],
   [
     'invocation',
-    `<invocation>${literal('f')}<binding><parameter name="p"/></binding></invocation>`,
+    `<invocation>${createLiteralXml('f')}<binding><parameter name="p"/></binding></invocation>`,
     { callee: { text: 'f' }, bindings: [{ variable: { name: 'p' }, expression: undefined }] },
   ],
   [
     'function',
-    `<functionDefinition kind="Java"><formalParameter name="p"/>${literal('p')}</functionDefinition>`,
+    `<functionDefinition kind="Java"><formalParameter name="p"/>${createLiteralXml('p')}</functionDefinition>`,
     { functionKind: 'Java', parameters: [{ name: 'p' }], body: { text: 'p' } },
   ],
-  ['list', `<list><description/>${literal('1')}<list/></list>`, { items: [{ text: '1' }, { items: [] }] }],
+  ['list', `<list><description/>${createLiteralXml('1')}<list/></list>`, { items: [{ text: '1' }, { items: [] }] }],
   [
     'relation',
-    `<relation><column name="c"/><row>${literal('1')}</row></relation>`,
+    `<relation><column name="c"/><row>${createLiteralXml('1')}</row></relation>`,
     { columns: [{ name: 'c' }], rows: [{ items: [{ text: '1' }] }] },
   ],
   [
     'conditional',
-    `<conditional><if>${literal('a')}</if><then>${literal('b')}</then><else/></conditional>`,
+    `<conditional><if>${createLiteralXml('a')}</if><then>${createLiteralXml('b')}</then><else/></conditional>`,
     { condition: { text: 'a' }, consequent: { text: 'b' }, alternative: undefined },
   ],
   [
     'filter',
-    `<filter><in>${literal('a')}</in><match>${literal('b')}</match></filter>`,
+    `<filter><in>${createLiteralXml('a')}</in><match>${createLiteralXml('b')}</match></filter>`,
     { collection: { text: 'a' }, match: { text: 'b' } },
   ],
   [
     'for',
-    `<for iteratorVariable="x"><in>${literal('a')}</in><return>${literal('x')}</return></for>`,
+    `<for iteratorVariable="x"><in>${createLiteralXml('a')}</in><return>${createLiteralXml('x')}</return></for>`,
     { variableName: 'x', collection: { text: 'a' }, body: { text: 'x' } },
   ],
-  ['every', `<every><satisfies>${literal('x')}</satisfies></every>`, { body: { text: 'x' } }],
-  ['some', `<some><satisfies>${literal('x')}</satisfies></some>`, { body: { text: 'x' } }],
+  ['every', `<every><satisfies>${createLiteralXml('x')}</satisfies></every>`, { body: { text: 'x' } }],
+  ['some', `<some><satisfies>${createLiteralXml('x')}</satisfies></some>`, { body: { text: 'x' } }],
   ['unknown', '<matrix size="2"/>', { xml: '<matrix size="2"/>' }],
 ])('projects the %s kind', (kind, logic, expectedFields) => {
   expect(projectLogic(logic)).toMatchObject({ kind, ...expectedFields });
 });
 
 it('projects the iterator that Trisotech writes into DMN 1.3', () => {
-  const logic = `<t:iterator xmlns:t="https://www.trisotech.com/spec/DMN/20191111/EXT/" iteratorType="some"><t:return>${literal('x')}</t:return></t:iterator>`;
+  const logic = `<t:iterator xmlns:t="https://www.trisotech.com/spec/DMN/20191111/EXT/" iteratorType="some"><t:return>${createLiteralXml('x')}</t:return></t:iterator>`;
 
   expect(projectLogic(logic)).toMatchObject({ kind: 'some', body: { text: 'x' } });
 });
 
 it('projects the parameters and the editable body of a BKM', () => {
   const document = parseModelBody(
-    `<businessKnowledgeModel id="b"><encapsulatedLogic><formalParameter name="p" typeRef="number"/>${literal('p')}</encapsulatedLogic></businessKnowledgeModel>`,
+    `<businessKnowledgeModel id="b"><encapsulatedLogic><formalParameter name="p" typeRef="number"/>${createLiteralXml('p')}</encapsulatedLogic></businessKnowledgeModel>`,
   );
 
   expect(getLogic(document, getKeyById(document, 'b'))).toMatchObject({

@@ -4,7 +4,7 @@ import { visitExpressions } from '../logic/visitExpressions';
 import { findFoldedRange, foldText } from './foldText';
 import type { SearchMatch } from './types';
 
-export type SearchTarget = Omit<SearchMatch, 'range'>;
+type SearchTarget = Omit<SearchMatch, 'range'>;
 
 const foldedRules = new WeakMap<Rule, string>();
 

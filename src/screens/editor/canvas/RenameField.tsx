@@ -36,7 +36,7 @@ function LabelInput({ shape, element }: { readonly shape: Shape; readonly elemen
   const [height, setHeight] = useState(TOUCH_TARGET_PT);
   const isAnnotation = shape.kind === 'textAnnotation';
   const draft = useDraftText(element.name, (text) => renameShape(shape.key, element, text));
-  const finish = (): void => finishRenaming(shape.key);
+  const closeField = (): void => finishRenaming(shape.key);
 
   useEffect(() => {
     revealKeys([shape.key]);
@@ -47,7 +47,7 @@ function LabelInput({ shape, element }: { readonly shape: Shape; readonly elemen
   useKeyPresses(({ key, hasPrimary }) => {
     if (key !== 'Escape' && !(key === 'Enter' && hasPrimary)) return false;
     if (key === 'Escape') draft.discardDraft();
-    finish();
+    closeField();
     return true;
   });
 
@@ -83,11 +83,11 @@ function LabelInput({ shape, element }: { readonly shape: Shape; readonly elemen
           enterKeyHint={isAnnotation ? 'enter' : 'done'}
           style={[textStyle, StyleSheet.absoluteFill]}
           onChangeText={draft.changeText}
-          onSubmitEditing={isAnnotation ? undefined : finish}
-          onBlur={finish}
+          onSubmitEditing={isAnnotation ? undefined : closeField}
+          onBlur={closeField}
         />
       </View>
-      {isAnnotation && <IconButton icon="check" color="selection" label={t('common.done')} onPress={finish} />}
+      {isAnnotation && <IconButton icon="check" color="selection" label={t('common.done')} onPress={closeField} />}
     </View>
   );
 }

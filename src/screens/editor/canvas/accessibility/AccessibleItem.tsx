@@ -22,7 +22,7 @@ interface AccessibleItemProps extends Bounds {
 /** An invisible button over a shape or an edge. Touches pass through it to the canvas. */
 export const AccessibleItem = memo(function AccessibleItem(props: AccessibleItemProps): ReactNode {
   const { itemKey, testID, label, isSelected, actionNames, getActionLabel, effects, x, y, width, height } = props;
-  const activate = (): void => performAction('activate', itemKey, effects);
+  const activateItem = (): void => performAction('activate', itemKey, effects);
   return (
     <Pressable
       role={ITEM_ROLE}
@@ -32,8 +32,8 @@ export const AccessibleItem = memo(function AccessibleItem(props: AccessibleItem
       tabIndex={-1}
       accessibilityActions={actionNames.map((name) => ({ name, label: getActionLabel(name) }))}
       style={[styles.item, { left: x, top: y, width, height }]}
-      onPress={activate}
-      onAccessibilityTap={activate}
+      onPress={activateItem}
+      onAccessibilityTap={activateItem}
       onAccessibilityAction={({ nativeEvent }) => {
         const name = actionNames.find((candidate) => candidate === nativeEvent.actionName);
         if (name) performAction(name, itemKey, effects);

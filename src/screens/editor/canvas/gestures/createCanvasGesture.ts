@@ -13,7 +13,7 @@ const FLING_TIMEOUT_MS = 60;
 const FLING_DECELERATION = 0.994;
 
 /** The touches as the UI thread last acted on them. */
-export interface Tracking {
+interface Tracking {
   /** `pointer`: the JavaScript thread interprets the one touch. `viewport`: the touches pan and zoom. */
   readonly owner: 'none' | 'pointer' | 'viewport';
   readonly touches: readonly Touch[];

@@ -11,7 +11,7 @@ import type { GridScroll } from './useGridScroll';
 export const MOUSE_RESIZE_WIDTH_PT = 10;
 const MAX_COLUMN_WIDTH_PT = 1200;
 
-export interface DragContext {
+interface DragContext {
   readonly layout: GridLayout;
   readonly scroll: GridScroll;
   readonly haptics: HapticsService | undefined;

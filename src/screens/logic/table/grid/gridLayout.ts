@@ -43,7 +43,7 @@ export interface LayoutColumn extends GridColumn {
   readonly hasDoubleBorder: boolean;
 }
 
-export interface GridMetrics {
+interface GridMetrics {
   readonly lineHeight: number;
   readonly minRowHeight: number;
   readonly bandHeight: number;
