@@ -1,5 +1,6 @@
 import { parseDocumentText } from '@terrace/dmn';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
+import { READ_ONLY_MODEL_XML } from '../../test/fixtures/editorModels';
 import { openDocument, setPendingInput } from '../store/documentStore';
 import { useOverlayStore } from '../store/overlayStore';
 import { runCommand, type Command } from './command';
@@ -17,7 +18,7 @@ function createCommand(overrides: Partial<Command>): Command {
 }
 
 it('does not run a mutation on a read-only document', async () => {
-  const document = parseDocumentText('<definitions xmlns="https://www.omg.org/spec/DMN/20240513/MODEL/"/>');
+  const document = parseDocumentText(READ_ONLY_MODEL_XML);
   openDocument({ document, file: null });
   const command = createCommand({ isMutation: true });
 

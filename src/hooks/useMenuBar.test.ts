@@ -1,5 +1,6 @@
 import { act, waitFor } from '@testing-library/react-native';
 import type { MenuEntry } from '@terrace/services';
+import { createModelXml } from '../../test/fixtures/reviewModels';
 import { getOpenModelText } from '../../test/support/renderApp';
 import { createFakeDesktopServices, editModel, pressKey, renderDesktopApp } from '../../test/support/renderDesktopApp';
 
@@ -59,7 +60,7 @@ it('ignores a selection while a dialog is open', async () => {
 
 it('opens a recent file', async () => {
   const services = createFakeDesktopServices();
-  const modelText = '<definitions xmlns="https://www.omg.org/spec/DMN/20191111/MODEL/" name="Fees" namespace="urn:a"/>';
+  const modelText = createModelXml('', 'Fees');
   const file = { ...services.files.putFile('fees.dmn', modelText), location: 'Documents' };
   await services.files.addRecentFile({ file, modelName: 'Fees', modifiedAtMs: null, openedAtMs: 0, thumbnail: '' });
   const { shell } = await renderDesktopApp(services);

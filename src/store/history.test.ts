@@ -1,4 +1,5 @@
 import { createDocument, parseDocumentText, type DmnDocument } from '@terrace/dmn';
+import { READ_ONLY_MODEL_XML } from '../../test/fixtures/editorModels';
 import {
   markDocumentSaved,
   openDocument,
@@ -73,7 +74,7 @@ it('commits pending input as its own step before an edit', () => {
 });
 
 it('refuses an edit of a read-only document', () => {
-  const document = parseDocumentText('<definitions xmlns="https://www.omg.org/spec/DMN/20240513/MODEL/"/>');
+  const document = parseDocumentText(READ_ONLY_MODEL_XML);
   openDocument({ document, file: FILE });
   replaceDocument(firstEdit);
   expect(getState().document).toBe(document);

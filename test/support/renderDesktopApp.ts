@@ -6,10 +6,8 @@ import { applyEdit } from '../../src/store/history';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { createFakeKeyboard, type FakeKeyboard } from '../fakes/fakeKeyboard';
 import { createFakeShell, type FakeShell } from '../fakes/fakeShell';
+import { createModelXml } from '../fixtures/reviewModels';
 import { renderApp } from './renderApp';
-
-const MODEL_TEXT =
-  '<definitions xmlns="https://www.omg.org/spec/DMN/20191111/MODEL/" id="model" name="Loans" namespace="urn:test"/>';
 
 export interface FakeDesktopServices extends FakeServices {
   readonly keyboard: FakeKeyboard;
@@ -23,7 +21,7 @@ export function createFakeDesktopServices(convention?: KeyboardService['conventi
 /** Mounts the app with a keyboard and a menu bar, and with the empty model "Loans" open as `model.dmn`. */
 export async function renderDesktopApp(services = createFakeDesktopServices()): Promise<FakeDesktopServices> {
   await renderApp(services);
-  await act(() => openIncomingFile(services, services.files.putFile('model.dmn', MODEL_TEXT)));
+  await act(() => openIncomingFile(services, services.files.putFile('model.dmn', createModelXml('', 'Loans'))));
   return services;
 }
 

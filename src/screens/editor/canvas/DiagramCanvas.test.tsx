@@ -4,6 +4,7 @@ import { loadAsync } from 'expo-font';
 import { Dimensions, Platform } from 'react-native';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import { CANVAS_MODEL_XML } from '../../../../test/fixtures/canvasModel';
+import { createModelXml } from '../../../../test/fixtures/reviewModels';
 import { getOpenModelText, renderComponent } from '../../../../test/support/renderApp';
 import { ICON_FONT_ASSETS } from '../../../components/Icon';
 import { openDocument, useDocumentStore } from '../../../store/documentStore';
@@ -31,7 +32,7 @@ function performAction(name: string, actionName: string): void {
 
 function createRowModelText(inputCount: number): string {
   const inputs = Array.from({ length: inputCount }, (_, index) => `<inputData id="i${index}" name="Input ${index}"/>`);
-  return `<definitions xmlns="https://www.omg.org/spec/DMN/20191111/MODEL/" name="Inputs" namespace="urn:inputs">${inputs.join('')}</definitions>`;
+  return createModelXml(inputs.join(''), 'Inputs');
 }
 
 beforeAll(() => loadAsync(ICON_FONT_ASSETS));
