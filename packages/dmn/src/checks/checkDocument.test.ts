@@ -4,10 +4,10 @@ import { checkDocument } from './checkDocument';
 
 const LOGIC = '<literalExpression/>';
 
-const requireDecision = (href: string) =>
+const createRequirementXml = (href: string) =>
   `<informationRequirement><requiredDecision href="${href}"/></informationRequirement>`;
 const createDecisionXml = (id: string, ...hrefs: string[]) =>
-  `<decision id="${id}" name="${id}">${hrefs.map(requireDecision).join('')}${LOGIC}</decision>`;
+  `<decision id="${id}" name="${id}">${hrefs.map(createRequirementXml).join('')}${LOGIC}</decision>`;
 const checkBody = (body: string) => checkDocument(parseModelBody(body));
 
 it.each([

@@ -10,18 +10,18 @@ function fixFirstProblem(document: DmnDocument): DmnDocument {
   return fixProblem(document, problem);
 }
 
-const requireSource = (href: string, id = 'r') =>
+const createRequirementXml = (href: string, id = 'r') =>
   `<knowledgeSource name="K"><authorityRequirement id="${id}"><requiredAuthority href="${href}"/></authorityRequirement></knowledgeSource>`;
 
 it.each([
-  ['a dangling requirement', requireSource('#gone')],
+  ['a dangling requirement', createRequirementXml('#gone')],
   ['a dangling association', '<association><sourceRef href="#a"/><targetRef href="#b"/></association>'],
   ['a dangling service member', '<decisionService name="S"><outputDecision href="#gone"/></decisionService>'],
-  ['a forbidden requirement', `<group id="g"/>${requireSource('#g')}`],
+  ['a forbidden requirement', `<group id="g"/>${createRequirementXml('#g')}`],
   ['an ID with three uses', '<group id="g"/><group id="g"/><itemDefinition id="g"/>'],
   [
     'a required element with the ID of an item definition',
-    `<itemDefinition id="s"/><knowledgeSource id="s" name="S"/>${requireSource('#s')}`,
+    `<itemDefinition id="s"/><knowledgeSource id="s" name="S"/>${createRequirementXml('#s')}`,
   ],
   [
     'a rule of a nested table',
