@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { FileReference, FileService, RecentFile } from './files';
 import type { KeyValueService } from './storage';
@@ -33,14 +34,14 @@ export function createRecentFileStore(
   releaseFile?: (file: FileReference) => Promise<void>,
 ): RecentFileStore {
   // Updates are read-modify-write, so they run one at a time.
-  let lastUpdate: Promise<unknown> = Promise.resolve();
+  const enqueue = pLimit(1);
 
   async function readRecentFiles(): Promise<readonly RecentFile[]> {
     return parseStoredJson(await keyValues.getItem(STORAGE_KEY), recentFilesSchema)?.recentFiles ?? [];
   }
 
   function replaceEntry(file: FileReference, replacements: readonly RecentFile[]): Promise<void> {
-    const update = lastUpdate.then(async () => {
+    return enqueue(async () => {
       const previousFiles = await readRecentFiles();
       const otherFiles = previousFiles.filter((recentFile) => recentFile.file.uri !== file.uri);
       const recentFiles = [...replacements, ...otherFiles].slice(0, MAX_RECENT_FILE_COUNT);
@@ -50,12 +51,10 @@ export function createRecentFileStore(
       const droppedFiles = previousFiles.filter((recentFile) => !keptUris.has(recentFile.file.uri));
       await Promise.all(droppedFiles.map((recentFile) => releaseFile?.(recentFile.file)));
     });
-    lastUpdate = Promise.allSettled([update]);
-    return update;
   }
 
   return {
-    listRecentFiles: () => lastUpdate.then(readRecentFiles),
+    listRecentFiles: () => enqueue(readRecentFiles),
     addRecentFile: (recentFile) => replaceEntry(recentFile.file, [recentFile]),
     removeRecentFile: (file) => replaceEntry(file, []),
   };

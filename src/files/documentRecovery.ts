@@ -1,25 +1,20 @@
 import { serializeDocument } from '@terrace/dmn';
 import type { Services } from '@terrace/services';
+import pLimit from 'p-limit';
 import { useDocumentStore } from '../store/documentStore';
 import { useFileStore } from '../store/fileStore';
 import { describeDocument } from './describeDocument';
 import { createRecoveryName, writeRecoveryCopy } from './recoveryCopies';
 
 /** Keeps writes and deletions in the order of their calls, so that a slow write cannot bring a deleted copy back. */
-let lastChange: Promise<unknown> = Promise.resolve();
-
-function queueChange(change: () => Promise<void>): Promise<void> {
-  const result = lastChange.then(change);
-  lastChange = Promise.allSettled([result]);
-  return result;
-}
+const enqueueChange = pLimit(1);
 
 /** Deletes the open document's recovery copy. No new one is written until the next edit. */
 export async function discardRecoveryCopy({ privateFiles }: Services): Promise<void> {
   const { recoveryName } = useFileStore.getState();
   useFileStore.setState({ recoveryName: null, recoveryBaseline: useDocumentStore.getState().document });
   if (recoveryName !== null) {
-    await queueChange(() => privateFiles.deleteFile(recoveryName));
+    await enqueueChange(() => privateFiles.deleteFile(recoveryName));
   }
 }
 
@@ -40,7 +35,7 @@ export async function updateRecoveryCopy(services: Services): Promise<void> {
   const copy = { ...describeDocument(document, file), name, file, fileChecksum, editedAtMs: Date.now() };
   useFileStore.setState({ recoveryName: name, recoveryBaseline: document });
   try {
-    await queueChange(() => writeRecoveryCopy(services.privateFiles, copy, serializeDocument(document)));
+    await enqueueChange(() => writeRecoveryCopy(services.privateFiles, copy, serializeDocument(document)));
   } catch (error) {
     useFileStore.setState((state) => (state.recoveryBaseline === document ? { recoveryBaseline: null } : state));
     throw error;
