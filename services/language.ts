@@ -4,4 +4,6 @@ export interface LanguageService {
   /** The language chosen for this app, in the system settings where they offer that. Null means "follow the system". */
   getAppLanguage(): Promise<string | null>;
   setAppLanguage(language: string | null): Promise<void>;
+  /** Declares the language that the interface is shown in, where the system does not know it. */
+  declareLanguage?(language: string): void;
 }

@@ -9,7 +9,6 @@ import { SnackbarHost } from './components/overlays/SnackbarHost';
 import { TooltipHost } from './components/overlays/TooltipHost';
 import { useAppStartup } from './hooks/useAppStartup';
 import { useFileLifecycle } from './hooks/useFileLifecycle';
-import { usePageLanguage } from './hooks/usePageLanguage';
 import { useServices } from './hooks/useServices';
 import { useSystemAppearance } from './hooks/useSystemAppearance';
 import { AppNavigator } from './navigation/AppNavigator';
@@ -24,7 +23,6 @@ function StartedApp(): ReactNode {
   const openCount = useDocumentStore((state) => state.openCount);
   const revealApp = (): void => appearance?.revealApp();
   useSystemAppearance();
-  usePageLanguage();
   useFileLifecycle();
   return (
     <>

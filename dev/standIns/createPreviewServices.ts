@@ -1,5 +1,6 @@
 import { createStoredAppLanguage, type ExportService, type PrintParameters, type Services } from '@terrace/services';
 import { createWebviewKeyboard } from '@terrace/services/webview/keyboard';
+import { setPageLanguage } from '@terrace/services/webview/language';
 import { createWebviewMouse } from '@terrace/services/webview/mouse';
 import { printHtml } from '@terrace/services/webview/print';
 import { rasterizeView } from '@terrace/services/webview/rasterize';
@@ -32,7 +33,11 @@ export function createPreviewServices(): Services {
     files: createPreviewFiles(keyValues),
     privateFiles: createPreviewPrivateFiles(),
     clipboard: createPreviewClipboard(),
-    language: { ...createStoredAppLanguage(keyValues), getSystemLanguages: async () => navigator.languages },
+    language: {
+      ...createStoredAppLanguage(keyValues),
+      getSystemLanguages: async () => navigator.languages,
+      declareLanguage: setPageLanguage,
+    },
     export: createPreviewExport(),
     keyboard: createWebviewKeyboard(),
     mouse: createWebviewMouse(),

@@ -3,6 +3,7 @@ import { readText, writeText } from '@tauri-apps/plugin-clipboard-manager';
 import type { Services } from '../index';
 import { createStoredAppLanguage } from '../storedLanguage';
 import { createWebviewKeyboard } from '../webview/keyboard';
+import { setPageLanguage } from '../webview/language';
 import { createWebviewMouse } from '../webview/mouse';
 import { createDesktopAppearance } from './appearance';
 import { createDesktopExport } from './export';
@@ -23,6 +24,7 @@ export function createDesktopServices(): Services {
     language: {
       ...createStoredAppLanguage(keyValues),
       getSystemLanguages: () => invoke<string[]>('get_system_languages'),
+      declareLanguage: setPageLanguage,
     },
     export: createDesktopExport(dialogs),
     appearance: createDesktopAppearance(),

@@ -50,6 +50,7 @@ export async function loadLanguage(services: Services): Promise<void> {
   const languagePreference = findLanguage(appLanguageTag);
   const language = languagePreference ?? findSystemLanguage(systemLanguageTags);
   useSettingsStore.setState({ languagePreference, formatLocale: findFormatLocale(language, systemLanguageTags) });
+  services.language.declareLanguage?.(language);
   if (i18n.language !== language) {
     await i18n.changeLanguage(language);
   }

@@ -88,7 +88,11 @@ export function GridBody(props: GridBodyProps): ReactNode {
     >
       <View style={[styles.rules, { height: layout.height }]} onLayout={onContentLayout}>
         <GestureDetector gesture={ruleGesture}>
-          <View role="row" collapsable={false} style={[styles.numbers, { width: layout.numberWidth }]}>
+          <View
+            role={rows.length > 0 ? 'row' : undefined}
+            collapsable={false}
+            style={[styles.numbers, { width: layout.numberWidth }]}
+          >
             <SelectionFill table={table} layout={layout} isInNumbers />
             {rows.map(({ rule, position }) => (
               <RuleNumber
