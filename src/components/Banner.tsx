@@ -5,6 +5,9 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TONE_COLORS, type Tone } from './IconBadge';
 
+/** A button that would leave the message less than this moves below it. */
+const MIN_MESSAGE_WIDTH_PT = 136;
+
 interface BannerProps {
   readonly icon: IconName;
   readonly tone?: Tone;
@@ -37,11 +40,13 @@ export function Banner({ icon, tone = 'info', title, message, style, children }:
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.md,
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
     minHeight: TOUCH_TARGET_PT,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.card,
   },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_MESSAGE_WIDTH_PT, paddingVertical: SPACING.md },
 });

@@ -176,3 +176,12 @@ test('typing goes on in the cell after Undo has removed the typed text', async (
 
   await expectCells(page, [['185', '"A"', '"Low"']]);
 });
+
+test('the button of the ranking notice moves below a message that it would squeeze', async ({ page }) => {
+  await openLogic(page, createTableModel({ attributes: 'hitPolicy="PRIORITY"' }));
+  await getButton(page, 'Hit policy: Priority').tap();
+
+  await page.setViewportSize({ width: 280, height: 844 });
+
+  await expect(page.getByText(/^Results are ranked/)).toHaveCSS('width', '196px');
+});
