@@ -13,7 +13,7 @@ import { TableBox } from './TableBox';
 
 const BOX_FRAME_WIDTH_PT = 2 * SPACING.md + 4;
 const MAX_LABEL_WIDTH_PT = 200;
-/** On a narrow screen, a label wraps rather than take more than this share of the available width. */
+/** On a narrow screen, a label wraps between words rather than take more than this share of the available width. */
 const MAX_LABEL_WIDTH_RATIO = 0.36;
 const WRAPPED_LABEL_WIDTH_PT = 120;
 /** Boxes that leave their text less than this scroll sideways. */
@@ -63,7 +63,11 @@ function EntryRows({ entries }: { readonly entries: readonly NamedExpression[] }
     .slice(0, SAMPLED_ITEM_COUNT)
     .flatMap(({ variable }) => (variable ? [variable.name, variable.typeRef ?? ''] : [t('logic.boxed.result')]));
   const sharedWidth = Math.max(WRAPPED_LABEL_WIDTH_PT, useContext(AvailableWidthContext) * MAX_LABEL_WIDTH_RATIO);
-  const labelWidth = fitWidth(labels, Math.min(MAX_LABEL_WIDTH_PT, sharedWidth), fontScale);
+  const words = labels.flatMap((label) => label.split(' '));
+  const labelWidth = Math.max(
+    fitWidth(words, MAX_LABEL_WIDTH_PT, fontScale),
+    fitWidth(labels, Math.min(MAX_LABEL_WIDTH_PT, sharedWidth), fontScale),
+  );
   return (
     <PagedList
       items={entries}
