@@ -92,6 +92,14 @@ test('Shift and a click draw no focus ring around the canvas', async ({ page }) 
   await expect(page.getByRole('application')).toHaveCSS('outline-width', '0px');
 });
 
+test('the problem marker of a selected shape is painted after its outline', async ({ page }) => {
+  const markerDisc = 'path[d*="a11 11"]';
+
+  await clickShape(page, 'Offer');
+
+  await expect(page.getByTestId('canvas').locator('svg').last().locator(`path ~ ${markerDisc}`)).toHaveCount(1);
+});
+
 test('a right click selects and opens the menu', async ({ page }) => {
   await clickShape(page, 'Income', { button: 'right' });
 
