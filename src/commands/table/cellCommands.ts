@@ -23,8 +23,9 @@ import {
 } from '../../screens/logic/table/selection';
 import { findGridIndex, getTableStructure } from '../../screens/logic/table/tableStructure';
 import { applyEditWithResult, offerUndo } from '../../store/history';
-import { showDialog, showSnackbar } from '../../store/overlayStore';
+import { showSnackbar } from '../../store/overlayStore';
 import type { Command } from '../command';
+import { showClipboardError } from '../showClipboardError';
 import { defineTableCommand } from './defineTableCommand';
 
 type PastedRows = readonly (readonly string[])[];
@@ -35,11 +36,6 @@ function hasSelectedCells(): boolean {
 
 function countCells({ ruleCount, columns }: CellRange): number {
   return ruleCount * columns.length;
-}
-
-function showFailure(title: 'copyFailed' | 'pasteFailed', message: string): void {
-  const actions = [{ choice: 'ok', label: i18n.t('common.ok') }];
-  void showDialog({ title: i18n.t(`editor.clipboard.${title}`), message, isError: true, actions });
 }
 
 /** Offers Undo only after a change: it would otherwise undo the edit before. */
@@ -68,7 +64,7 @@ async function copySelectedRange({ clipboard }: Services): Promise<CellRange | u
     await clipboard.writeText(formatSpreadsheetText(getRangeTexts(table, range)));
     return range;
   } catch {
-    showFailure('copyFailed', i18n.t('logic.messages.writeRefused'));
+    showClipboardError('copyFailed', i18n.t('logic.messages.writeRefused'));
     return undefined;
   }
 }
@@ -165,7 +161,7 @@ export const pasteCellsCommand = defineTableCommand({
     const tableKey = getOpenTable()?.key;
     const text = await clipboard.readText().catch(() => null);
     if (text === null) {
-      showFailure('pasteFailed', i18n.t('editor.clipboard.readRefused'));
+      showClipboardError('pasteFailed', i18n.t('editor.clipboard.readRefused'));
     } else if (text === '') {
       showSnackbar({ message: i18n.t('logic.messages.emptyClipboard') });
     } else if (getOpenTable()?.key === tableKey) {
