@@ -54,7 +54,7 @@ test('applies the Edit menu to a focused text field', async ({ app, homeDirector
   await expectFieldText(app, 'Risk');
 });
 
-test('stays open with its changes when closing is cancelled', async ({ app, homeDirectory }) => {
+test('stays open with its changes when closing is canceled', async ({ app, homeDirectory }) => {
   const path = await writeModelFile(homeDirectory);
   await launchWithFile(app);
   await renameDecision(app, 'Score');

@@ -72,7 +72,7 @@ test('F2 edits at the end of the text, Escape cancels, Delete clears, and Contro
   ]);
 });
 
-test('Control+Z with nothing to undo does not bring back cancelled text', async ({ page }) => {
+test('Control+Z with nothing to undo does not bring back canceled text', async ({ page }) => {
   await openTable(page, createTableModel());
 
   await pressKeys(page, '9', 'Backspace', 'Escape', 'Control+z', 'ArrowDown', '7', 'Enter');

@@ -10,7 +10,7 @@ import { AvailableWidthContext, RevealTargetContext } from './boxContexts';
 
 const PAGE_SIZE = 20;
 
-/** Every box draws its top and left border, so that neighbours and nested boxes share single lines. */
+/** Every box draws its top and left border, so that neighbors and nested boxes share single lines. */
 export const useBoxStyles = createThemedStyles(({ colors }) => ({
   stack: { flexGrow: 1 },
   row: { flexGrow: 1, flexDirection: 'row' },
@@ -55,13 +55,13 @@ export function VariableLabel({ variable }: { readonly variable: Variable | unde
   );
 }
 
-interface LabelledRowProps {
+interface LabeledRowProps {
   readonly label: ReactNode;
   readonly labelWidth: number;
   readonly children: ReactNode;
 }
 
-export function LabelledRow({ label, labelWidth, children }: LabelledRowProps): ReactNode {
+export function LabeledRow({ label, labelWidth, children }: LabeledRowProps): ReactNode {
   const styles = useBoxStyles();
   const availableWidth = useContext(AvailableWidthContext);
   return (

@@ -7,7 +7,7 @@ import { AppText } from '../../../components/AppText';
 import { SPACING, TEXT_STYLES } from '../../../theme';
 import { FeelText } from '../feel/FeelText';
 import { formatParameters } from '../ParameterList';
-import { LabelledRow, PagedList, useBoxStyles, VariableLabel } from './Box';
+import { LabeledRow, PagedList, useBoxStyles, VariableLabel } from './Box';
 import { AvailableWidthContext, RevealTargetContext } from './boxContexts';
 import { TableBox } from './TableBox';
 
@@ -73,9 +73,9 @@ function EntryRows({ entries }: { readonly entries: readonly NamedExpression[] }
       items={entries}
       getExpression={(entry) => entry.expression}
       renderItem={({ key, variable, expression }) => (
-        <LabelledRow key={key} labelWidth={labelWidth} label={<VariableLabel variable={variable} />}>
+        <LabeledRow key={key} labelWidth={labelWidth} label={<VariableLabel variable={variable} />}>
           <ExpressionBox expression={expression} />
-        </LabelledRow>
+        </LabeledRow>
       )}
     />
   );
@@ -89,9 +89,9 @@ function KeywordRow({ keyword, children }: { readonly keyword: string; readonly 
     </AppText>
   );
   return (
-    <LabelledRow label={label} labelWidth={KEYWORD_WIDTH_PT * fontScale}>
+    <LabeledRow label={label} labelWidth={KEYWORD_WIDTH_PT * fontScale}>
       {children}
-    </LabelledRow>
+    </LabeledRow>
   );
 }
 
@@ -111,9 +111,9 @@ function IndexRow({ index, children }: { readonly index?: number; readonly child
     </AppText>
   );
   return (
-    <LabelledRow label={label} labelWidth={INDEX_WIDTH_PT * fontScale}>
+    <LabeledRow label={label} labelWidth={INDEX_WIDTH_PT * fontScale}>
       {children}
-    </LabelledRow>
+    </LabeledRow>
   );
 }
 

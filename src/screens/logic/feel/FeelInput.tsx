@@ -104,7 +104,7 @@ export function FeelInput(props: FeelInputProps): ReactNode {
       </BaseTextInput>
     );
   }
-  // A textarea has one colour, so its text is transparent and lies on a highlighted copy.
+  // A textarea has one color, so its text is transparent and lies on a highlighted copy.
   return (
     <ScrollView style={frameStyle} contentContainerStyle={styles.content} keyboardShouldPersistTaps="always">
       <View style={styles.content}>
