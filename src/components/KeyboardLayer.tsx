@@ -1,6 +1,5 @@
 import type { KeyboardService, ShellService } from '@terrace/services';
 import { useEffect, type ReactNode } from 'react';
-import { useKeyPresses } from '../hooks/useKeyPresses';
 import { useMenuBar } from '../hooks/useMenuBar';
 import { useServices } from '../hooks/useServices';
 import { useShortcuts } from '../hooks/useShortcuts';
@@ -14,14 +13,6 @@ function KeyboardFeatures({ keyboard }: { readonly keyboard: KeyboardService }):
   const { keyValues } = useServices();
   const panel = useKeyboardPanelStore((state) => state.panel);
   useShortcuts(keyboard.convention);
-  // react-native-web's Modal starts to listen for Escape only some frames after it has appeared.
-  useKeyPresses(({ key }) => {
-    const isClosing = panel !== null && key === 'Escape';
-    if (isClosing) {
-      hideKeyboardPanel();
-    }
-    return isClosing;
-  });
   useEffect(() => void loadRecentCommands(keyValues), [keyValues]);
   return (
     <>

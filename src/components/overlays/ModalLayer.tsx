@@ -2,6 +2,7 @@ import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
+import { useKeyPresses } from '../../hooks/useKeyPresses';
 import { adjustModalCount } from '../../store/overlayStore';
 import { useTheme } from '../../theme';
 
@@ -21,6 +22,12 @@ export function ModalLayer({ label, hasScrim = true, children, onClose }: ModalL
     adjustModalCount(1);
     return () => adjustModalCount(-1);
   }, []);
+  useKeyPresses(({ key }) => {
+    if (key === 'Escape') {
+      onClose();
+    }
+    return key === 'Escape';
+  });
   // A portal, unlike a Modal, leaves the focus in the field that it covers.
   useLayoutEffect(() => {
     if (Platform.OS === 'ios') {
@@ -57,7 +64,14 @@ export function ModalLayer({ label, hasScrim = true, children, onClose }: ModalL
     );
   }
   return (
-    <Modal aria-label={label} transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      // react-native-web calls this on the keyup of Escape, which would also close the layer beneath the closed one.
+      onRequestClose={Platform.OS === 'web' ? undefined : onClose}
+    >
       <GestureHandlerRootView style={styles.root}>{content}</GestureHandlerRootView>
     </Modal>
   );
