@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { createThemedStyles, TEXT_STYLES, useTheme } from '../theme';
 
 export interface BaseTextInputProps extends TextInputProps {
@@ -18,6 +18,19 @@ const UNCORRECTED_INPUT: TextInputProps = {
   smartInsertDelete: false,
 };
 
+/** Replaces `selectTextOnFocus` of react-native-web, whose timer also selects the text that is typed before it fires. */
+function createImmediateSelectionProps({ onFocus }: TextInputProps): TextInputProps {
+  return {
+    selectTextOnFocus: false,
+    onFocus(event) {
+      if (event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement) {
+        event.target.select();
+      }
+      onFocus?.(event);
+    },
+  };
+}
+
 /** A text input in the theme's type and colors, with no frame: its parent shows the focus. */
 export function BaseTextInput({ label, isCode, style, ...inputProps }: BaseTextInputProps): ReactNode {
   const { colors, isDark } = useTheme();
@@ -31,6 +44,7 @@ export function BaseTextInput({ label, isCode, style, ...inputProps }: BaseTextI
       disableFullscreenUI
       {...(isCode && UNCORRECTED_INPUT)}
       {...inputProps}
+      {...(Platform.OS === 'web' && inputProps.selectTextOnFocus && createImmediateSelectionProps(inputProps))}
       style={[isCode ? styles.code : styles.body, styles.input, !inputProps.multiline && styles.singleLine, style]}
     />
   );

@@ -7,7 +7,14 @@ import {
   startRenaming,
   writeModelFile,
 } from './support/modelFile';
-import { expectWindowTitle, findMenuItem, pressKeys, selectMenuItem, waitUntil } from './support/nativeInterface';
+import {
+  expectWindowTitle,
+  findMenuItem,
+  pressKeys,
+  selectMenuItem,
+  typeText,
+  waitUntil,
+} from './support/nativeInterface';
 import { runProgram } from './support/runProgram';
 import { expect, test } from './support/test';
 
@@ -52,6 +59,37 @@ test('applies the Edit menu to a focused text field', async ({ app, homeDirector
   await selectMenuItem('Edit', 'Paste');
 
   await expectFieldText(app, 'Risk');
+});
+
+test('keeps every key that is typed right after F2', async ({ app, homeDirectory }) => {
+  await writeModelFile(homeDirectory);
+  await launchWithFile(app);
+  // Enters the first letter before any timer can fire, as a queued key press does on a busy machine.
+  await app.driver.executeScript(`document.addEventListener('focusin', ({ target }) => {
+    if (target.value === 'Risk' && target.closest('[data-testid="rename-field"]')) {
+      queueMicrotask(() => document.execCommand('insertText', false, 'b'));
+    }
+  })`);
+
+  // Each of these letters is also the shortcut of a tool.
+  await pressKeys('ctrl+a', 'F2', 'i', 'd', 's');
+
+  await expectFieldText(app, 'bids');
+});
+
+test('asks about text that is still being typed when the window closes', async ({ app, homeDirectory }) => {
+  const path = await writeModelFile(homeDirectory);
+  await launchWithFile(app);
+  await startRenaming(app);
+  await typeText('Score');
+  await expectFieldText(app, 'Score');
+
+  await pressKeys('alt+F4');
+  await app.findElement('[role="dialog"] [aria-label="Save"]:focus');
+  await pressKeys('Return');
+
+  await app.waitForExit();
+  expect(await readFile(path, 'utf8')).toBe(createModelText('Score'));
 });
 
 test('stays open with its changes when closing is canceled', async ({ app, homeDirectory }) => {

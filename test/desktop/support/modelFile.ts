@@ -43,7 +43,6 @@ export async function expectFieldText(app: DesktopApp, text: string): Promise<vo
 /** Opens the name field of the decision "Risk", with its text selected. */
 export async function startRenaming(app: DesktopApp): Promise<void> {
   await pressKeys('ctrl+a', 'F2');
-  // react-native-web selects the text in a timer, which would also select what is typed before that.
   const script =
     'const { value, selectionStart, selectionEnd } = document.activeElement; return [value, selectionStart, selectionEnd]';
   await waitUntil(async () => expect(await app.driver.executeScript(script)).toEqual(['Risk', 0, 4]));

@@ -8,8 +8,6 @@ test.use(DESKTOP);
 
 async function typeName(page: Page, name: string): Promise<void> {
   await expect(getRenameField(page)).toBeFocused();
-  // react-native-web selects the text in a timer, which would also select what is typed before that.
-  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
   await page.keyboard.type(name);
   await page.keyboard.press('Enter');
   await expect(getRenameField(page)).toBeHidden();

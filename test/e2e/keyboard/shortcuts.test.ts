@@ -46,8 +46,6 @@ test('leaves tool keys, Delete and Select all to a text field', async ({ page })
   await page.keyboard.press('Tab');
   await page.keyboard.press('F2');
   await expect(getRenameField(page)).toBeFocused();
-  // Lets the timer run in which react-native-web selects the text.
-  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
 
   await page.keyboard.press('ControlOrMeta+a');
   await page.keyboard.press('Delete');
