@@ -13,6 +13,8 @@ export interface MenuBar {
   /** Returns whether `entries` differ from this bar only in what `updateItems` can change. */
   hasSameStructure(entries: readonly MenuEntry[]): boolean;
   updateItems(entries: readonly MenuEntry[]): Promise<void>;
+  /** Must precede the replacement of this bar: GTK otherwise logs a warning for each item's accelerator. */
+  removeAccelerators(): Promise<void>;
   releaseResources(): Promise<void>;
 }
 
@@ -83,6 +85,9 @@ export async function mountMenuBar(
     hasSameStructure: (nextEntries) => serializeStructure(nextEntries) === structure,
     async updateItems(nextEntries) {
       await Promise.all(listItemEntries(nextEntries).map(updateItem));
+    },
+    async removeAccelerators() {
+      await Promise.all([...itemsById.values()].map(({ nativeItem }) => nativeItem.setAccelerator(null)));
     },
     async releaseResources() {
       await Promise.all([menu, ...nativeEntries].map((resource) => resource.close()));

@@ -38,6 +38,7 @@ export function createDesktopShell(): ShellService {
       return;
     }
     const previousMenuBar = menuBar;
+    await previousMenuBar?.removeAccelerators();
     menuBar = await mountMenuBar(entries, selectItem);
     await previousMenuBar?.releaseResources();
   }

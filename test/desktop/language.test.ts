@@ -18,6 +18,7 @@ test('rebuilds the menus when the language changes to Japanese', async ({ app })
   await app.clickControl('日本語');
 
   await expectJapaneseMenus();
+  expect(app.errorOutput).not.toContain('no accelerator');
 });
 
 test("follows the operating system's language", async ({ app }) => {

@@ -10,6 +10,8 @@ import { APP_PATH } from './packageFiles';
 
 /** Runs the packaged app under WebKitWebDriver, with `homeDirectory` as the user's home. */
 export class DesktopApp {
+  /** What the driver and the app have written to standard error. */
+  errorOutput = '';
   private driverProcess?: ChildProcess;
   private session?: WebDriver;
 
@@ -29,10 +31,11 @@ export class DesktopApp {
     this.driverProcess = spawn('WebKitWebDriver', [`--port=${port}`], {
       cwd: this.homeDirectory,
       env: { ...this.createEnvironment(), LANGUAGE: locale, TAURI_WEBVIEW_AUTOMATION: 'true' },
-      stdio: 'ignore',
+      stdio: ['ignore', 'ignore', 'pipe'],
       // Its own process group, so that `kill` reaches the app and its web processes.
       detached: true,
     });
+    this.driverProcess.stderr?.on('data', (chunk) => (this.errorOutput += chunk));
     const driverUrl = `http://127.0.0.1:${port}`;
     await waitUntil(() => fetch(`${driverUrl}/status`));
 
@@ -83,6 +86,9 @@ export class DesktopApp {
       XDG_CACHE_HOME: join(this.homeDirectory, '.cache'),
       XDG_CONFIG_HOME: join(this.homeDirectory, '.config'),
       XDG_DATA_HOME: join(this.homeDirectory, '.local/share'),
+      // A Wayland session would take the window off Xvfb, and NO_AT_BRIDGE=1 would hide it from AT-SPI.
+      GDK_BACKEND: 'x11',
+      NO_AT_BRIDGE: '0',
       GSETTINGS_BACKEND: 'memory',
       LC_ALL: 'C.UTF-8',
     };
