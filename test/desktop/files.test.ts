@@ -69,6 +69,20 @@ test('opens the file of a second launch in the running window', async ({ app, ho
   await expectWindowTitle('loans.dmn – Terrace');
 });
 
+test('keeps unsaved changes when Escape cancels the file of a second launch', async ({ app, homeDirectory }) => {
+  const path = await writeModelFile(homeDirectory);
+  await writeModelFile(homeDirectory, 'other.dmn');
+  await launchWithFile(app);
+  await renameDecision(app, 'Score');
+
+  await app.launchAgain('other.dmn');
+  await app.expectText('Save changes to “Loans”?');
+  await pressKeys('Escape');
+  await saveInPlace('loans.dmn');
+
+  expect(await readFile(path, 'utf8')).toBe(createModelText('Score'));
+});
+
 test('reopens a recent file after a restart', async ({ app, homeDirectory }) => {
   await mkdir(join(homeDirectory, 'R&D'));
   await writeModelFile(join(homeDirectory, 'R&D'), 'loans_[2].dmn');

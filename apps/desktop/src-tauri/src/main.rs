@@ -4,6 +4,7 @@ mod files;
 mod incoming;
 #[cfg(target_os = "linux")]
 mod linux;
+mod navigation;
 
 use std::{path::PathBuf, sync::Mutex};
 
@@ -66,6 +67,7 @@ fn main() {
                 incoming::raise_window(app);
             },
         ))
+        .plugin(navigation::create_navigation_guard())
         .plugin(tauri_plugin_fs::init())
         .plugin(tauri_plugin_persisted_scope::init())
         .plugin(tauri_plugin_dialog::init())
