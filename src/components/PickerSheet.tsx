@@ -1,8 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import fuzzysort from 'fuzzysort';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View, type TextInput } from 'react-native';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { useKeyPresses } from '../hooks/useKeyPresses';
 import { useScrollDivider } from '../hooks/useScrollDivider';
@@ -77,6 +77,7 @@ export function PickerSheet({ title, searchLabel, options, emptyMessage, onClose
   const styles = useStyles();
   const isWide = useIsWideLayout();
   const { divider, scrollProps } = useScrollDivider();
+  const searchRef = useRef<TextInput>(null);
   const listRef = useRef<FlashListRef<PickerOption>>(null);
   const [query, setQuery] = useState('');
   const [highlightedIndex, setHighlightedIndex] = useState(-1);
@@ -90,6 +91,13 @@ export function PickerSheet({ title, searchLabel, options, emptyMessage, onClose
             .map((result) => result.obj),
     [options, searchText],
   );
+
+  // A webview's Modal notes where to return the focus in an effect, by when `autoFocus` would have moved it.
+  useEffect(() => {
+    if (isWide && Platform.OS === 'web') {
+      searchRef.current?.focus();
+    }
+  }, [isWide]);
 
   function selectOption(option: PickerOption | undefined): void {
     if (option !== undefined) {
@@ -125,7 +133,8 @@ export function PickerSheet({ title, searchLabel, options, emptyMessage, onClose
         <SearchField
           label={searchLabel}
           value={query}
-          autoFocus={isWide}
+          ref={searchRef}
+          autoFocus={isWide && Platform.OS !== 'web'}
           onChangeText={changeQuery}
           onSubmitEditing={() => selectOption(matches[highlightedIndex])}
         />

@@ -68,6 +68,15 @@ for (const dialogCase of DIALOG_CASES) {
   });
 }
 
+test('a picker opens with the focus in its search field', async ({ app, page }) => {
+  await app.openExample();
+  await app.selectShape('Risk category');
+
+  await page.getByRole('button', { name: 'Type: string' }).click();
+
+  await expect(page.getByLabel('Search types')).toBeFocused();
+});
+
 test('a sheet over a table returns the focus to the active cell', async ({ app, page }) => {
   await app.openExample();
   await app.openLogic('Risk category');
