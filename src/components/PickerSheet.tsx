@@ -1,8 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import fuzzysort from 'fuzzysort';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View, type TextInput } from 'react-native';
+import { View, type TextInput } from 'react-native';
+import { useDialogAutoFocus } from '../hooks/useDialogAutoFocus';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { useKeyPresses } from '../hooks/useKeyPresses';
 import { useScrollDivider } from '../hooks/useScrollDivider';
@@ -92,12 +93,7 @@ export function PickerSheet({ title, searchLabel, options, emptyMessage, onClose
     [options, searchText],
   );
 
-  // A webview's Modal notes where to return the focus in an effect, by when `autoFocus` would have moved it.
-  useEffect(() => {
-    if (isWide && Platform.OS === 'web') {
-      searchRef.current?.focus();
-    }
-  }, [isWide]);
+  const autoFocus = useDialogAutoFocus(searchRef, isWide);
 
   function selectOption(option: PickerOption | undefined): void {
     if (option !== undefined) {
@@ -134,7 +130,7 @@ export function PickerSheet({ title, searchLabel, options, emptyMessage, onClose
           label={searchLabel}
           value={query}
           ref={searchRef}
-          autoFocus={isWide && Platform.OS !== 'web'}
+          autoFocus={autoFocus}
           onChangeText={changeQuery}
           onSubmitEditing={() => selectOption(matches[highlightedIndex])}
         />

@@ -1,9 +1,10 @@
 import { useEffect, useId, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 import { listDistinctCommands } from '../../commands/availability';
 import { runCommand } from '../../commands/command';
 import { showPaletteCommand } from '../../commands/helpCommands';
+import { useDialogAutoFocus } from '../../hooks/useDialogAutoFocus';
 import { useKeyPresses } from '../../hooks/useKeyPresses';
 import { useServices } from '../../hooks/useServices';
 import { addRecentCommand, useRecentCommandsStore } from '../../store/recentCommandsStore';
@@ -44,6 +45,8 @@ export function CommandPalette({ onClose }: { onClose(): void }): ReactNode {
   const recentIds = useRecentCommandsStore((state) => state.commandIds);
   const [query, setQuery] = useState('');
   const [activeIndex, setActiveIndex] = useState(0);
+  const searchRef = useRef<TextInput>(null);
+  const autoFocus = useDialogAutoFocus(searchRef);
   const listRef = useRef<ScrollView>(null);
   const scrollOffsetRef = useRef(0);
 
@@ -93,7 +96,8 @@ export function CommandPalette({ onClose }: { onClose(): void }): ReactNode {
           <View style={styles.searchRow}>
             <Icon name="magnify" color="textSecondary" size={24} />
             <BaseTextInput
-              autoFocus
+              ref={searchRef}
+              autoFocus={autoFocus}
               role="combobox"
               label={t('desktop.palette.search')}
               placeholder={t('desktop.palette.search')}

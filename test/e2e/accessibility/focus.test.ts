@@ -77,6 +77,16 @@ test('a picker opens with the focus in its search field', async ({ app, page }) 
   await expect(page.getByLabel('Search types')).toBeFocused();
 });
 
+test('the command palette returns the focus to the control that had it', async ({ app, page }) => {
+  const button = app.getButton('files.open');
+  await button.focus();
+  await app.showDialog('Control+k');
+
+  await page.keyboard.press('Escape');
+
+  await expect(button).toBeFocused();
+});
+
 test('a sheet over a table returns the focus to the active cell', async ({ app, page }) => {
   await app.openExample();
   await app.openLogic('Risk category');
