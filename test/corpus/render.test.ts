@@ -1,4 +1,4 @@
-import { getCellText, listColumns, listDecisionTables, type DmnDocument } from '@terrace/dmn';
+import { listDecisionTables, type DmnDocument } from '@terrace/dmn';
 import { renderHtml } from '../fixtures/printOptions';
 import { listCorpusModels } from './corpusFiles';
 
@@ -8,11 +8,13 @@ function countVisibleCharacters(texts: readonly string[]): number {
   return texts.join('').replace(/\s/g, '').length;
 }
 
+/** Includes the entries that have no column, which are printed too. */
 function listCellTexts(document: DmnDocument): string[] {
   return listDecisionTables(document).flatMap((table) =>
-    listColumns(table).flatMap((column) =>
-      table.rules.map((_, ruleIndex) => getCellText(table, { ...column, ruleIndex }) ?? ''),
-    ),
+    table.rules.flatMap(({ inputEntries, outputEntries, annotationEntries, description }) => [
+      ...[...inputEntries, ...outputEntries, ...annotationEntries].map(({ text }) => text),
+      description,
+    ]),
   );
 }
 
