@@ -12,6 +12,7 @@ export default defineConfig({
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 15_000 },
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: {
     ...PHONE,

@@ -10,5 +10,6 @@ export default defineConfig({
   forbidOnly: true,
   timeout: 240_000,
   expect: { timeout: 60_000 },
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
 });
