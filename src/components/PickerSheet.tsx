@@ -2,21 +2,20 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import fuzzysort from 'fuzzysort';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { useDialogAutoFocus } from '../hooks/useDialogAutoFocus';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { useKeyPresses } from '../hooks/useKeyPresses';
 import { useScrollDivider } from '../hooks/useScrollDivider';
-import { createThemedStyles, RADIUS, SPACING, TOUCH_TARGET_PT } from '../theme';
+import { SPACING } from '../theme';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { OptionRow } from './overlays/OptionRow';
 import { Sheet } from './overlays/Sheet';
 import { SearchField } from './SearchField';
 import { SectionHeader } from './SectionHeader';
-import { Touchable } from './Touchable';
 
 /** On fuzzysort's scale from 0 to 1. Drops matches of scattered letters. */
-const MINIMUM_MATCH_SCORE = 0.3;
+const MIN_MATCH_SCORE = 0.3;
 const INDEX_STEPS: Readonly<Record<string, number>> = { ArrowDown: 1, ArrowUp: -1 };
 
 export interface PickerOption {
@@ -39,43 +38,9 @@ interface PickerSheetProps {
   onClose(): void;
 }
 
-interface OptionRowProps {
-  readonly option: PickerOption;
-  readonly isHighlighted: boolean;
-  onPress(): void;
-}
-
-function OptionRow({ option, isHighlighted, onPress }: OptionRowProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <Touchable
-      label={option.label}
-      accessibilityHint={option.description}
-      accessibilityState={{ selected: option.isCurrent }}
-      aria-current={option.isCurrent}
-      onPress={onPress}
-      style={[styles.row, isHighlighted && styles.highlighted]}
-    >
-      {option.glyph}
-      <View style={styles.texts}>
-        <AppText variant={option.isCode ? 'code' : 'body'} numberOfLines={2}>
-          {option.label}
-        </AppText>
-        {option.description !== undefined && (
-          <AppText variant="caption" color="textSecondary">
-            {option.description}
-          </AppText>
-        )}
-      </View>
-      {option.isCurrent && <Icon name="check" color="primary" size={20} />}
-    </Touchable>
-  );
-}
-
 /** A searchable list to choose one option from. In the search field, the arrow keys move and Enter chooses. */
 export function PickerSheet({ title, searchLabel, options, emptyMessage, onClose }: PickerSheetProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isWide = useIsWideLayout();
   const { divider, scrollProps } = useScrollDivider();
   const searchRef = useRef<TextInput>(null);
@@ -88,7 +53,7 @@ export function PickerSheet({ title, searchLabel, options, emptyMessage, onClose
       searchText === ''
         ? options
         : fuzzysort
-            .go(searchText, options, { key: 'label', limit: 0, threshold: MINIMUM_MATCH_SCORE })
+            .go(searchText, options, { key: 'label', limit: 0, threshold: MIN_MATCH_SCORE })
             .map((result) => result.obj),
     [options, searchText],
   );
@@ -151,7 +116,15 @@ export function PickerSheet({ title, searchLabel, options, emptyMessage, onClose
                 <SectionHeader title={item.sectionTitle} />
               </View>
             )}
-            <OptionRow option={item} isHighlighted={index === highlightedIndex} onPress={() => selectOption(item)} />
+            <OptionRow
+              label={item.label}
+              description={item.description}
+              glyph={item.glyph}
+              isCode={item.isCode}
+              isChecked={item.isCurrent}
+              isHighlighted={index === highlightedIndex}
+              onPress={() => selectOption(item)}
+            />
           </>
         )}
         ListEmptyComponent={
@@ -164,20 +137,9 @@ export function PickerSheet({ title, searchLabel, options, emptyMessage, onClose
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   list: { padding: SPACING.sm, paddingTop: SPACING.xs },
   section: { paddingHorizontal: SPACING.sm },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: TOUCH_TARGET_PT,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: 6,
-    borderRadius: RADIUS.field,
-  },
-  highlighted: { backgroundColor: colors.primaryContainer },
-  texts: { flex: 1 },
   emptyMessage: { padding: SPACING.xl, textAlign: 'center' },
-}));
+});

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { navigateBack } from '../navigation/navigation';
-import { BAR_MAX_FONT_SCALE, createThemedStyles, SPACING } from '../theme';
-import { AppText } from './AppText';
+import { createThemedStyles, SPACING } from '../theme';
+import { BarTitles } from './BarTitles';
 import { IconButton } from './IconButton';
 
 interface ScreenHeaderProps {
@@ -19,16 +19,7 @@ export function ScreenHeader({ title, subtitle, children }: ScreenHeaderProps): 
   return (
     <View style={styles.header}>
       <IconButton icon="chevron-left" label={t('common.back')} onPress={navigateBack} />
-      <View style={styles.titles}>
-        <AppText variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
-          {title}
-        </AppText>
-        {subtitle !== undefined && (
-          <AppText variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
-            {subtitle}
-          </AppText>
-        )}
-      </View>
+      <BarTitles title={title} subtitle={subtitle} headingLevel={1} style={styles.titles} />
       {children}
     </View>
   );
@@ -44,5 +35,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomColor: colors.divider,
     backgroundColor: colors.background,
   },
-  titles: { flex: 1, paddingHorizontal: SPACING.xs },
+  titles: { paddingHorizontal: SPACING.xs },
 }));

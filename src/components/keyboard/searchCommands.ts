@@ -4,7 +4,7 @@ import type { Command } from '../../commands/command';
 import { i18n } from '../../i18n';
 
 /** On fuzzysort's scale from 0 to 1. Low enough for initials such as "arb", high enough to drop scattered letters. */
-const MINIMUM_MATCH_SCORE = 0.25;
+const MIN_MATCH_SCORE = 0.25;
 
 export interface PaletteEntry {
   readonly command: Command;
@@ -47,7 +47,7 @@ export function searchCommands(
           .go(query, allEntries, {
             key: 'label',
             limit: 0,
-            threshold: MINIMUM_MATCH_SCORE,
+            threshold: MIN_MATCH_SCORE,
             scoreFn: ({ score, obj: entry }) => (entry.isRecent ? Math.sqrt(score) : score),
           })
           .map((result) => ({ ...result.obj, labelParts: result.highlight((matchedText) => ({ matchedText })) }));

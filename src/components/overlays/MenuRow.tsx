@@ -1,11 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { hideMenu, type MenuItem } from '../../store/overlayStore';
-import { RADIUS, SPACING, TOUCH_TARGET_PT } from '../../theme';
-import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { ShortcutKeys } from '../ShortcutKeys';
-import { Touchable } from '../Touchable';
+import { OptionRow } from './OptionRow';
 
 interface MenuRowProps {
   readonly item: MenuItem;
@@ -20,39 +17,17 @@ export function MenuRow({ item, showsShortcut }: MenuRowProps): ReactNode {
     item.onSelect();
   };
   return (
-    <Touchable
+    <OptionRow
       role="menuitem"
       label={label}
-      accessibilityHint={description}
-      accessibilityState={{ selected: isActive }}
+      labelColor={color}
+      description={description}
+      glyph={typeof icon === 'string' ? <Icon name={icon} color={color} /> : icon}
+      isChecked={isActive}
       disabled={!isEnabled}
       onPress={selectItem}
-      style={styles.row}
     >
-      {typeof icon === 'string' ? <Icon name={icon} color={color} /> : icon}
-      <View style={styles.texts}>
-        <AppText color={color}>{label}</AppText>
-        {description !== undefined && (
-          <AppText variant="caption" color="textSecondary">
-            {description}
-          </AppText>
-        )}
-      </View>
-      {isActive && <Icon name="check" color="primary" size={20} />}
       {showsShortcut && <ShortcutKeys shortcut={shortcut} />}
-    </Touchable>
+    </OptionRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: TOUCH_TARGET_PT,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADIUS.field,
-  },
-  texts: { flexGrow: 1, flexShrink: 1 },
-});

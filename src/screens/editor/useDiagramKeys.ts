@@ -2,11 +2,9 @@ import { useEffect, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { runCommand } from '../../commands/command';
 import { connectToCommand } from '../../commands/diagram/connectCommands';
-import { useKeyPresses } from '../../hooks/useKeyPresses';
+import { useScreenKeyPresses } from '../../hooks/useScreenKeyPresses';
 import { useServices } from '../../hooks/useServices';
-import { useRouteStore } from '../../navigation/navigation';
 import { commitPendingInput } from '../../store/documentStore';
-import { useOverlayStore } from '../../store/overlayStore';
 import { SELECT_TOOL, setTool, useCanvasStore } from './canvas/canvasStore';
 import { createElement } from './canvas/elementActions';
 import { closeSheet, selectOpenSheet, usePanelStore } from './panels/panelStore';
@@ -44,10 +42,8 @@ export function useDiagramKeys(canvasRef: RefObject<View | null>): void {
     return hasSheet;
   }
 
-  useKeyPresses(({ key, focusTarget, hasPrimary }) => {
-    const isEditorOnTop =
-      useRouteStore.getState().routeName === 'Editor' && useOverlayStore.getState().modalCount === 0;
-    if (!isEditorOnTop || hasPrimary || useCanvasStore.getState().renamingKey !== null) {
+  useScreenKeyPresses('Editor', ({ key, focusTarget, hasPrimary }) => {
+    if (hasPrimary || useCanvasStore.getState().renamingKey !== null) {
       return false;
     }
     if (key === 'Enter' && focusTarget === 'none') {

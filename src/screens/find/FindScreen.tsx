@@ -8,17 +8,15 @@ import { IconBadge } from '../../components/IconBadge';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
-import { useKeyPresses } from '../../hooks/useKeyPresses';
+import { useScreenKeyPresses } from '../../hooks/useScreenKeyPresses';
 import { navigateBack } from '../../navigation/navigation';
-import type { ScreenProps } from '../../navigation/routes';
 import { useDocumentStore } from '../../store/documentStore';
-import { useOverlayStore } from '../../store/overlayStore';
 import { CONTENT_MAX_WIDTH_PT, SPACING } from '../../theme';
 import { setQuery, useQuery } from './findStore';
 import { SearchResults } from './SearchResults';
 import { revealMatch } from './searchRows';
 
-export function FindScreen({ navigation }: ScreenProps<'Find'>): ReactNode {
+export function FindScreen(): ReactNode {
   const { t } = useTranslation();
   const document = useDocumentStore((state) => state.document);
   const query = useQuery();
@@ -30,8 +28,8 @@ export function FindScreen({ navigation }: ScreenProps<'Find'>): ReactNode {
   );
 
   // Shortcuts leave Escape to a focused text field, and here the field nearly always has the focus.
-  useKeyPresses(({ key }) => {
-    const isClosing = key === 'Escape' && navigation.isFocused() && useOverlayStore.getState().modalCount === 0;
+  useScreenKeyPresses('Find', ({ key }) => {
+    const isClosing = key === 'Escape';
     if (isClosing) navigateBack();
     return isClosing;
   });

@@ -1,8 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { GroupedList, type ListGroup } from '../../components/GroupedList';
-import { useKeyPresses } from '../../hooks/useKeyPresses';
-import { useRouteStore } from '../../navigation/navigation';
-import { useOverlayStore } from '../../store/overlayStore';
+import { useScreenKeyPresses } from '../../hooks/useScreenKeyPresses';
 import { revealMatch, type SearchRow } from './searchRows';
 import { SearchRowView } from './SearchRowView';
 
@@ -18,9 +16,8 @@ interface SearchResultListProps {
 export function SearchResultList({ groups, footer }: SearchResultListProps): ReactNode {
   const [activeIndex, setActiveIndex] = useState<number>();
 
-  useKeyPresses(({ key, focusTarget }) => {
-    const isInFront = useRouteStore.getState().routeName === 'Find' && useOverlayStore.getState().modalCount === 0;
-    if (!isInFront || focusTarget === 'control') return false;
+  useScreenKeyPresses('Find', ({ key, focusTarget }) => {
+    if (focusTarget === 'control') return false;
     const rows = groups.flatMap(({ items }) => items);
     const step = Number(key === 'ArrowDown') - Number(key === 'ArrowUp');
     const openedRow = key === 'Enter' && activeIndex !== undefined ? rows[activeIndex] : undefined;

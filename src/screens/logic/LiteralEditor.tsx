@@ -9,6 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { TypeField } from '../../components/TypeField';
 import { useDraftText } from '../../hooks/useDraftText';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useScreenKeyPresses } from '../../hooks/useScreenKeyPresses';
 import { applyEdit } from '../../store/history';
 import { createThemedStyles, RADIUS, SPACING, TEXT_STYLES } from '../../theme';
 import { FeelInput, type FeelInputHandle } from './feel/FeelInput';
@@ -16,7 +17,6 @@ import { NameChips } from './feel/NameChips';
 import { SymbolKeys } from './feel/SymbolKeys';
 import { useEditsInCell } from './table/editing/useEditsInCell';
 import { useIsLogicInFront } from './useIsLogicInFront';
-import { useLogicKeys } from './useLogicKeys';
 
 export function LiteralEditor({ literal }: { readonly literal: LiteralExpression }): ReactNode {
   const { t } = useTranslation();
@@ -51,7 +51,7 @@ export function LiteralEditor({ literal }: { readonly literal: LiteralExpression
     inputRef.current?.blur();
   }
 
-  useLogicKeys(({ key }) => {
+  useScreenKeyPresses('Logic', ({ key }) => {
     if (key === 'Escape' && isFocused) {
       finishEditing();
     }

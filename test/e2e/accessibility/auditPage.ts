@@ -3,7 +3,7 @@ import axeCore from 'axe-core';
 
 declare const axe: typeof axeCore;
 
-const MINIMUM_TARGET_PT = 44;
+const MIN_TARGET_PT = 44;
 const CONTROL_ROLES = ['button', 'menuitem', 'radio', 'tab', 'option', 'rowheader', 'columnheader', 'link'];
 export const CONTROL_SELECTOR = [
   'input',
@@ -53,6 +53,6 @@ export function listSmallTargets(page: Page): Promise<string[]> {
         .filter(({ label }) => !label?.includes(' · '))
         .filter(({ bounds }) => Math.round(Math.min(bounds.width, bounds.height)) < minimumSize)
         .map(({ label, bounds }) => `small-target: ${label} is ${bounds.width} x ${bounds.height} pt`),
-    MINIMUM_TARGET_PT,
+    MIN_TARGET_PT,
   );
 }

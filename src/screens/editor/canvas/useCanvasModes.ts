@@ -1,9 +1,8 @@
 import { useEffect } from 'react';
 import { useBackHandler } from '../../../hooks/useBackHandler';
-import { useKeyPresses } from '../../../hooks/useKeyPresses';
+import { useScreenKeyPresses } from '../../../hooks/useScreenKeyPresses';
 import { useRouteStore } from '../../../navigation/navigation';
 import { useDocumentStore, type DocumentState } from '../../../store/documentStore';
-import { useOverlayStore } from '../../../store/overlayStore';
 import { leaveMode, selectIsIdle, useCanvasStore } from './canvasStore';
 import { findOpenDiagram } from './openDiagram';
 import { setHoveredKey } from './previewStore';
@@ -33,9 +32,8 @@ export function useCanvasModes(): void {
 
   useBackHandler(isInFront && !isIdle, leaveMode);
 
-  useKeyPresses(({ key, focusTarget }) => {
-    const isCovered = !isInFront || useOverlayStore.getState().modalCount > 0;
-    if (key !== 'Escape' || isIdle || isCovered || focusTarget === 'textField') return false;
+  useScreenKeyPresses('Editor', ({ key, focusTarget }) => {
+    if (key !== 'Escape' || isIdle || focusTarget === 'textField') return false;
     leaveMode();
     return true;
   });

@@ -5,6 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../../components/AppText';
 import { IconButton } from '../../../../components/IconButton';
+import { useScreenKeyPresses } from '../../../../hooks/useScreenKeyPresses';
 import { useDocumentStore } from '../../../../store/documentStore';
 import { BAR_MAX_FONT_SCALE, createThemedStyles, SPACING, TEXT_STYLES } from '../../../../theme';
 import { FeelInput, type FeelInputHandle } from '../../feel/FeelInput';
@@ -15,7 +16,6 @@ import { useLogicStore } from '../../logicStore';
 import { clearSelection, type ResolvedSelection } from '../selection';
 import { editNextCell, editNextRule } from './cellEditing';
 import { useCellDraft } from './useCellDraft';
-import { useLogicKeys } from '../../useLogicKeys';
 
 const MAX_INPUT_HEIGHT_PT = 112;
 const MAX_READ_ONLY_HEIGHT_PT = 240;
@@ -40,7 +40,7 @@ export function CellInputBar({ selection, isCompact }: CellInputBarProps): React
   // In a window with a keyboard, pressing Undo or Redo moves the focus to that button.
   const redoCount = useDocumentStore((state) => state.redoStack.length);
   useEffect(() => inputRef.current?.focus(), [focusRequestCount, redoCount]);
-  useLogicKeys(({ key, hasShift, hasPrimary, focusTarget }) => {
+  useScreenKeyPresses('Logic', ({ key, hasShift, hasPrimary, focusTarget }) => {
     const isAdvancing = (key === 'Tab' || key === 'Enter') && !hasShift && !hasPrimary && focusTarget !== 'control';
     if (isAdvancing) {
       editNextCell();

@@ -5,11 +5,11 @@ import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { isCommandEnabled } from '../../../../commands/command';
 import { HISTORY_COMMANDS } from '../../../../commands/historyCommands';
 import { matchesShortcut } from '../../../../commands/matchShortcut';
+import { useScreenKeyPresses } from '../../../../hooks/useScreenKeyPresses';
 import { createThemedStyles, TEXT_STYLES } from '../../../../theme';
 import { FeelInput, type FeelInputHandle } from '../../feel/FeelInput';
 import { requestInputFocus, useLogicStore } from '../../logicStore';
 import { useIsLogicInFront } from '../../useIsLogicInFront';
-import { useLogicKeys } from '../../useLogicKeys';
 import { CELL_PADDING_PT, getCellBounds, type GridLayout } from '../grid/gridLayout';
 import type { GridScroll } from '../grid/useGridScroll';
 import { clampPosition, revealPosition, selectPosition, tabToPosition, type ResolvedSelection } from '../selection';
@@ -115,7 +115,7 @@ export function InCellEditor({ selection, layout, scroll }: InCellEditorProps): 
     return true;
   }
 
-  useLogicKeys((keyPress) => {
+  useScreenKeyPresses('Logic', (keyPress) => {
     const isControlKey = keyPress.focusTarget === 'control' && ['Enter', ' ', 'Tab', 'Shift'].includes(keyPress.key);
     if (isControlKey) {
       return false;

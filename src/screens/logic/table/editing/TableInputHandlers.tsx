@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { useBackHandler } from '../../../../hooks/useBackHandler';
+import { useScreenKeyPresses } from '../../../../hooks/useScreenKeyPresses';
 import { useRouteStore } from '../../../../navigation/navigation';
 import { useOverlayStore } from '../../../../store/overlayStore';
 import { useLogicStore } from '../../logicStore';
-import { useLogicKeys } from '../../useLogicKeys';
 import { clearSelection, selectRange } from '../selection';
 import { isEditingCell, stopEditing } from './cellEditing';
 import { handleGridKey } from './gridKeys';
@@ -17,7 +17,7 @@ export function TableInputHandlers({ editsInCell }: { readonly editsInCell: bool
   const isCovered = useOverlayStore((state) => state.modalCount > 0);
 
   useBackHandler(hasSelection && isInFront && !editsInCell, clearSelection);
-  useLogicKeys((keyPress) => !isEditingCell() && handleGridKey(keyPress));
+  useScreenKeyPresses('Logic', (keyPress) => !isEditingCell() && handleGridKey(keyPress));
   useEffect(() => useLogicStore.setState({ editsInCell }), [editsInCell]);
 
   // With a keyboard there is always an active cell, which typing goes to.
