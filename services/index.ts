@@ -15,12 +15,14 @@ export * from './clipboard';
 export * from './export';
 export * from './files';
 export * from './haptics';
+export * from './idleInput';
 export * from './keyboard';
 export * from './language';
 export * from './mouse';
 export * from './recentFiles';
 export * from './shell';
 export * from './storage';
+export * from './storedEntry';
 export * from './storedJson';
 export * from './storedLanguage';
 export * from './unsubscribe';
@@ -39,4 +41,3 @@ export interface Services {
   readonly mouse?: MouseService;
   readonly shell?: ShellService;
 }
-export { IDLE_INPUT_ID } from './idleInput';

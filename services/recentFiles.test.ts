@@ -47,6 +47,15 @@ it('accepts updates after a failed write', async () => {
   expect(await listNames(store)).toEqual(['b']);
 });
 
+it('leaves the list of a later format version intact', async () => {
+  const keyValues = createFakeKeyValues();
+  keyValues.values.set('recentFiles', '{"version":2,"entries":[]}');
+
+  await createRecentFileStore(keyValues).addRecentFile(createRecentFile('a'));
+
+  expect(keyValues.values.get('recentFiles')).toBe('{"version":2,"entries":[]}');
+});
+
 it.each(['{"version":1,"recentF', 'null', '{"version":2,"recentFiles":[]}', '{"version":1,"recentFiles":[7]}'])(
   'reads the stored value %s as an empty list',
   async (storedText) => {

@@ -2,16 +2,13 @@ import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { FileReference, FileService, RecentFile } from './files';
 import type { KeyValueService } from './storage';
-import { parseStoredJson } from './storedJson';
+import { readStoredEntry } from './storedEntry';
 
-const STORAGE_KEY = 'recentFiles';
-const FORMAT_VERSION = 1;
 const MAX_RECENT_FILE_COUNT = 20;
 
 export const fileReferenceSchema = z.object({ uri: z.string(), name: z.string(), location: z.string() });
 
 const recentFilesSchema = z.object({
-  version: z.literal(FORMAT_VERSION),
   recentFiles: z.array(
     z.object({
       file: fileReferenceSchema,
@@ -23,10 +20,12 @@ const recentFilesSchema = z.object({
   ),
 });
 
+const STORED_FORMAT = { key: 'recentFiles', version: 1, schema: recentFilesSchema };
+
 export type RecentFileStore = Pick<FileService, 'listRecentFiles' | 'addRecentFile' | 'removeRecentFile'>;
 
 /**
- * Keeps the recent files in `keyValues`. A damaged value or another format version reads as an empty list.
+ * Keeps the recent files in `keyValues`. A damaged value reads as an empty list.
  * `releaseFile` is called for each file that leaves the list, so that an adapter can give up its access.
  */
 export function createRecentFileStore(
@@ -37,15 +36,16 @@ export function createRecentFileStore(
   const enqueue = pLimit(1);
 
   async function readRecentFiles(): Promise<readonly RecentFile[]> {
-    return parseStoredJson(await keyValues.getItem(STORAGE_KEY), recentFilesSchema)?.recentFiles ?? [];
+    return (await readStoredEntry(keyValues, STORED_FORMAT)).value?.recentFiles ?? [];
   }
 
   function replaceEntry(file: FileReference, replacements: readonly RecentFile[]): Promise<void> {
     return enqueue(async () => {
-      const previousFiles = await readRecentFiles();
+      const { value, writeValue } = await readStoredEntry(keyValues, STORED_FORMAT);
+      const previousFiles = value?.recentFiles ?? [];
       const otherFiles = previousFiles.filter((recentFile) => recentFile.file.uri !== file.uri);
       const recentFiles = [...replacements, ...otherFiles].slice(0, MAX_RECENT_FILE_COUNT);
-      await keyValues.setItem(STORAGE_KEY, JSON.stringify({ version: FORMAT_VERSION, recentFiles }));
+      await writeValue({ recentFiles });
 
       const keptUris = new Set(recentFiles.map((recentFile) => recentFile.file.uri));
       const droppedFiles = previousFiles.filter((recentFile) => !keptUris.has(recentFile.file.uri));

@@ -1,24 +1,23 @@
-import { parseStoredJson, type KeyValueService } from '@terrace/services';
+import { readStoredEntry, type KeyValueService } from '@terrace/services';
 import { z } from 'zod';
 import { createStore } from './createStore';
 
-const STORAGE_KEY = 'recentCommands';
-const FORMAT_VERSION = 1;
 const MAX_RECENT_COMMAND_COUNT = 5;
 
-const storedSchema = z.object({ version: z.literal(FORMAT_VERSION), commandIds: z.array(z.string()) });
+const STORED_FORMAT = { key: 'recentCommands', version: 1, schema: z.object({ commandIds: z.array(z.string()) }) };
 
 /** The commands last run from the palette, most recent first. */
 export const useRecentCommandsStore = createStore<{ readonly commandIds: readonly string[] }>({ commandIds: [] });
 
 export async function loadRecentCommands(keyValues: KeyValueService): Promise<void> {
-  const stored = parseStoredJson(await keyValues.getItem(STORAGE_KEY), storedSchema);
-  useRecentCommandsStore.setState({ commandIds: stored?.commandIds ?? [] });
+  const { value } = await readStoredEntry(keyValues, STORED_FORMAT);
+  useRecentCommandsStore.setState({ commandIds: value?.commandIds ?? [] });
 }
 
 export async function addRecentCommand(commandId: string, keyValues: KeyValueService): Promise<void> {
   const otherIds = useRecentCommandsStore.getState().commandIds.filter((id) => id !== commandId);
   const commandIds = [commandId, ...otherIds].slice(0, MAX_RECENT_COMMAND_COUNT);
   useRecentCommandsStore.setState({ commandIds });
-  await keyValues.setItem(STORAGE_KEY, JSON.stringify({ version: FORMAT_VERSION, commandIds }));
+  const { writeValue } = await readStoredEntry(keyValues, STORED_FORMAT);
+  await writeValue({ commandIds });
 }

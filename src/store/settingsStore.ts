@@ -1,18 +1,15 @@
-import { parseStoredJson, type Services } from '@terrace/services';
+import { readStoredEntry, type Services } from '@terrace/services';
 import { z } from 'zod';
 import { i18n } from '../i18n';
 import { findFormatLocale, findLanguage, findSystemLanguage, type Language } from '../i18n/languages';
 import { createStore } from './createStore';
-
-const STORAGE_KEY = 'settings';
-const FORMAT_VERSION = 1;
 
 export const THEME_PREFERENCES = ['terracotta', 'light', 'dark', 'system'] as const;
 
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 /** The language is not stored here: the system's per-app setting is its only source. */
-const storedSettingsSchema = z.object({ version: z.literal(FORMAT_VERSION), theme: z.enum(THEME_PREFERENCES) });
+const STORED_FORMAT = { key: 'settings', version: 1, schema: z.object({ theme: z.enum(THEME_PREFERENCES) }) };
 
 interface SettingsState {
   readonly themePreference: ThemePreference;
@@ -28,17 +25,18 @@ export const useSettingsStore = createStore<SettingsState>({
   formatLocale: 'en',
 });
 
-/** Damaged settings, or those of another format version, leave the default. */
+/** Damaged settings leave the default. */
 export async function loadThemePreference({ keyValues }: Services): Promise<void> {
-  const settings = parseStoredJson(await keyValues.getItem(STORAGE_KEY), storedSettingsSchema);
+  const { value: settings } = await readStoredEntry(keyValues, STORED_FORMAT);
   if (settings !== null) {
     useSettingsStore.setState({ themePreference: settings.theme });
   }
 }
 
-export function setThemePreference({ keyValues }: Services, themePreference: ThemePreference): Promise<void> {
+export async function setThemePreference({ keyValues }: Services, themePreference: ThemePreference): Promise<void> {
   useSettingsStore.setState({ themePreference });
-  return keyValues.setItem(STORAGE_KEY, JSON.stringify({ version: FORMAT_VERSION, theme: themePreference }));
+  const { writeValue } = await readStoredEntry(keyValues, STORED_FORMAT);
+  await writeValue({ theme: themePreference });
 }
 
 /** Applies the system's per-app language or, without one, the user's preferred system language. */
