@@ -18,13 +18,14 @@ export async function discardRecoveryCopy({ privateFiles }: Services): Promise<v
   }
 }
 
-/** Writes the open document's recovery copy if the document has unsaved changes, and deletes the copy if not. */
+/** Writes the open document, typed text included, to its recovery copy. Deletes the copy if nothing is unsaved. */
 export async function updateRecoveryCopy(services: Services): Promise<void> {
-  const { document, savedDocument, file } = useDocumentStore.getState();
+  const { document: committedDocument, pendingInput, savedDocument, file } = useDocumentStore.getState();
   const { recoveryName, recoveryBaseline, fileChecksum } = useFileStore.getState();
-  if (document === null) {
+  if (committedDocument === null) {
     return;
   }
+  const document = pendingInput?.applyInput(committedDocument) ?? committedDocument;
   if (document === savedDocument) {
     return discardRecoveryCopy(services);
   }

@@ -7,10 +7,10 @@ import {
   openLoanFile,
   renameDecision,
   restartAndRestore,
+  typeDecisionName,
 } from '../../test/support/fileLifecycle';
 import { runCommand } from '../commands/command';
 import { saveCommand } from '../commands/fileCommands';
-import { setPendingInput } from '../store/documentStore';
 import { undoEdit } from '../store/history';
 import { confirmCloseDocument } from './closeDocument';
 import { openNewModel } from './openDocuments';
@@ -34,7 +34,7 @@ describe('Save', () => {
 
   it('writes text that is still being typed', async () => {
     const services = await openLoanFile();
-    setPendingInput({ commitInput: () => renameDecision('Typed') });
+    typeDecisionName('Typed');
 
     await saveDocument(services);
 

@@ -10,8 +10,10 @@ export interface HistoryEntry {
   readonly diagramIndex: number;
 }
 
-/** Typed text that has not entered the document yet. */
+/** Typed text that has not entered the document yet. Each keystroke replaces it. */
 export interface PendingInput {
+  /** Returns `document` as the commit would leave it, and changes no state. */
+  applyInput(document: DmnDocument): DmnDocument;
   commitInput(): void;
 }
 

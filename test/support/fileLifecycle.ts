@@ -1,8 +1,8 @@
-import { getModelProperties, listElements, renameElement } from '@terrace/dmn';
+import { getModelProperties, listElements, renameElement, type DmnDocument } from '@terrace/dmn';
 import { openPickedFile, restoreRecoveryCopy } from '../../src/files/openDocuments';
 import { listRecoveryCopies } from '../../src/files/recoveryCopies';
 import { resetStores } from '../../src/store/createStore';
-import { selectIsDirty, useDocumentStore } from '../../src/store/documentStore';
+import { selectIsDirty, setPendingInput, useDocumentStore } from '../../src/store/documentStore';
 import { applyEdit } from '../../src/store/history';
 import { useOverlayStore, type DialogRequest } from '../../src/store/overlayStore';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
@@ -20,8 +20,20 @@ export async function openLoanFile(services = createFakeServices()): Promise<Fak
   return services;
 }
 
+export function setDecisionName(document: DmnDocument, name: string): DmnDocument {
+  return renameElement(document, { elementKey: listElements(document)[0].key, name });
+}
+
 export function renameDecision(name: string): void {
-  applyEdit('common.done', (document) => renameElement(document, { elementKey: listElements(document)[0].key, name }));
+  applyEdit('canvas.edits.rename', (document) => setDecisionName(document, name));
+}
+
+/** Makes `name` the pending input, as a keystroke in a field does. */
+export function typeDecisionName(name: string): void {
+  setPendingInput({
+    applyInput: (document) => setDecisionName(document, name),
+    commitInput: () => renameDecision(name),
+  });
 }
 
 export function getOpenState() {

@@ -28,9 +28,10 @@ export function LiteralEditor({ literal }: { readonly literal: LiteralExpression
   const inputRef = useRef<FeelInputHandle>(null);
   const [isFocused, setIsFocused] = useState(false);
   const { key: literalKey, isEditable } = literal;
-  const { text, changeText, commitDraft } = useDraftText(literal.text, (typedText) =>
-    applyEdit('logic.edits.editExpression', (document) => setLiteralText(document, { literalKey, text: typedText })),
-  );
+  const { text, changeText, commitDraft } = useDraftText(literal.text, {
+    labelKey: 'logic.edits.editExpression',
+    applyText: (document, typedText) => setLiteralText(document, { literalKey, text: typedText }),
+  });
 
   const needsFocus = isEditable && (hasKeyboard || literal.text === '');
   const isInFront = useIsLogicInFront();

@@ -18,7 +18,7 @@ import { useDraftText } from '../../../hooks/useDraftText';
 import { useKeyPresses } from '../../../hooks/useKeyPresses';
 import { createThemedStyles, RADIUS, SPACING, TEXT_STYLES, TOUCH_TARGET_PT } from '../../../theme';
 import { finishRenaming, useCanvasStore } from './canvasStore';
-import { renameShape } from './elementActions';
+import { createRenameEdit } from './elementActions';
 import { clampBounds, toViewBounds } from './viewport/viewport';
 import { getFreeArea, revealKeys, useViewportStore } from './viewport/viewportStore';
 
@@ -35,7 +35,7 @@ function LabelInput({ shape, element }: { readonly shape: Shape; readonly elemen
   const viewportState = useViewportStore();
   const [height, setHeight] = useState(TOUCH_TARGET_PT);
   const isAnnotation = shape.kind === 'textAnnotation';
-  const draft = useDraftText(element.name, (text) => renameShape(shape.key, element, text));
+  const draft = useDraftText(element.name, createRenameEdit(shape.key, element));
   const closeField = (): void => finishRenaming(shape.key);
 
   useEffect(() => {

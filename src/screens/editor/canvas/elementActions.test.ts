@@ -1,7 +1,8 @@
 import { findElement } from '@terrace/dmn';
 import { CANVAS_MODEL_XML } from '../../../../test/fixtures/canvasModel';
 import { findShapeBounds, getElementKey, getOpenDocument, openModelText } from '../../../../test/support/editorState';
-import { createElement, renameShape } from './elementActions';
+import { applyEdit } from '../../../store/history';
+import { createElement, createRenameEdit } from './elementActions';
 import { useViewportStore } from './viewport/viewportStore';
 
 const LONG_TEXT = 'Prices are reviewed each quarter by the actuarial team and signed off by the chief underwriter.';
@@ -10,7 +11,8 @@ function replaceLabel(name: string, text: string): void {
   const key = getElementKey(name);
   const element = findElement(getOpenDocument(), key);
   if (element === undefined) throw new Error(`No element has the name ${name}`);
-  renameShape(key, element, text);
+  const { labelKey, applyText } = createRenameEdit(key, element);
+  applyEdit(labelKey, (document) => applyText(document, text));
 }
 
 beforeEach(() => openModelText(CANVAS_MODEL_XML));

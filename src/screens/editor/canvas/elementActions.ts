@@ -13,6 +13,7 @@ import {
   type QuickCreateOption,
 } from '@terrace/dmn';
 import type { Point } from '@terrace/layout';
+import type { TextEdit } from '../../../hooks/useDraftText';
 import { i18n } from '../../../i18n';
 import { useDocumentStore } from '../../../store/documentStore';
 import { applyEdit, applyEditWithResult } from '../../../store/history';
@@ -56,18 +57,21 @@ export function quickCreate(shapeKey: NodeKey, option: QuickCreateOption): void 
   );
 }
 
-/** Sets the label of a shape. A note that gets its first text grows to show it; any other shape keeps its size. */
-export function renameShape(shapeKey: NodeKey, element: DmnElement, text: string): void {
+/** Returns the edit of a shape's label. A note that gets its first text grows to show it; other shapes keep their size. */
+export function createRenameEdit(shapeKey: NodeKey, element: DmnElement): TextEdit {
   const { diagramIndex } = useDocumentStore.getState();
   const isAnnotation = element.kind === 'textAnnotation';
-  applyEdit('canvas.edits.rename', (document) => {
-    const renamedDocument = renameElement(document, {
-      elementKey: element.key,
-      name: isAnnotation ? text : text.trim(),
-    });
-    const isFirstText = isAnnotation && element.name === '';
-    return isFirstText ? fitShapeToName(renamedDocument, { diagramIndex, shapeKey }) : renamedDocument;
-  });
+  return {
+    labelKey: 'canvas.edits.rename',
+    applyText(document, text) {
+      const renamedDocument = renameElement(document, {
+        elementKey: element.key,
+        name: isAnnotation ? text : text.trim(),
+      });
+      const isFirstText = isAnnotation && element.name === '';
+      return isFirstText ? fitShapeToName(renamedDocument, { diagramIndex, shapeKey }) : renamedDocument;
+    },
+  };
 }
 
 /** Moves the selected shapes by `delta`, in diagram points, and keeps them in view. */

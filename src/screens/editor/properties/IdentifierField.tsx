@@ -44,21 +44,28 @@ function IdentifierEditor(props: IdentifierEditorProps): ReactNode {
   const validateText = (text: string, document: DmnDocument | null): string | undefined =>
     document === null || text.trim() === value ? undefined : findError(document, text.trim());
 
-  function commitText(typedText: string): void {
-    const isValid = validateText(typedText, useDocumentStore.getState().document) === undefined;
-    setRejectedInput(isValid ? null : { fieldId, text: typedText });
-    if (isValid && typedText.trim() !== value) {
-      applyEdit('editor.commands.editProperty', (document) => setValue(document, typedText.trim()));
-    }
+  function applyText(document: DmnDocument, typedText: string): DmnDocument {
+    const isNewValue = typedText.trim() !== value && validateText(typedText, document) === undefined;
+    return isNewValue ? setValue(document, typedText.trim()) : document;
   }
 
-  const { text, changeText, discardDraft } = useDraftText(rejectedText ?? value, commitText);
+  function keepIfRejected(typedText: string): void {
+    const isValid = validateText(typedText, useDocumentStore.getState().document) === undefined;
+    setRejectedInput(isValid ? null : { fieldId, text: typedText });
+  }
+
+  const labelKey = 'editor.commands.editProperty';
+  const { text, changeText, discardDraft } = useDraftText(rejectedText ?? value, {
+    labelKey,
+    applyText,
+    onCommit: keepIfRejected,
+  });
   const error = useDocumentStore(({ document }) => validateText(text, document));
 
   function confirmText(): void {
     if (error === undefined) {
       discardDraft();
-      commitText(text);
+      applyEdit(labelKey, (document) => applyText(document, text));
       onClose();
     }
   }

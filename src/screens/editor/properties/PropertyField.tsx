@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DraftTextField } from '../../../components/DraftTextField';
 import { selectIsReadOnly, useDocumentStore } from '../../../store/documentStore';
-import { applyEdit } from '../../../store/history';
 import { StaticField } from './StaticField';
 
 interface PropertyFieldProps {
@@ -44,7 +43,7 @@ export function PropertyField({ property, value, setValue }: PropertyFieldProps)
       blurOnSubmit={!isProse}
       onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
       style={height > DEFAULT_HEIGHT_PT && { minHeight: height, maxHeight: MAX_HEIGHT_PT }}
-      onCommit={(text) => applyEdit('editor.commands.editProperty', (document) => setValue(document, text))}
+      edit={{ labelKey: 'editor.commands.editProperty', applyText: setValue }}
     />
   );
 }

@@ -3,7 +3,6 @@ import { useLayoutEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { pasteRows } from '../../../../commands/table/cellCommands';
 import { useDraftText } from '../../../../hooks/useDraftText';
-import { applyEdit } from '../../../../store/history';
 import type { FeelInputHandle } from '../../feel/FeelInput';
 import { useLogicStore } from '../../logicStore';
 import type { ResolvedSelection } from '../selection';
@@ -33,11 +32,12 @@ export function useCellDraft({ table, cell, column, active }: ResolvedSelection,
   const isInput = cell?.kind === 'input';
   const storedText = (cell && getCellText(table, cell)) ?? '';
   const value = isInput && storedText === WILDCARD ? '' : storedText;
-  const { text, changeText, discardDraft } = useDraftText(value, (typedText) => {
-    if (cell) {
-      const parameters = { tableKey: table.key, ...cell, text: isInput && typedText === '' ? WILDCARD : typedText };
-      applyEdit('logic.commands.editCell', (document) => setCellText(document, parameters));
-    }
+  const { text, changeText, discardDraft } = useDraftText(value, {
+    labelKey: 'logic.commands.editCell',
+    applyText(document, typedText) {
+      const cellText = isInput && typedText === '' ? WILDCARD : typedText;
+      return cell ? setCellText(document, { tableKey: table.key, ...cell, text: cellText }) : document;
+    },
   });
   const isTyped = text !== value;
 

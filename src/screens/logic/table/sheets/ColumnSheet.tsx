@@ -8,7 +8,7 @@ import { FormScrollView } from '../../../../components/FormScrollView';
 import { Sheet } from '../../../../components/overlays/Sheet';
 import { TextField, type TextFieldProps } from '../../../../components/TextField';
 import { TypeField } from '../../../../components/TypeField';
-import { useDraftText } from '../../../../hooks/useDraftText';
+import { useDraftText, type TextEdit } from '../../../../hooks/useDraftText';
 import { useServices } from '../../../../hooks/useServices';
 import { commitPendingInput } from '../../../../store/documentStore';
 import { showMenu } from '../../../../store/overlayStore';
@@ -32,11 +32,11 @@ function closeSheet(): void {
 
 interface ColumnFieldProps extends TextFieldProps {
   readonly value: string;
-  onCommit(text: string): void;
+  readonly edit: TextEdit;
 }
 
-function ColumnField({ value, onCommit, ...fieldProps }: ColumnFieldProps): ReactNode {
-  const { text, changeText, commitDraft } = useDraftText(value, onCommit);
+function ColumnField({ value, edit, ...fieldProps }: ColumnFieldProps): ReactNode {
+  const { text, changeText, commitDraft } = useDraftText(value, edit);
   const closesOnSubmit = useEditsInCell();
   return (
     <TextField
@@ -71,6 +71,14 @@ export function ColumnSheet({ table, kind, columnIndex }: ColumnSheetProps): Rea
     editTable('logic.commands.editColumn', updateColumn, { kind, columnIndex, changes });
   }
 
+  function createTextEdit(property: keyof ColumnChanges): TextEdit {
+    return {
+      labelKey: 'logic.commands.editColumn',
+      applyText: (document, text) =>
+        updateColumn(document, { tableKey: table.key, kind, columnIndex, changes: { [property]: text } }),
+    };
+  }
+
   function showActions(): void {
     closeSheet();
     selectPosition({ ruleIndex: HEADER_INDEX, gridIndex: findGridIndex(table, { kind, columnIndex }) });
@@ -89,7 +97,7 @@ export function ColumnSheet({ table, kind, columnIndex }: ColumnSheetProps): Rea
               label={t('logic.column.expression')}
               value={input.expressionText}
               multiline={input.expressionText.includes('\n')}
-              onCommit={(expressionText) => changeColumn({ expressionText })}
+              edit={createTextEdit('expressionText')}
             />
             {!readOnly && isUnnamed && <NameChips onSelect={(expressionText) => changeColumn({ expressionText })} />}
           </View>
@@ -100,7 +108,7 @@ export function ColumnSheet({ table, kind, columnIndex }: ColumnSheetProps): Rea
             readOnly={readOnly}
             label={t('logic.column.name')}
             value={(output ?? table.annotations[columnIndex])?.name ?? ''}
-            onCommit={(name) => changeColumn({ name })}
+            edit={createTextEdit('name')}
           />
         )}
         {clause && (
@@ -109,7 +117,7 @@ export function ColumnSheet({ table, kind, columnIndex }: ColumnSheetProps): Rea
               readOnly={readOnly}
               label={t('logic.column.label')}
               value={clause.label}
-              onCommit={(label) => changeColumn({ label })}
+              edit={createTextEdit('label')}
             />
             <TypeField
               readOnly={readOnly}
@@ -123,7 +131,7 @@ export function ColumnSheet({ table, kind, columnIndex }: ColumnSheetProps): Rea
                 label={t('logic.column.allowedValues')}
                 value={clause.allowedValues}
                 multiline={clause.allowedValues.includes('\n')}
-                onCommit={(allowedValues) => changeColumn({ allowedValues })}
+                edit={createTextEdit('allowedValues')}
               />
               {!readOnly && (
                 <AppText variant="caption" color="textSecondary">
