@@ -19,6 +19,7 @@ it.each([
   ['invoice\u202Efdp', 'invoice fdp.dmn'],
   ['...', 'Untitled model.dmn'],
   ['NUL', 'NUL_.dmn'],
+  ['premium '.repeat(10), 'premium premium premium premium premium premium premium.dmn'],
   ['😀'.repeat(100), `${'😀'.repeat(60)}.dmn`],
 ])('makes a safe file name of %j', (title, expectedName) => {
   expect(createFileName(title, 'dmn')).toBe(expectedName);

@@ -15,12 +15,19 @@ export function getDocumentTitle(document: DmnDocument, file: FileReference | nu
   return getModelProperties(document).name.trim() || (file && getBaseName(file)) || i18n.t('files.untitled');
 }
 
+/** Cuts `name` at the last space within `MAX_BASE_NAME_LENGTH` characters, unless that drops more than half of them. */
+function shortenName(name: string): string {
+  const characters = [...name];
+  if (characters.length <= MAX_BASE_NAME_LENGTH) {
+    return name;
+  }
+  const spaceIndex = characters.lastIndexOf(' ', MAX_BASE_NAME_LENGTH);
+  return characters.slice(0, spaceIndex >= MAX_BASE_NAME_LENGTH / 2 ? spaceIndex : MAX_BASE_NAME_LENGTH).join('');
+}
+
 /** Returns a name that every file system accepts, and that names no other directory and no hidden file. */
 export function createFileName(title: string, extension: string): string {
-  const characters = [...title.replace(FORBIDDEN_CHARACTERS, ' ').replace(/^[. ]+/, '')];
-  const baseName = characters
-    .slice(0, MAX_BASE_NAME_LENGTH)
-    .join('')
+  const baseName = shortenName(title.replace(FORBIDDEN_CHARACTERS, ' ').replace(/^[. ]+/, ''))
     .replace(/[. ]+$/, '')
     .replace(WINDOWS_DEVICE_NAME, '$1_');
   return `${baseName || i18n.t('files.untitled')}.${extension}`;
