@@ -31,7 +31,7 @@ export const EXAMPLE_MODEL_XML = `<?xml version="1.0" encoding="UTF-8"?>
       </input>
       <input label="Employment">
         <inputExpression typeRef="string"><text>Applicant.employment</text></inputExpression>
-        <inputValues><text>"Employed", "Self-employed", "Retired", "None"</text></inputValues>
+        <inputValues><text>"Stable", "Variable", "None"</text></inputValues>
       </input>
       <output name="Risk category" typeRef="string">
         <outputValues><text>"Low", "Medium", "High"</text></outputValues>
@@ -39,25 +39,25 @@ export const EXAMPLE_MODEL_XML = `<?xml version="1.0" encoding="UTF-8"?>
       <annotation name="Note" />
       <rule>
         <inputEntry><text>&gt;= 720</text></inputEntry>
-        <inputEntry><text>"Employed", "Retired"</text></inputEntry>
+        <inputEntry><text>"Stable"</text></inputEntry>
         <outputEntry><text>"Low"</text></outputEntry>
         <annotationEntry><text>Strong history, steady income</text></annotationEntry>
       </rule>
       <rule>
         <inputEntry><text>&gt;= 720</text></inputEntry>
-        <inputEntry><text>"Self-employed"</text></inputEntry>
+        <inputEntry><text>"Variable"</text></inputEntry>
         <outputEntry><text>"Medium"</text></outputEntry>
         <annotationEntry><text>Income can vary</text></annotationEntry>
       </rule>
       <rule>
         <inputEntry><text>[620..720)</text></inputEntry>
-        <inputEntry><text>"Employed", "Retired"</text></inputEntry>
+        <inputEntry><text>"Stable"</text></inputEntry>
         <outputEntry><text>"Medium"</text></outputEntry>
         <annotationEntry><text>Average history</text></annotationEntry>
       </rule>
       <rule>
         <inputEntry><text>[620..720)</text></inputEntry>
-        <inputEntry><text>"Self-employed"</text></inputEntry>
+        <inputEntry><text>"Variable"</text></inputEntry>
         <outputEntry><text>"High"</text></outputEntry>
         <annotationEntry><text>Average history, varying income</text></annotationEntry>
       </rule>
@@ -83,8 +83,11 @@ export const EXAMPLE_MODEL_XML = `<?xml version="1.0" encoding="UTF-8"?>
     <informationRequirement id="requestedLoan_to_affordability"><requiredInput href="#requestedLoan" /></informationRequirement>
     <knowledgeRequirement id="payment_to_affordability"><requiredKnowledge href="#payment" /></knowledgeRequirement>
     <literalExpression typeRef="boolean">
-      <text>Monthly payment(Requested loan) + Applicant.monthly debts
-  &lt;= Applicant.monthly income * 0.36</text>
+      <text>Monthly payment(
+  Requested loan)
++ Applicant.monthly debts
+&lt;= Applicant.monthly income
+  * 0.36</text>
     </literalExpression>
   </decision>
   <decision id="approval" name="Loan approval">
@@ -137,8 +140,11 @@ export const EXAMPLE_MODEL_XML = `<?xml version="1.0" encoding="UTF-8"?>
     <encapsulatedLogic>
       <formalParameter name="loan" typeRef="tLoan" />
       <literalExpression typeRef="number">
-        <text>loan.amount * (loan.annual rate / 12)
-  / (1 - (1 + loan.annual rate / 12) ** -loan.months)</text>
+        <text>loan.amount
+* (loan.annual rate / 12)
+/ (1 -
+  (1 + loan.annual rate / 12)
+  ** -loan.months)</text>
       </literalExpression>
     </encapsulatedLogic>
   </businessKnowledgeModel>
