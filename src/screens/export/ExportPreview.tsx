@@ -1,7 +1,7 @@
-import { listDecisionTables, listDiagrams } from '@terrace/dmn';
+import { listDiagrams } from '@terrace/dmn';
 import type { Size } from '@terrace/layout';
-import { PRINT_PAGE } from '@terrace/render';
-import { useState, type ReactNode } from 'react';
+import { listPrintContents, PRINT_PAGE } from '@terrace/render';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -41,7 +41,8 @@ export function ExportPreview({ source, format, style }: ExportPreviewProps): Re
   const [captionHeight, setCaptionHeight] = useState(0);
   const { document, title, picture, paperTheme } = source;
   const diagramCount = listDiagrams(document).length;
-  const tableCount = listDecisionTables(document).length;
+  const { tables, literals, omittedLogic } = useMemo(() => listPrintContents(document, ''), [document]);
+  const hasSeveralPages = diagramCount + tables.length + literals.length + omittedLogic.length > 1;
 
   const isPng = format === 'png';
   const hasPicture = picture.scene.items.length > 0;
@@ -50,7 +51,8 @@ export function ExportPreview({ source, format, style }: ExportPreviewProps): Re
     ? [hasPicture ? t('export.pixelSize', { width: picture.widthPx, height: picture.heightPx }) : '']
     : [
         t('export.diagramCount', { count: diagramCount }),
-        t('export.tableCount', { count: tableCount }),
+        t('export.tableCount', { count: tables.length }),
+        ...(literals.length > 0 ? [t('export.literalCount', { count: literals.length })] : []),
         t('export.pageSize'),
       ];
   const contentSize = isPng && hasPicture ? picture.bounds : PAGE_SIZE;
@@ -66,7 +68,7 @@ export function ExportPreview({ source, format, style }: ExportPreviewProps): Re
         <View style={styles.content}>
           {paperSize && (
             <View role="img" aria-label={t('export.preview', { fileName: name })} style={paperSize}>
-              {!isPng && diagramCount + tableCount > 1 && <View style={[paperStyle, styles.nextSheet]} />}
+              {!isPng && hasSeveralPages && <View style={[paperStyle, styles.nextSheet]} />}
               <View style={paperStyle}>
                 <ThemeContext value={paperTheme}>
                   {isPng ? (

@@ -1,5 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createDecisionXml, createModelXml, THREE_TABLES_MODEL_XML } from '../../../test/fixtures/reviewModels';
+import {
+  createDecisionXml,
+  createModelXml,
+  CYCLE_MODEL_XML,
+  THREE_TABLES_MODEL_XML,
+} from '../../../test/fixtures/reviewModels';
 import { pressControl } from '../../../test/support/pressControl';
 import { renderAppWithModel } from '../../../test/support/renderApp';
 import { renderReviewScreen } from '../../../test/support/reviewScreens';
@@ -15,6 +20,19 @@ it('says what the PDF will contain', async () => {
   await renderReviewScreen('Export', THREE_TABLES_MODEL_XML);
 
   expect(await screen.findByText('1 diagram · 3 decision tables · A4 landscape')).toBeOnTheScreen();
+});
+
+it('counts the literal expressions of the PDF', async () => {
+  await renderReviewScreen('Export', CYCLE_MODEL_XML);
+
+  expect(await screen.findByText(/ · 2 literal expressions · /)).toBeOnTheScreen();
+});
+
+it('names the logic that the PDF leaves out', async () => {
+  await renderReviewScreen('Export', THREE_TABLES_MODEL_XML);
+
+  expect(await screen.findByRole('heading', { name: 'Logic that is not printed' })).toBeOnTheScreen();
+  expect(screen.getByText('Context')).toBeOnTheScreen();
 });
 
 it('exports a landscape PDF that is named after the model', async () => {

@@ -30,6 +30,8 @@ export function createPrintLabels(document: DmnDocument, title: string): PrintLa
     annotations: t('export.document.annotations'),
     description: t('export.document.description'),
     extraColumn: t('logic.grid.extraColumn'),
+    omittedTitle: t('export.document.omittedTitle'),
+    omittedNotice: t('export.document.omittedNotice'),
     signOffTitle: t('export.document.signOff'),
     signOffFields: [t('export.document.reviewer'), t('export.document.date'), t('export.document.signature')],
     formatDiagramTitle: (name, diagramIndex) =>
@@ -41,6 +43,8 @@ export function createPrintLabels(document: DmnDocument, title: string): PrintLa
     formatRuleRange: (range) => t('export.document.ruleRange', { ...range }),
     formatColumnRange: (range) => t('export.document.columnRange', { ...range }),
     formatDefaultValue: (value) => t('export.document.defaultValue', { value }),
+    formatExpressionKind: (kind) => t(`editor.expressionKinds.${kind}`),
+    formatPartNumber: (partNumber, partCount) => t('export.document.partNumber', { partNumber, partCount }),
     formatPageNumber: (pageNumber, pageCount) => t('export.document.pageNumber', { pageNumber, pageCount }),
   };
 }

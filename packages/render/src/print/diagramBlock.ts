@@ -1,9 +1,8 @@
 import type { Diagram, DmnDocument } from '@terrace/dmn';
-import { escapeUTF8 } from 'entities/escape';
 import { createScene } from '../scene/createScene';
 import { getPictureBounds, renderSvg } from '../svg/renderSvg';
 import { CAPTION_LINE_HEIGHT_PX, CONTENT_WIDTH_PX } from './pageMetrics';
-import { createHeading } from './printText';
+import { createHeading, renderCaption } from './printText';
 import type { PrintBlock, PrintOptions } from './types';
 
 const MAX_SCALE = 1.15;
@@ -20,7 +19,7 @@ export function createDiagramBlock(document: DmnDocument, parameters: DiagramBlo
   const heading = createHeading(labels.formatDiagramTitle(diagram.name, diagramIndex));
   const scene = createScene(document, diagram);
   if (scene.items.length === 0) {
-    const html = `${heading.html}<p class="caption">${escapeUTF8(labels.emptyDiagram)}</p>`;
+    const html = heading.html + renderCaption([labels.emptyDiagram]);
     return { html, heightPx: heading.heightPx + CAPTION_LINE_HEIGHT_PX };
   }
 

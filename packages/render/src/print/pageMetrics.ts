@@ -16,6 +16,7 @@ export const CAPTION_LINE_HEIGHT_PX = 22;
 
 export const CELL_PADDING_X_PX = 6;
 export const CELL_PADDING_Y_PX = 3;
+export const TEXT_BOX_PADDING_PX = 8;
 export const BORDER_WIDTH_PX = 1;
 export const RULE_NUMBER_WIDTH_PX = 46;
 

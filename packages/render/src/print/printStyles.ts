@@ -34,7 +34,7 @@ body { margin: 0; -webkit-text-size-adjust: none; }
   text-align: left; vertical-align: top; white-space: pre; font-size: inherit; line-height: inherit;
 }
 .page .group + .group { border-left: 3px double ${palette.outline}; }
-.page td, .page .detail { ${formatFont('monospace')}; }
+.page td, .page .detail, .page .monospace { ${formatFont('monospace')}; }
 .page .note, .page tbody th { ${formatFont('regular')}; }
 .page .detail, .page .caps, .page tbody th { color: ${palette.textSecondary}; }
 .page tbody th { padding-left: 0; text-align: right; }
@@ -46,6 +46,10 @@ body { margin: 0; -webkit-text-size-adjust: none; }
 .page .policy span {
   display: inline-block; width: 28px; line-height: 28px; border-radius: 8px; font-size: 13px;
   background: ${palette.primary}; color: ${palette.onPrimary};
+}
+.page .box {
+  box-sizing: content-box; padding: ${metrics.TEXT_BOX_PADDING_PX}px; border: ${border} ${palette.canvasGrid};
+  font-size: ${metrics.REGULAR_TYPOGRAPHY.fontSizePx}px; line-height: ${metrics.REGULAR_TYPOGRAPHY.lineHeightPx}px;
 }
 .page .fields { display: flex; align-items: flex-end; height: ${SIGN_OFF_FIELD_HEIGHT_PX}px; }
 .page .fields p { flex: 1; border-top: ${border} ${palette.outline}; line-height: 20px; color: ${palette.textSecondary}; }

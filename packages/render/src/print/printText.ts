@@ -33,6 +33,11 @@ export function renderLines(lines: readonly string[]): string {
   return escapeUTF8(lines.join('\n'));
 }
 
+/** Returns one line of `CAPTION_LINE_HEIGHT_PX`. */
+export function renderCaption(parts: readonly string[]): string {
+  return `<p class="caption">${escapeUTF8(parts.join(' · ').replace(/[\r\n]+/g, ' '))}</p>`;
+}
+
 export function createHeading(text: string): PrintBlock {
   const lines = wrapPrintText(text.replace(/\s+/g, ' '), {
     font: 'semibold',

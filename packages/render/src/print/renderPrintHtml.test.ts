@@ -5,6 +5,7 @@ import { PRINT_OPTIONS, renderHtml } from '../../../../test/fixtures/printOption
 import {
   createDecisionXml,
   createDiagramsXml,
+  createLiteralXml,
   createModelXml,
   createShapeXml,
   createTableXml,
@@ -41,7 +42,7 @@ describe('renderPrintHtml', () => {
 
     expect(pages.map((page) => listTexts(page, '<h[12]>'))).toEqual([
       ['Loans', 'Diagram'],
-      ['Risk category', 'Fee rules', 'Offer › Rate', 'Sign-off'],
+      ['Risk category', 'Fee rules', 'Offer › Rate', 'Not printed', 'Sign-off'],
     ]);
   });
 
@@ -169,5 +170,50 @@ describe('renderPrintHtml', () => {
 
     expect(progress).toEqual([...progress].sort((first, second) => first - second));
     expect(progress.at(-1)).toBeCloseTo(0.955, 3);
+  });
+});
+
+describe('the printed logic other than tables', () => {
+  const listBoxTexts = (html: string): string[] => listTexts(html, '<div class="box [^>]*>');
+  const printLiteral = (text: string): string =>
+    printModel(createModelXml(createDecisionXml('A', 'Fee', createLiteralXml(text))));
+
+  it('has the literal expressions after the tables', () => {
+    const literalXml = createDecisionXml('A', 'Fee', createLiteralXml('1'));
+    const tableXml = createDecisionXml('B', 'Risk', createTableXml(['Age'], []));
+
+    const html = printModel(createModelXml(literalXml + tableXml));
+
+    expect(listTexts(html, '<h2>')).toEqual(['Diagram', 'Risk', 'Fee', 'Sign-off']);
+  });
+
+  it('keeps the markup, line breaks and indentation of an expression as text', () => {
+    expect(listBoxTexts(printLiteral('if a < b\n  then "</div><b>"'))).toEqual(['if a < b\n  then "</div><b>"']);
+  });
+
+  it('wraps an expression that is wider than the page', () => {
+    const [text] = listBoxTexts(printLiteral('x'.repeat(200)));
+
+    expect(text.split('\n').map((line) => line.length)).toEqual([137, 63]);
+  });
+
+  it('continues an expression that is taller than a page', () => {
+    const text = Array.from({ length: 50 }, (_, index) => `line ${index}`).join('\n');
+
+    const html = printLiteral(text);
+
+    expect(listCaptions(html)).toEqual(['literal · part 1/2', 'literal · part 2/2']);
+    expect(listBoxTexts(html).join('\n')).toBe(text);
+  });
+
+  it('has the parameters of a knowledge model in the title', () => {
+    const logicXml = `<formalParameter name="amount"/><formalParameter name="rate"/>${createLiteralXml('1')}`;
+    const elementXml = `<businessKnowledgeModel name="Fee"><encapsulatedLogic>${logicXml}</encapsulatedLogic></businessKnowledgeModel>`;
+
+    expect(listTexts(printModel(createModelXml(elementXml)), '<h2>')).toContain('Fee(amount, rate)');
+  });
+
+  it('names the elements whose boxed expression is left out', () => {
+    expect(listBoxTexts(printModel(THREE_TABLES_MODEL_XML))).toEqual(['Offer · context']);
   });
 });

@@ -1,4 +1,4 @@
-import { listDecisionTables, listDiagrams, type DmnDocument } from '@terrace/dmn';
+import { listDiagrams, type DmnDocument } from '@terrace/dmn';
 import { escapeUTF8 } from 'entities/escape';
 import { createDiagramBlock } from './diagramBlock';
 import {
@@ -9,9 +9,11 @@ import {
   TITLE_FONT_SIZE_PX,
   TITLE_LINE_HEIGHT_PX,
 } from './pageMetrics';
+import { listPrintContents } from './printContents';
 import { createPrintStyles, SIGN_OFF_FIELD_HEIGHT_PX, TITLE_RULE_HEIGHT_PX } from './printStyles';
-import { createHeading, renderLines, wrapPrintText } from './printText';
+import { createHeading, renderCaption, renderLines, wrapPrintText } from './printText';
 import { createTableBlocks } from './tableBlocks';
+import { createLiteralBlocks, createOmissionBlocks } from './textBlocks';
 import type { PrintBlock, PrintLabels, PrintOptions, ProgressTask } from './types';
 
 const MAX_TITLE_LINE_COUNT = 3;
@@ -24,7 +26,7 @@ function createTitleBlock({ title, subtitle }: PrintLabels): PrintBlock {
     maxLineCount: MAX_TITLE_LINE_COUNT,
   });
   return {
-    html: `<h1>${renderLines(lines)}</h1><p class="caption">${escapeUTF8(subtitle)}</p><hr>`,
+    html: `<h1>${renderLines(lines)}</h1>${renderCaption([subtitle])}<hr>`,
     heightPx: lines.length * TITLE_LINE_HEIGHT_PX + CAPTION_LINE_HEIGHT_PX + TITLE_RULE_HEIGHT_PX,
   };
 }
@@ -66,24 +68,26 @@ function renderPages(pages: readonly (readonly PrintBlock[])[], labels: PrintLab
 }
 
 /**
- * Renders the pages of a model: its title, every diagram, every decision table, and lines for signing.
- * Yields the share of the work that is done, from 0 to 1.
+ * Renders the pages of a model: its title, every diagram, decision table and literal expression, the names of the
+ * elements with other logic, and lines for signing. Yields the share of the work that is done, from 0 to 1.
  */
 export function* renderPrintHtml(document: DmnDocument, options: PrintOptions): ProgressTask<string> {
   const { labels } = options;
   const diagrams = listDiagrams(document);
-  const tables = listDecisionTables(document);
+  const { tables, literals, omittedLogic } = listPrintContents(document, labels.unnamed);
+  const hasLogic = tables.length + literals.length + omittedLogic.length > 0;
   const titleBlock = createTitleBlock(labels);
   const signOffBlock = createSignOffBlock(labels);
   const blocks = [titleBlock];
-  // A shape and a rule count as one unit of work each.
+  // A shape, a rule and a literal expression count as one unit of work each.
   const totalWork =
     diagrams.reduce((sum, { shapes }) => sum + shapes.length, 1) +
-    tables.reduce((sum, { rules }) => sum + rules.length, 0);
+    tables.reduce((sum, { rules }) => sum + rules.length, 0) +
+    literals.length;
   let finishedWork = 0;
 
   for (const [diagramIndex, diagram] of diagrams.entries()) {
-    const isLastBlock = tables.length === 0 && diagramIndex === diagrams.length - 1;
+    const isLastBlock = !hasLogic && diagramIndex === diagrams.length - 1;
     const titleHeightPx = diagramIndex === 0 ? titleBlock.heightPx + BLOCK_GAP_PX : 0;
     const signOffHeightPx = isLastBlock ? signOffBlock.heightPx + BLOCK_GAP_PX : 0;
     const heightPx = CONTENT_HEIGHT_PX - titleHeightPx - signOffHeightPx;
@@ -98,7 +102,11 @@ export function* renderPrintHtml(document: DmnDocument, options: PrintOptions): 
     for (const block of step.value) blocks.push(block);
     finishedWork += table.rules.length;
   }
-  blocks.push(signOffBlock);
+  for (const literal of literals) {
+    for (const block of createLiteralBlocks(literal, labels)) blocks.push(block);
+    yield ++finishedWork / totalWork;
+  }
+  blocks.push(...createOmissionBlocks(omittedLogic, labels), signOffBlock);
 
   const head = `<meta charset="utf-8"><title>${escapeUTF8(labels.title)}</title><style>${createPrintStyles(options)}</style>`;
   const body = renderPages(paginateBlocks(blocks), labels);

@@ -1,17 +1,12 @@
 import { getHitPolicyBadge, listColumns, type LocatedDecisionTable } from '@terrace/dmn';
-import { escapeUTF8 } from 'entities/escape';
 import { createColumnBands, type ColumnBands } from './columnBands';
 import { CAPTION_LINE_HEIGHT_PX, CONTENT_HEIGHT_PX } from './pageMetrics';
 import { createPrintColumn, type PrintColumn } from './printColumns';
-import { createHeading } from './printText';
+import { getTableTitle } from './printContents';
+import { createHeading, renderCaption } from './printText';
 import { createTableHeader, getRowHeightPx } from './tableHeader';
 import { createRowRenderer, type PrintRow } from './tableRows';
 import type { NumberRange, PrintBlock, PrintLabels, ProgressTask } from './types';
-
-/** The name of the element, followed by the entries that a nested table lies in. */
-export function getTableTitle({ elementName, entryNames }: LocatedDecisionTable, unnamedLabel: string): string {
-  return [elementName.trim() || unnamedLabel, ...entryNames].join(' › ');
-}
 
 function listColumnRanges({ bands }: ColumnBands): NumberRange[] {
   const total = bands.flat().length;
@@ -58,7 +53,7 @@ export function* createTableBlocks(table: LocatedDecisionTable, labels: PrintLab
       const columnRange = bands.length > 1 ? columnRanges[bandIndex] : undefined;
       const captionParts = [labels.formatHitPolicy(table), formatRules(rows, table.rules.length, labels)];
       if (columnRange) captionParts.push(labels.formatColumnRange(columnRange));
-      const caption = `<p class="caption">${escapeUTF8(captionParts.join(' · '))}</p>`;
+      const caption = renderCaption(captionParts);
       const body = `<tbody>${rows.map((row) => row.htmlByBand[bandIndex]).join('')}</tbody>`;
       blocks.push({
         html: `${heading.html}${caption}<table style="${tableStyle}">${header.html}${body}</table>`,

@@ -1,4 +1,4 @@
-import type { DecisionTable } from '@terrace/dmn';
+import type { DecisionTable, Expression } from '@terrace/dmn';
 import type { ScenePalette } from '../scene/types';
 import type { SvgFonts } from '../svg/renderSvg';
 
@@ -23,6 +23,9 @@ export interface PrintLabels {
   readonly description: string;
   /** The title above the entries of a mismatched rule that have no column. */
   readonly extraColumn: string;
+  /** The heading and the explanation above the elements whose logic is not printed. */
+  readonly omittedTitle: string;
+  readonly omittedNotice: string;
   readonly signOffTitle: string;
   readonly signOffFields: readonly string[];
   formatDiagramTitle(name: string, diagramIndex: number): string;
@@ -31,6 +34,8 @@ export interface PrintLabels {
   formatRuleRange(range: NumberRange): string;
   formatColumnRange(range: NumberRange): string;
   formatDefaultValue(text: string): string;
+  formatExpressionKind(kind: Expression['kind']): string;
+  formatPartNumber(partNumber: number, partCount: number): string;
   formatPageNumber(pageNumber: number, pageCount: number): string;
 }
 
