@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 import { createInstance, type ParseKeys, type ResourceLanguage } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { formatNumber } from './formatNumber';
 import type { Language } from './languages';
 import { de } from './locales/de';
 import { en } from './locales/en';
@@ -39,3 +40,5 @@ void i18n.use(initReactI18next).init({
   // React Native renders strings as text, and the print HTML escapes what it receives.
   interpolation: { escapeValue: false },
 });
+
+i18n.services.formatter?.add('number', (value: number, language = 'en') => formatNumber(value, language));
