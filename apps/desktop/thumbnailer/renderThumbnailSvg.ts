@@ -16,8 +16,7 @@ const MIN_LABEL_PIXELS_PER_POINT = 0.1;
 function adaptItemToScale(item: SceneItem, pixelsPerPoint: number): SceneItem {
   const minStrokeWidth = MIN_STROKE_WIDTH_PX / pixelsPerPoint;
   return {
-    key: item.key,
-    bounds: item.bounds,
+    ...item,
     getPaths: () =>
       item.getPaths().map(({ data, style }) => ({
         data,

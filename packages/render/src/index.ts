@@ -1,8 +1,10 @@
+export { createBatches } from './scene/createBatches';
 export { createScene } from './scene/createScene';
 export { createEdgePaths } from './scene/edgePaths';
 export { CONNECTION_GLYPHS, ELEMENT_GLYPHS, GLYPH_SIZE } from './scene/glyphs';
 export { getLabelBounds } from './scene/labelBounds';
 export { getLogicMarkerBounds } from './scene/markers';
+export { mergePaths } from './scene/mergePaths';
 export { createOverview } from './scene/overview';
 export { createEdgeItem, createShapeItem } from './scene/sceneItems';
 export { parseThumbnail, serializeThumbnail } from './scene/thumbnail';

@@ -5,7 +5,7 @@ import { memo, type ReactNode } from 'react';
 import { EmptyDiagramView } from '../../components/scene/EmptyDiagramView';
 import { OverviewView } from '../../components/scene/OverviewView';
 import { SceneFrame } from '../../components/scene/SceneFrame';
-import { SceneItemView } from '../../components/scene/SceneItemView';
+import { SceneItemsView } from '../../components/scene/SceneItemsView';
 
 /** A larger diagram is previewed without labels, which would be too small to see and slow to mount. */
 const MAX_LABELED_SHAPE_COUNT = 120;
@@ -30,9 +30,7 @@ export const DiagramPreview = memo(function DiagramPreview(props: DiagramPreview
   const viewBox = createCenteredBounds(getCenter(bounds), { width: width / scale, height: height / scale });
   return (
     <SceneFrame viewBox={viewBox} width={width} height={height}>
-      {scene.items.map((item) => (
-        <SceneItemView key={item.key} item={item} showsLabel />
-      ))}
+      <SceneItemsView items={scene.items} />
     </SceneFrame>
   );
 });

@@ -1,7 +1,7 @@
 import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { SceneFrame } from '../../components/scene/SceneFrame';
-import { SceneItemView } from '../../components/scene/SceneItemView';
+import { SceneItemsView } from '../../components/scene/SceneItemsView';
 import { useTheme } from '../../theme';
 import type { PngStageRequest } from './useExportJob';
 
@@ -28,9 +28,7 @@ export const PngStage = memo(function PngStage({ picture, onPainted }: PngStageR
       style={[styles.stage, { width, height, left: -2 * width, backgroundColor: colors.surface }]}
     >
       <SceneFrame viewBox={picture.bounds} width={width} height={height}>
-        {picture.scene.items.map((item) => (
-          <SceneItemView key={item.key} item={item} showsLabel />
-        ))}
+        <SceneItemsView items={picture.scene.items} />
       </SceneFrame>
     </View>
   );

@@ -1,4 +1,4 @@
-import type { LogicKind, Shape } from '@terrace/dmn';
+import type { ElementKind, LogicKind, Shape } from '@terrace/dmn';
 import type { Bounds } from '@terrace/layout';
 import { createCircleData, createRectangleData, positionRelativeData } from './pathData';
 import { SHAPE_STYLES } from './styles';
@@ -15,8 +15,11 @@ const TABLE_ICON = 'h10v9h-10Zm0 1h10m-10 4h10m-5 -4v8';
 const LITERAL_ICON = 'm3 1l-3 3.5l3 3.5m4 -7l3 3.5l-3 3.5';
 const BOXED_ICON = 'h10v9h-10Zm3.5 0v9m0 -4.5h6.5';
 
+const markerStylesByKind: Partial<Record<ElementKind, PathStyle>> = {};
+
+/** Returns one object per kind, so that the markers of many shapes can be merged. */
 function getMarkerStyle({ kind }: Shape): PathStyle {
-  return { stroke: SHAPE_STYLES[kind].stroke, strokeWidth: MARKER_STROKE_WIDTH_PT };
+  return (markerStylesByKind[kind] ??= { stroke: SHAPE_STYLES[kind].stroke, strokeWidth: MARKER_STROKE_WIDTH_PT });
 }
 
 /** The marker is at the top left, except on a BKM, whose top-left corner is clipped. */

@@ -1,9 +1,10 @@
 import { isContainerShape, type Diagram, type Edge, type Shape } from '@terrace/dmn';
 import { getBoundingBox } from '@terrace/layout';
+import { mergePaths } from './mergePaths';
 import { createPolylineData } from './pathData';
 import { createBorderData } from './shapePaths';
 import { EDGE_STYLES, SHAPE_STYLES } from './styles';
-import type { Overview, PathStyle, ScenePath } from './types';
+import type { Overview, ScenePath } from './types';
 
 const pathsByGeometry = new WeakMap<Shape | Edge, ScenePath>();
 
@@ -19,22 +20,11 @@ function getOverviewPath(geometry: Shape | Edge): ScenePath {
   return path;
 }
 
-function mergePaths(geometries: readonly (Shape | Edge)[]): ScenePath[] {
-  const dataByStyle = new Map<PathStyle, string[]>();
-  for (const geometry of geometries) {
-    const { data, style } = getOverviewPath(geometry);
-    const styleData = dataByStyle.get(style);
-    if (styleData) styleData.push(data);
-    else dataByStyle.set(style, [data]);
-  }
-  return Array.from(dataByStyle, ([style, data]) => ({ data: data.join(''), style }));
-}
-
 /** Draws a whole diagram with a dozen paths at most, whatever its size. */
 export function createOverview({ shapes, edges }: Pick<Diagram, 'shapes' | 'edges'>): Overview {
   const paintingLayers = [shapes.filter(isContainerShape), edges, shapes.filter((shape) => !isContainerShape(shape))];
   return {
-    paths: paintingLayers.flatMap(mergePaths),
+    paths: paintingLayers.flatMap((geometries) => mergePaths(geometries.map(getOverviewPath))),
     bounds: getBoundingBox([...shapes.map((shape) => shape.bounds), ...edges.flatMap((edge) => edge.waypoints)]),
   };
 }

@@ -24,6 +24,7 @@ export function createShapeItem(document: DmnDocument, shape: Shape): SceneItem 
   let textLines: readonly SceneTextLine[] | undefined;
   const item: SceneItem = {
     key: shape.key,
+    isEdge: false,
     bounds: shape.bounds,
     getPaths: () => (paths ??= createShapePaths(shape, content)),
     getTextLines: () => (textLines ??= createLabelLines(shape, content)),
@@ -40,6 +41,7 @@ export function createEdgeItem(edge: Edge): SceneItem {
   let paths: readonly ScenePath[] | undefined;
   const item: SceneItem = {
     key: edge.key,
+    isEdge: true,
     bounds: expandBounds(getBoundingBox(edge.waypoints), ARROWHEAD_LENGTH_PT / 2),
     getPaths: () => (paths ??= createEdgePaths(edge.kind, edge.waypoints)),
     getTextLines: () => NO_TEXT_LINES,

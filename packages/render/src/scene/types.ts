@@ -50,9 +50,16 @@ export interface SceneTextLine {
 /** The drawing of one shape or edge. Its paths and text are computed on first use. */
 export interface SceneItem {
   readonly key: Shape['key'];
+  readonly isEdge: boolean;
   readonly bounds: Bounds;
   getPaths(): readonly ScenePath[];
   getTextLines(): readonly SceneTextLine[];
+}
+
+/** Consecutive items, painted as their merged paths and then their labels. */
+export interface SceneBatch {
+  readonly paths: readonly ScenePath[];
+  readonly labeledItems: readonly SceneItem[];
 }
 
 export interface Scene {

@@ -1,14 +1,14 @@
 import { isContainerShape, type DmnDocument, type GeometryChange, type Shape } from '@terrace/dmn';
 import { createEdgeItem, createOverview, createShapeItem, type SceneItem, type ScenePath } from '@terrace/render';
 import type { ReactNode } from 'react';
-import { SceneItemView } from '../../../../components/scene/SceneItemView';
+import { SceneItemsView } from '../../../../components/scene/SceneItemsView';
 import { ScenePaths } from '../../../../components/scene/ScenePaths';
 
 /** Below this zoom, labels and arrowheads are hard to make out. */
 const MINIMUM_DETAIL_ZOOM = 0.24;
 /** A model that is drawn by hand keeps its labels further out, so that they are there when it is fitted to a phone. */
 const SMALL_DIAGRAM = { shapeCount: 80, minimumLabelZoom: 0.14 };
-/** Beyond these counts, shapes or edges are merged into a few paths, without labels and arrowheads. */
+/** Beyond these counts, shapes or edges are drawn as an overview, without labels and arrowheads. */
 const MAXIMUM_DETAILED_SHAPE_COUNT = 300;
 const MAXIMUM_DETAILED_EDGE_COUNT = 450;
 /** On screen. */
@@ -37,14 +37,11 @@ export function GeometryView({ document, geometry: { shapes, edges }, zoom, isOv
   const containers = shapes.filter(isContainerShape);
   const leaves = shapes.filter((shape) => !isContainerShape(shape));
 
-  function renderItem(item: SceneItem): ReactNode {
-    return <SceneItemView key={item.key} item={item} showsLabel />;
-  }
-  function renderContainer(shape: Shape): ReactNode {
+  function createContainerItem(shape: Shape): SceneItem {
     const item = createShapeItem(document, shape);
-    return renderItem(isOverlay ? { ...item, getPaths: () => removeFills(item.getPaths()) } : item);
+    return isOverlay ? { ...item, getPaths: () => removeFills(item.getPaths()) } : item;
   }
-  function renderMerged(part: Partial<GeometryChange>, isUnfilled = false): ReactNode {
+  function renderOverview(part: Partial<GeometryChange>, isUnfilled = false): ReactNode {
     const { paths } = createOverview({ shapes: [], edges: [], ...part });
     return (
       <ScenePaths paths={isUnfilled ? removeFills(paths) : paths} minStrokeWidth={MINIMUM_STROKE_WIDTH_PT / zoom} />
@@ -53,13 +50,21 @@ export function GeometryView({ document, geometry: { shapes, edges }, zoom, isOv
 
   return (
     <>
-      {hasDetail ? containers.map(renderContainer) : renderMerged({ shapes: containers }, isOverlay)}
-      {hasDetail && zoom >= MINIMUM_DETAIL_ZOOM && edges.length <= MAXIMUM_DETAILED_EDGE_COUNT
-        ? edges.map((edge) => renderItem(createEdgeItem(edge)))
-        : renderMerged({ edges })}
-      {hasDetail
-        ? leaves.map((shape) => renderItem(createShapeItem(document, shape)))
-        : renderMerged({ shapes: leaves })}
+      {hasDetail ? (
+        <SceneItemsView items={containers.map(createContainerItem)} />
+      ) : (
+        renderOverview({ shapes: containers }, isOverlay)
+      )}
+      {hasDetail && zoom >= MINIMUM_DETAIL_ZOOM && edges.length <= MAXIMUM_DETAILED_EDGE_COUNT ? (
+        <SceneItemsView items={edges.map(createEdgeItem)} />
+      ) : (
+        renderOverview({ edges })
+      )}
+      {hasDetail ? (
+        <SceneItemsView items={leaves.map((shape) => createShapeItem(document, shape))} />
+      ) : (
+        renderOverview({ shapes: leaves })
+      )}
     </>
   );
 }

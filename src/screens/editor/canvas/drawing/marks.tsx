@@ -1,6 +1,6 @@
 import type { Edge, Shape } from '@terrace/dmn';
 import { createOutlinePathData, expandBounds, type Bounds, type Segment } from '@terrace/layout';
-import { createEdgeItem, createOverview } from '@terrace/render';
+import { createEdgeItem, createOverview, mergePaths } from '@terrace/render';
 import type { ReactNode } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { ScenePaths } from '../../../../components/scene/ScenePaths';
@@ -62,7 +62,10 @@ export function EdgeHighlights({ edges, zoom }: MarkProps & { readonly edges: re
         strokeLinecap="round"
         strokeLinejoin="round"
       />
-      <ScenePaths paths={recoloredEdges.flatMap((edge) => createEdgeItem(edge).getPaths())} color="selection" />
+      <ScenePaths
+        paths={mergePaths(recoloredEdges.flatMap((edge) => createEdgeItem(edge).getPaths()))}
+        color="selection"
+      />
     </>
   );
 }
