@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { TEXT_STYLES, useTheme, type ColorToken, type TextVariant } from '../theme';
+import { TEXT_STYLES, useTextColorStyles, type ColorToken, type TextVariant } from '../theme';
 
 interface AppTextProps extends TextProps {
   readonly variant?: TextVariant;
@@ -8,8 +8,8 @@ interface AppTextProps extends TextProps {
 }
 
 export function AppText({ variant = 'body', color = 'text', style, ...textProps }: AppTextProps): ReactNode {
-  const { colors } = useTheme();
-  return <Text {...textProps} style={[styles.base, styles[variant], { color: colors[color] }, style]} />;
+  const colorStyles = useTextColorStyles();
+  return <Text {...textProps} style={[styles.base, styles[variant], colorStyles[color], style]} />;
 }
 
 // In a webview's row, text is otherwise at least as wide as its longest word.

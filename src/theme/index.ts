@@ -2,3 +2,4 @@ export * from './colors';
 export * from './metrics';
 export * from './theme';
 export * from './typography';
+export * from './useTextColorStyles';
