@@ -2,19 +2,21 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { listElements, listElementsNotOnDiagram, listImportedElements, type DmnElement } from '@terrace/dmn';
 import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '../../../components/AppText';
-import { SectionHeader } from '../../../components/SectionHeader';
 import { useScrollDivider } from '../../../hooks/useScrollDivider';
 import { selectIsReadOnly, useDocumentStore, type DocumentState } from '../../../store/documentStore';
 import { SPACING } from '../../../theme';
 import { sortElements } from '../elementLabels';
 import { AbsentElementRow, ElementRow } from './ElementRows';
 import { listLibraryItems, type LibraryItem, type LibraryVariant } from './libraryItems';
-import { ConnectionToolRow, ElementTiles, ElementToolRow } from './ToolRows';
+import { LibrarySection } from './LibrarySection';
+import { ElementTiles, ToolRows } from './ToolRows';
 
 const NO_ELEMENTS: readonly DmnElement[] = [];
+/** How far beyond its edges the list mounts rows. */
+const DRAW_DISTANCE_PT = 150;
 
 function selectAbsentElements({ document, diagramIndex }: DocumentState): readonly DmnElement[] {
   return document === null ? NO_ELEMENTS : listElementsNotOnDiagram(document, diagramIndex);
@@ -24,17 +26,11 @@ const LibraryRow = memo(function LibraryRow({ item }: { readonly item: LibraryIt
   const { t } = useTranslation();
   switch (item.type) {
     case 'section':
-      return (
-        <View style={styles.section}>
-          <SectionHeader title={t(`editor.library.${item.name}`)} />
-        </View>
-      );
+      return <LibrarySection name={item.name} />;
+    case 'toolRows':
+      return <ToolRows />;
     case 'elementTiles':
       return <ElementTiles />;
-    case 'elementTool':
-      return <ElementToolRow kind={item.kind} command={item.command} />;
-    case 'connectionTool':
-      return <ConnectionToolRow kind={item.kind} command={item.command} />;
     case 'element':
       return <ElementRow element={item.element} />;
     case 'absentElement':
@@ -71,6 +67,7 @@ export const LibraryPanel = memo(function LibraryPanel({ variant }: { readonly v
       <FlashList
         {...scrollProps}
         data={items}
+        drawDistance={DRAW_DISTANCE_PT}
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
@@ -85,6 +82,5 @@ export const LibraryPanel = memo(function LibraryPanel({ variant }: { readonly v
 const styles = StyleSheet.create({
   pane: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
   sheet: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
-  section: { paddingHorizontal: SPACING.xs },
   emptyMessage: { paddingHorizontal: SPACING.sm },
 });

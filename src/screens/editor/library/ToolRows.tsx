@@ -5,7 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { Command } from '../../../commands/command';
-import { ELEMENT_TOOL_ENTRIES, findMissingVersion } from '../../../commands/diagram/toolCommands';
+import {
+  CONNECTION_TOOL_ENTRIES,
+  ELEMENT_TOOL_ENTRIES,
+  findMissingVersion,
+} from '../../../commands/diagram/toolCommands';
 import { AppText } from '../../../components/AppText';
 import { ConnectionGlyph } from '../../../components/scene/ConnectionGlyph';
 import { ElementGlyph } from '../../../components/scene/ElementGlyph';
@@ -17,6 +21,7 @@ import { createElement } from '../canvas/elementActions';
 import { ListRow, type ListRowProps } from '../panels/ListRow';
 import { Tile, TileGrid } from '../panels/Tile';
 import { useIsSheetDocked } from '../panels/useIsSheetDocked';
+import { LibrarySection } from './LibrarySection';
 import { useLibraryDrag, type LibraryDrag } from './useLibraryDrag';
 
 interface ToolProps<Kind> {
@@ -53,7 +58,7 @@ function ToolRow({ command, ...rowProps }: ListRowProps & { readonly command: Co
   return <ListRow {...rowProps} ref={viewRef} onHoverIn={onHoverIn} onHoverOut={onHoverOut} onPressIn={onHoverOut} />;
 }
 
-export function ElementToolRow({ kind, command }: ToolProps<ElementKind>): ReactNode {
+function ElementToolRow({ kind, command }: ToolProps<ElementKind>): ReactNode {
   const { t } = useTranslation();
   const tool = useElementTool({ kind, command }, 'horizontal');
   const firstVersion = findMissingVersion(kind);
@@ -80,7 +85,7 @@ export function ElementToolRow({ kind, command }: ToolProps<ElementKind>): React
 }
 
 /** Switches the connection's tool on, and with a second press off. */
-export function ConnectionToolRow({ kind, command }: ToolProps<ConnectionKind>): ReactNode {
+function ConnectionToolRow({ kind, command }: ToolProps<ConnectionKind>): ReactNode {
   const { label, shortLabel, isActive, onPress } = useCommand(command);
   return (
     <ToolRow
@@ -91,6 +96,21 @@ export function ConnectionToolRow({ kind, command }: ToolProps<ConnectionKind>):
       isSelected={isActive}
       onPress={isActive ? () => setTool(SELECT_TOOL) : onPress}
     />
+  );
+}
+
+export function ToolRows(): ReactNode {
+  return (
+    <>
+      <LibrarySection name="elements" />
+      {ELEMENT_TOOL_ENTRIES.map(({ kind, command }) => (
+        <ElementToolRow key={kind} kind={kind} command={command} />
+      ))}
+      <LibrarySection name="connections" />
+      {CONNECTION_TOOL_ENTRIES.map(({ kind, command }) => (
+        <ConnectionToolRow key={kind} kind={kind} command={command} />
+      ))}
+    </>
   );
 }
 

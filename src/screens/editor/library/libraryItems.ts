@@ -1,16 +1,12 @@
-import type { ConnectionKind, DmnElement, ElementKind } from '@terrace/dmn';
-import type { Command } from '../../../commands/command';
-import { CONNECTION_TOOL_ENTRIES, ELEMENT_TOOL_ENTRIES } from '../../../commands/diagram/toolCommands';
+import type { DmnElement } from '@terrace/dmn';
 
 export type LibraryVariant = 'pane' | 'sheet';
 
-type SectionName = 'elements' | 'connections' | 'inModel' | 'notOnDiagram';
+type SectionName = 'inModel' | 'notOnDiagram';
 
 export type LibraryItem = { readonly key: string } & (
   | { readonly type: 'section'; readonly name: SectionName }
-  | { readonly type: 'elementTiles' | 'emptyModel' }
-  | { readonly type: 'elementTool'; readonly kind: ElementKind; readonly command: Command }
-  | { readonly type: 'connectionTool'; readonly kind: ConnectionKind; readonly command: Command }
+  | { readonly type: 'toolRows' | 'elementTiles' | 'emptyModel' }
   | { readonly type: 'element' | 'absentElement'; readonly element: DmnElement }
 );
 
@@ -18,15 +14,13 @@ function createSection(name: SectionName): LibraryItem {
   return { key: name, type: 'section', name };
 }
 
-/** A phone's Connect button offers the connections, so its sheet has only the elements. */
-const TOOL_ITEMS: Readonly<Record<LibraryVariant, readonly LibraryItem[]>> = {
-  sheet: [{ key: 'elementTiles', type: 'elementTiles' }],
-  pane: [
-    createSection('elements'),
-    ...ELEMENT_TOOL_ENTRIES.map((entry): LibraryItem => ({ ...entry, key: entry.kind, type: 'elementTool' })),
-    createSection('connections'),
-    ...CONNECTION_TOOL_ENTRIES.map((entry): LibraryItem => ({ ...entry, key: entry.kind, type: 'connectionTool' })),
-  ],
+/**
+ * The tools are one item, because the list mounts two items per render. A phone's Connect button offers the
+ * connections, so its sheet has only the elements.
+ */
+const TOOL_ITEMS: Readonly<Record<LibraryVariant, LibraryItem>> = {
+  pane: { key: 'tools', type: 'toolRows' },
+  sheet: { key: 'tools', type: 'elementTiles' },
 };
 
 interface LibraryContent {
@@ -49,7 +43,7 @@ export function listLibraryItems({ variant, isReadOnly, elements, absentElements
   };
   const emptyItems: LibraryItem[] = [createSection('inModel'), { key: 'emptyModel', type: 'emptyModel' }];
   return [
-    ...(isReadOnly ? [] : TOOL_ITEMS[variant]),
+    ...(isReadOnly ? [] : [TOOL_ITEMS[variant]]),
     ...(elements.length === 0 ? emptyItems : listSection('inModel', 'element')),
     ...listSection('notOnDiagram', 'absentElement'),
   ];
