@@ -1,6 +1,6 @@
 import { NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ExportScreen } from '../screens/export/ExportScreen';
@@ -41,7 +41,7 @@ function createInitialState(): InitialState | undefined {
   return isDocumentOpen ? { routes: [{ name: 'Start' }, { name: 'Editor' }] } : undefined;
 }
 
-export function AppNavigator({ onReady }: { onReady(): void }): ReactNode {
+export const AppNavigator = memo(function AppNavigator({ onReady }: { onReady(): void }): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
   const isMotionReduced = useReducedMotion();
@@ -71,4 +71,4 @@ export function AppNavigator({ onReady }: { onReady(): void }): ReactNode {
       </Stack.Navigator>
     </NavigationContainer>
   );
-}
+});

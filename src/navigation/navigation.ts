@@ -11,7 +11,10 @@ export const useRouteStore = createStore<{ readonly routeName: RouteName }>({ ro
 /** Shows the route, going back to it if it is already on the stack. */
 export function navigateTo<Name extends RouteName>(name: Name, parameters?: RouteParameters[Name]): void {
   commitPendingInput();
-  navigationRef.dispatch(CommonActions.navigate(name, parameters, { pop: true }));
+  // Navigating to the focused route would render its screen again.
+  if (parameters !== undefined || navigationRef.getCurrentRoute()?.name !== name) {
+    navigationRef.dispatch(CommonActions.navigate(name, parameters, { pop: true }));
+  }
 }
 
 export function navigateBack(): void {

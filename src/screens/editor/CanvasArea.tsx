@@ -1,7 +1,7 @@
 import { intersectsBounds, type Point } from '@terrace/layout';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { openLogic } from '../../commands/diagram/editCommands';
@@ -55,18 +55,19 @@ function FocusFrame({ ref, children }: { readonly ref: Ref<View>; readonly child
 export function CanvasArea(): ReactNode {
   const styles = useStyles();
   const services = useServices();
-  const windowSize = useWindowDimensions();
+  const windowWidth = useWindowDimensions().width;
   const isWide = useIsWideLayout();
   const safeAreaBottom = useSafeAreaInsets().bottom;
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const sheet = usePanelStore(selectOpenSheet);
   const canvasRef = useRef<View>(null);
-  const [canvasWidth, setCanvasWidth] = useState(windowSize.width);
   const [sheetHeight, setSheetHeight] = useState(0);
   useDiagramKeys(canvasRef);
 
   const isDocked = useIsSheetDocked();
-  const hasTopControls = !hasSingleControlRow(isWide, canvasWidth);
+  // The window's width stands in until the canvas has been measured.
+  const hasTopControls = useViewportStore(({ frame }) => !hasSingleControlRow(isWide, frame.width || windowWidth));
+  const toolbarWidth = useViewportStore(({ frame }) => getToolbarWidth(frame.width || windowWidth));
   const insets = useMemo((): Insets => {
     if (sheet !== undefined) {
       const bottom = isDocked ? 0 : sheetHeight + keyboardHeight;
@@ -77,18 +78,15 @@ export function CanvasArea(): ReactNode {
     return { top, right: 0, bottom: safeAreaBottom + CONTROLS_MARGIN_PT + TOOLBAR_HEIGHT_PT, left: 0 };
   }, [sheet, sheetHeight, keyboardHeight, isDocked, isWide, hasTopControls, safeAreaBottom]);
 
-  // The canvas's effect has applied the new insets by now.
-  useEffect(revealContent, [sheet, sheetHeight]);
+  // From the first sheet on. The canvas's effect has applied the new insets by now.
+  useEffect(() => {
+    if (sheet !== undefined || sheetHeight > 0) revealContent();
+  }, [sheet, sheetHeight]);
 
   const handleContextMenu = useCallback((windowPoint: Point) => showContextMenu(services, windowPoint), [services]);
 
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A screen that another one covers is laid out without a size.
-    if (layout.width > 0) setCanvasWidth(layout.width);
-  }
-
   return (
-    <View style={styles.area} onLayout={handleLayout}>
+    <View style={styles.area}>
       <FocusFrame ref={canvasRef}>
         <DiagramCanvas
           insets={insets}
@@ -98,7 +96,7 @@ export function CanvasArea(): ReactNode {
         />
       </FocusFrame>
       {sheet === undefined ? (
-        <CanvasControls toolbarWidth={getToolbarWidth(canvasWidth)} isSingleRow={!hasTopControls} />
+        <CanvasControls toolbarWidth={toolbarWidth} isSingleRow={!hasTopControls} />
       ) : (
         <PanelSheet key={sheet} panel={sheet} onHeightChange={setSheetHeight} />
       )}

@@ -13,10 +13,10 @@ import {
   selectElements,
   setWindowSize,
 } from '../../../test/support/editorState';
-import { layOutCanvas } from '../../../test/support/layOutCanvas';
 import { getOpenModelText, renderAppWithModel } from '../../../test/support/renderApp';
 import { setSelection, useDocumentStore } from '../../store/documentStore';
 import { useCanvasStore } from './canvas/canvasStore';
+import { useViewportStore } from './canvas/viewport/viewportStore';
 
 function listToolbarLabels(): string[] {
   return within(screen.getByLabelText('Tools'))
@@ -158,14 +158,17 @@ describe('in a wide window', () => {
   beforeEach(() => setWindowSize(1440, 900));
 
   it('draws the diagram before the library', async () => {
-    await renderAppWithModel(LENDING_MODEL_XML);
+    const findLibraryTool = jest.fn(() => screen.queryByRole('button', { name: 'Add decision' }));
+    const unsubscribe = useViewportStore.subscribe(findLibraryTool);
 
-    expect(screen.queryByRole('button', { name: 'Add decision' })).not.toBeOnTheScreen();
+    await renderAppWithModel(LENDING_MODEL_XML);
+    unsubscribe();
+
+    expect(findLibraryTool).toHaveLastReturnedWith(null);
   });
 
   it('collapses the library', async () => {
     await renderAppWithModel(LENDING_MODEL_XML);
-    layOutCanvas();
     expect(screen.getByRole('button', { name: 'Add decision' })).toBeOnTheScreen();
 
     await pressControl('Library');
@@ -176,7 +179,6 @@ describe('in a wide window', () => {
   it('shows one pane at a time on a portrait tablet', async () => {
     setWindowSize(820, 1180);
     await renderAppWithModel(LENDING_MODEL_XML);
-    layOutCanvas();
     expect(screen.getByLabelText('Name')).toBeOnTheScreen();
 
     await pressControl('Library');

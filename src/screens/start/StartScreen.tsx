@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,25 +9,22 @@ import { CommandIconButton } from '../../components/CommandIconButton';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { refreshRecentFiles } from '../../files/recentFiles';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { useServices } from '../../hooks/useServices';
 import { useFileStore } from '../../store/fileStore';
 import { BAR_MAX_FONT_SCALE, SPACING } from '../../theme';
 import { EmptyIllustration } from './EmptyIllustration';
 import { RecentFileList } from './RecentFileList';
 import { RecoveryCopyCard } from './RecoveryCopyCard';
+import { useRecentFiles } from './useRecentFiles';
 
 const MAX_CONTENT_WIDTH_PT = 1080;
 
 export function StartScreen(): ReactNode {
   const { t } = useTranslation();
-  const services = useServices();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
-  const recentFiles = useFileStore((state) => state.recentFiles);
+  const recentFiles = useRecentFiles();
   const recoveryCopies = useFileStore((state) => state.recoveryCopies);
-  useFocusEffect(useCallback(() => void refreshRecentFiles(services), [services]));
 
   const availableWidth = useWindowDimensions().width - insets.left - insets.right;
   const width = Math.min(availableWidth - 2 * (isWide ? SPACING.xxl : SPACING.lg), MAX_CONTENT_WIDTH_PT);

@@ -1,12 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { applyAutoLayout, parseDocumentText } from '@terrace/dmn';
-import { loadAsync } from 'expo-font';
 import { Dimensions, Platform } from 'react-native';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import { CANVAS_MODEL_XML } from '../../../../test/fixtures/canvasModel';
 import { createModelXml } from '../../../../test/fixtures/reviewModels';
 import { getOpenModelText, renderComponent } from '../../../../test/support/renderApp';
-import { ICON_FONT_ASSETS } from '../../../components/Icon';
 import { openDocument, useDocumentStore } from '../../../store/documentStore';
 import { undoEdit } from '../../../store/history';
 import { DiagramCanvas } from './DiagramCanvas';
@@ -19,7 +17,6 @@ const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 function renderCanvas(modelText = CANVAS_MODEL_XML): void {
   openDocument({ document: parseDocumentText(modelText), file: null });
   renderComponent(<DiagramCanvas insets={NO_INSETS} onOpenLogic={jest.fn()} onContextMenu={jest.fn()} />);
-  fireEvent(screen.getByTestId('canvas'), 'layout', { nativeEvent: { layout: { width: 390, height: 700 } } });
 }
 
 function getShape(name: string) {
@@ -35,7 +32,6 @@ function createRowModelText(inputCount: number): string {
   return createModelXml(inputs.join(''), 'Inputs');
 }
 
-beforeAll(() => loadAsync(ICON_FONT_ASSETS));
 beforeEach(() => {
   jest.useFakeTimers();
   jest

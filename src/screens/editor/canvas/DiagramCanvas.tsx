@@ -1,4 +1,4 @@
-import { getDiagram, type NodeKey } from '@terrace/dmn';
+import { getDiagram, type Diagram, type DmnDocument, type NodeKey } from '@terrace/dmn';
 import { addPoints, type Point } from '@terrace/layout';
 import { useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
@@ -16,8 +16,8 @@ import { useMouse, useWheel } from './gestures/useMouse';
 import { SelectionHandles } from './handles/SelectionHandles';
 import { RenameField } from './RenameField';
 import { useCanvasModes } from './useCanvasModes';
-import { useCanvasFrame } from './viewport/useCanvasFrame';
-import { useLiveViewport } from './viewport/useLiveViewport';
+import { CanvasFrame } from './viewport/CanvasFrame';
+import { useLiveViewport, type LiveViewport } from './viewport/useLiveViewport';
 import type { Insets } from './viewport/viewport';
 import { useViewportStore } from './viewport/viewportStore';
 
@@ -57,21 +57,61 @@ function suppressClick(event: GestureResponderEvent): void {
   if (event.cancelable) event.preventDefault();
 }
 
-/** The current diagram of the open document, with everything that drawing on it needs. It fills its parent. */
-export function DiagramCanvas({ insets, hidesHandles = false, ...callbacks }: DiagramCanvasProps): ReactNode {
+/** Returns null while the document closes. */
+function useCurrentDiagram(): { document: DmnDocument; diagram: Diagram; diagramIndex: number } | null {
+  const document = useDocumentStore((state) => state.document);
+  const diagramIndex = useDocumentStore((state) => state.diagramIndex);
+  return document && { document, diagram: getDiagram(document, diagramIndex), diagramIndex };
+}
+
+/** What lies under the pointer's gestures. */
+function SurfaceContent({
+  live,
+  effects,
+}: {
+  readonly live: LiveViewport;
+  readonly effects: CanvasEffects;
+}): ReactNode {
+  const current = useCurrentDiagram();
+  return (
+    current && (
+      <>
+        <DiagramDrawing {...current} live={live} />
+        <AccessibilityLayer {...current} effects={effects} />
+      </>
+    )
+  );
+}
+
+/** What lies above the surface, and takes its own touches. */
+function FloatingContent({ insets, hidesHandles }: Omit<DiagramCanvasProps, keyof CanvasCallbacks>): ReactNode {
+  const current = useCurrentDiagram();
+  return (
+    current && (
+      <>
+        {current.diagram.shapes.length === 0 && (
+          <EmptyCanvasHint insets={insets} isReadOnly={current.document.isReadOnly} />
+        )}
+        {!hidesHandles && <SelectionHandles {...current} />}
+        <RenameField {...current} />
+        <InstructionBanner {...current} insets={insets} />
+        <RefusalBanner insets={insets} />
+      </>
+    )
+  );
+}
+
+/** Only its content follows the document, so an edit does not configure the gesture again. */
+function CanvasSurface({ insets, hidesHandles, ...callbacks }: DiagramCanvasProps): ReactNode {
   const styles = useStyles();
   const canvasRef = useRef<View>(null);
   const surfaceRef = useRef<View>(null);
-  const document = useDocumentStore((state) => state.document);
-  const diagramIndex = useDocumentStore((state) => state.diagramIndex);
   const effects = useCanvasEffects(callbacks);
   const live = useLiveViewport();
-  const handleLayout = useCanvasFrame(surfaceRef, insets);
   useCanvasModes();
   const gesture = useCanvasGesture(live, effects);
   const hoverProps = useMouse(surfaceRef, live, effects);
   useWheel(canvasRef, live);
-  const content = document && { document, diagram: getDiagram(document, diagramIndex) };
 
   return (
     <View ref={canvasRef} style={styles.canvas}>
@@ -81,26 +121,23 @@ export function DiagramCanvas({ insets, hidesHandles = false, ...callbacks }: Di
           collapsable={false}
           testID="canvas"
           style={StyleSheet.absoluteFill}
-          onLayout={handleLayout}
           onTouchEnd={suppressClick}
           {...hoverProps}
         >
-          {content && <DiagramDrawing {...content} live={live} />}
-          {content && <AccessibilityLayer {...content} effects={effects} />}
+          <SurfaceContent live={live} effects={effects} />
         </View>
       </GestureDetector>
-      {content && (
-        <>
-          {content.diagram.shapes.length === 0 && (
-            <EmptyCanvasHint insets={insets} isReadOnly={content.document.isReadOnly} />
-          )}
-          {!hidesHandles && <SelectionHandles {...content} diagramIndex={diagramIndex} />}
-          <RenameField {...content} />
-          <InstructionBanner {...content} insets={insets} />
-          <RefusalBanner insets={insets} />
-        </>
-      )}
+      <FloatingContent insets={insets} hidesHandles={hidesHandles} />
     </View>
+  );
+}
+
+/** The current diagram of the open document, with everything that drawing on it needs. It fills its parent. */
+export function DiagramCanvas(props: DiagramCanvasProps): ReactNode {
+  return (
+    <CanvasFrame insets={props.insets}>
+      <CanvasSurface {...props} />
+    </CanvasFrame>
   );
 }
 

@@ -5,7 +5,6 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ListActivity } from '../../../components/ListActivity';
 import { createThemedStyles, SPACING } from '../../../theme';
-import { useViewportStore } from '../canvas/viewport/viewportStore';
 import { LibraryPanel } from '../library/LibraryPanel';
 import { PropertiesHeading } from '../properties/PropertiesHeading';
 import { PropertiesPanel } from '../properties/PropertiesPanel';
@@ -20,7 +19,7 @@ function useIsPaneOpen(panel: Panel): boolean {
 
 /** The panes' contents take longer to mount than the diagram, which therefore goes first. */
 function useIsDiagramDrawn(): boolean {
-  return useDeferredValue(useViewportStore(({ frame }) => frame.width > 0));
+  return useDeferredValue(true, false);
 }
 
 export function LibraryPane(): ReactNode {
@@ -34,7 +33,11 @@ export function LibraryPane(): ReactNode {
   }
   return (
     <View role="region" aria-label={t('editor.commands.library')} style={[styles.library, { paddingBottom: bottom }]}>
-      <ListActivity>{isDiagramDrawn && <LibraryPanel variant="pane" />}</ListActivity>
+      {isDiagramDrawn && (
+        <ListActivity>
+          <LibraryPanel variant="pane" />
+        </ListActivity>
+      )}
     </View>
   );
 }
@@ -49,18 +52,18 @@ export function PropertiesPane(): ReactNode {
     return null;
   }
   return (
-    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.properties}>
-      <View role="region" aria-label={t('editor.commands.properties')} style={{ flex: 1, paddingBottom: bottom }}>
-        {isDiagramDrawn && (
-          <>
+    <View role="region" aria-label={t('editor.commands.properties')} style={styles.properties}>
+      {isDiagramDrawn && (
+        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.content}>
+          <View style={[styles.content, { paddingBottom: bottom }]}>
             <View style={styles.heading}>
               <PropertiesHeading />
             </View>
             <PropertiesPanel horizontalPadding={SPACING.lg} />
-          </>
-        )}
-      </View>
-    </KeyboardAvoidingView>
+          </View>
+        </KeyboardAvoidingView>
+      )}
+    </View>
   );
 }
 
@@ -69,6 +72,7 @@ const useStyles = createThemedStyles(({ colors }) => {
   return {
     library: { ...pane, width: LIBRARY_WIDTH_PT, borderRightWidth: 1 },
     properties: { ...pane, width: PROPERTIES_WIDTH_PT, borderLeftWidth: 1 },
+    content: { flex: 1 },
     heading: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
   };
 });

@@ -1,7 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { LENDING_MODEL_XML } from '../../../../test/fixtures/editorModels';
 import { listSelectedNames, selectElements, setWindowSize } from '../../../../test/support/editorState';
-import { layOutCanvas } from '../../../../test/support/layOutCanvas';
 import { mockBackAction } from '../../../../test/support/mockBackAction';
 import { renderAppWithModel } from '../../../../test/support/renderApp';
 
@@ -13,7 +12,6 @@ afterEach(() => jest.restoreAllMocks());
 async function typeIntoPropertiesSheet(): Promise<void> {
   setWindowSize(390, 844);
   await renderAppWithModel(LENDING_MODEL_XML);
-  layOutCanvas();
   act(() => selectElements('Risk'));
   fireEvent.press(screen.getByRole('button', { name: 'Properties' }));
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Rating');

@@ -139,14 +139,13 @@ export function AccessibilityLayer({ document, diagram, effects }: Accessibility
   const width = useViewportStore(({ frame }) => frame.width);
   const height = useViewportStore(({ frame }) => frame.height);
   const currentProps = useMemo(
-    () =>
-      viewport && width > 0 ? { document, diagram, effects, selection, severityByKey, viewport, width, height } : null,
+    () => viewport && { document, diagram, effects, selection, severityByKey, viewport, width, height },
     [diagram, document, effects, height, selection, severityByKey, viewport, width],
   );
   // The buttons stay while the view moves, so that a screen reader does not lose its focus.
   const [restingProps, setRestingProps] = useState(currentProps);
   if (currentProps !== null && currentProps !== restingProps) setRestingProps(currentProps);
-  const shownProps = useDeferredValue(restingProps);
+  const shownProps = useDeferredValue(restingProps, null);
 
   return (
     <View

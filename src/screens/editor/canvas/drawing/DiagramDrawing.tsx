@@ -1,7 +1,6 @@
 import type { Diagram, DmnDocument } from '@terrace/dmn';
 import { expandBounds } from '@terrace/layout';
 import { useMemo, type ReactNode } from 'react';
-import { useDocumentStore } from '../../../../store/documentStore';
 import { useLayoutAnimation } from '../layoutAnimation';
 import type { LiveViewport } from '../viewport/useLiveViewport';
 import { OVERSCAN_PT } from '../viewport/viewport';
@@ -15,12 +14,12 @@ import { LiveFrame, PaintedFrame } from './ViewportFrame';
 interface DiagramDrawingProps {
   readonly document: DmnDocument;
   readonly diagram: Diagram;
+  readonly diagramIndex: number;
   readonly live: LiveViewport;
 }
 
 /** Everything that moves with the viewport, from the bottom layer to the top. None of it takes touches. */
-export function DiagramDrawing({ document, diagram, live }: DiagramDrawingProps): ReactNode {
-  const diagramIndex = useDocumentStore((state) => state.diagramIndex);
+export function DiagramDrawing({ document, diagram, diagramIndex, live }: DiagramDrawingProps): ReactNode {
   const viewport = useViewportStore((state) => state.viewport);
   const width = useViewportStore(({ frame }) => frame.width);
   const height = useViewportStore(({ frame }) => frame.height);
@@ -30,16 +29,12 @@ export function DiagramDrawing({ document, diagram, live }: DiagramDrawingProps)
 
   return (
     <LiveFrame live={live}>
-      {width > 0 && (
-        <>
-          <Underlay key={diagramIndex} diagram={diagram} />
-          <PaintedFrame viewport={viewport}>
-            <SceneLayer {...layerProps} />
-            <CarriedLayer {...layerProps} />
-            <OverlayLayer {...layerProps} />
-          </PaintedFrame>
-        </>
-      )}
+      <Underlay key={diagramIndex} diagram={diagram} />
+      <PaintedFrame viewport={viewport}>
+        <SceneLayer {...layerProps} />
+        <CarriedLayer {...layerProps} />
+        <OverlayLayer {...layerProps} />
+      </PaintedFrame>
     </LiveFrame>
   );
 }

@@ -1,5 +1,5 @@
 import { parseDocumentText } from '@terrace/dmn';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { CANVAS_MODEL_XML } from '../../../../../test/fixtures/canvasModel';
 import { renderComponent } from '../../../../../test/support/renderApp';
@@ -23,7 +23,6 @@ function startGesture(changeViewport: (viewport: Viewport) => Viewport) {
       <DiagramCanvas insets={NO_INSETS} onOpenLogic={jest.fn()} onContextMenu={jest.fn()} />
     </Profiler>,
   );
-  fireEvent(screen.getByTestId('canvas'), 'layout', { nativeEvent: { layout: { width: 390, height: 700 } } });
   act(() => jest.advanceTimersByTime(1000));
   const live: liveViewport.LiveViewport = useLiveViewport.mock.results.at(-1)?.value;
 
