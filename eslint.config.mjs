@@ -8,6 +8,7 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 
 const DEV_IMPORTS = { regex: '^(@terrace/dev|(\\.\\./)+dev)(/|$)', message: 'Nothing imports dev/.' };
 const TEST_IMPORTS = { regex: '^(\\.\\./)+test(/|$)', message: 'Only tests import test/.' };
+const ZOD_IMPORTS = { regex: '^zod$', message: 'Import zod/v3: the main entry loads every locale at start-up.' };
 const PLATFORM_IMPORTS = {
   regex: '^(react|expo|@expo|@react-|node:)',
   message: 'Packages are pure TypeScript: no React, React Native, DOM or Node API.',
@@ -23,7 +24,14 @@ function restrictImports(directory, allowedWorkspaces, extraPatterns = []) {
     regex: `^@terrace/(?!(${allowedWorkspaces.join('|')})$)`,
     message: `${directory} may import only these workspaces: ${allowedWorkspaces.join(', ') || 'none'}.`,
   };
-  const patterns = [workspaceImports, RELATIVE_WORKSPACE_IMPORTS, DEV_IMPORTS, TEST_IMPORTS, ...extraPatterns];
+  const patterns = [
+    workspaceImports,
+    RELATIVE_WORKSPACE_IMPORTS,
+    DEV_IMPORTS,
+    TEST_IMPORTS,
+    ZOD_IMPORTS,
+    ...extraPatterns,
+  ];
   return {
     files: [`${directory}/**/*.{ts,tsx}`],
     ignores: TEST_FILES,

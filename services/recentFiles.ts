@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { FileReference, FileService, RecentFile } from './files';
 import type { KeyValueService } from './storage';
 import { readStoredEntry } from './storedEntry';

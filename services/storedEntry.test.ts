@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createFakeKeyValues } from '../test/fakes/fakeStorage';
 import { readStoredEntry } from './storedEntry';
 

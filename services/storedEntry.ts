@@ -1,4 +1,4 @@
-import { z, type ZodType } from 'zod';
+import { z, type ZodType } from 'zod/v3';
 import type { KeyValueService } from './storage';
 import { parseStoredJson } from './storedJson';
 
@@ -15,7 +15,7 @@ interface StoredEntry<Value> {
   writeValue(value: Value): Promise<void>;
 }
 
-const versionedSchema = z.looseObject({ version: z.number() });
+const versionedSchema = z.object({ version: z.number() }).passthrough();
 
 /**
  * Reads the entry of `format`. An entry that a later release wrote is left intact for the next upgrade, and

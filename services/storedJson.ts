@@ -1,4 +1,4 @@
-import type { ZodType } from 'zod';
+import type { ZodType } from 'zod/v3';
 
 /** Returns null when `text` is absent, is not JSON or does not match `schema`, so damaged storage never throws. */
 export function parseStoredJson<Value>(text: string | null, schema: ZodType<Value>): Value | null {

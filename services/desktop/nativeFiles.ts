@@ -1,6 +1,6 @@
 // Bindings for the commands in apps/desktop/src-tauri/src/files.rs.
 import { invoke } from '@tauri-apps/api/core';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { FileError, type FileMetadata } from '../files';
 
 const nativeErrorSchema = z.object({

@@ -1,5 +1,5 @@
 import { fileReferenceSchema, parseStoredJson, type PrivateFileService } from '@terrace/services';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** A recovery copy is one private file: a line of JSON, then the bytes that Save would have written. */
 const FORMAT_VERSION = 1;

@@ -1,5 +1,5 @@
 import { readStoredEntry, type KeyValueService } from '@terrace/services';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createStore } from './createStore';
 
 const MAX_RECENT_COMMAND_COUNT = 5;

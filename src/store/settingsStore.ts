@@ -1,5 +1,5 @@
 import { readStoredEntry, type Services } from '@terrace/services';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { i18n } from '../i18n';
 import { findFormatLocale, findLanguage, findSystemLanguage, type Language } from '../i18n/languages';
 import { createStore } from './createStore';

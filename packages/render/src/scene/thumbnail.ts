@@ -1,6 +1,6 @@
 import type { Diagram, Shape } from '@terrace/dmn';
 import { getCenter, getDistance } from '@terrace/layout';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createOverview } from './overview';
 import { COLOR_ROLES, type Overview } from './types';
 
