@@ -9,6 +9,7 @@ import {
 import type { FileReference, FileService } from '@terrace/services';
 import { useFileStore } from '../store/fileStore';
 import { computeChecksum } from './checksum';
+import { waitForPaint } from './waitForPaint';
 
 /** A read that ends sooner shows no loading state, which would only flash. */
 const SLOW_READ_MS = 200;
@@ -18,11 +19,6 @@ const LARGE_FILE_BYTES = 64 * 1024;
 interface LoadedDocument {
   readonly document: DmnDocument;
   readonly checksum: string;
-}
-
-/** The second frame starts after the first has been painted. */
-function waitForPaint(): Promise<void> {
-  return new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(() => resolve())));
 }
 
 /** Refuses a file that is too large before it is read into memory. */

@@ -18,6 +18,7 @@ import { loadDocument, readModelFile } from './loadDocument';
 import { queueFileOperation } from './queueFileOperation';
 import { addRecentFile, removeRecentFile } from './recentFiles';
 import { listRecoveryCopies, readRecoveredModel, type RecoveryCopy } from './recoveryCopies';
+import { waitForPaint } from './waitForPaint';
 
 interface DocumentOrigin {
   readonly file: FileReference | null;
@@ -53,7 +54,8 @@ async function replaceWithFile(services: Services, file: FileReference): Promise
     return replaceWithFile(services, file);
   }
   showDocument(document, { file, fileChecksum: checksum, recoveryName: null });
-  void addRecentFile(services, document, file);
+  // Drawing the thumbnail must not delay the diagram.
+  void waitForPaint().then(() => addRecentFile(services, document, file));
   return true;
 }
 
