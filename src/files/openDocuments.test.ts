@@ -1,4 +1,5 @@
 import { checkDocument, listDiagrams, parseDocumentText } from '@terrace/dmn';
+import { waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import {
   answerDialog,
@@ -58,7 +59,8 @@ it('shows the loading state for a frame before it parses a large file', async ()
   await openPickedFile(services);
   requestFrame.mockRestore();
 
-  expect([...loadingStates, useFileStore.getState().isLoading]).toEqual([true, true, false]);
+  // Two frames before the parse, and two before the file is listed as recent.
+  expect(loadingStates).toEqual([true, true, false, false]);
 });
 
 describe('an incoming file', () => {
@@ -100,8 +102,10 @@ describe('a recent file that has moved', () => {
 
     await Promise.all([openRecentFile(services, file), answerDialog(choice)]);
 
-    const recentFiles = await services.files.listRecentFiles();
-    expect(recentFiles.map((recentFile) => recentFile.file.name)).toEqual(expectedNames);
+    await waitFor(async () => {
+      const recentFiles = await services.files.listRecentFiles();
+      expect(recentFiles.map((recentFile) => recentFile.file.name)).toEqual(expectedNames);
+    });
   });
 });
 
