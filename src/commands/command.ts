@@ -31,8 +31,17 @@ export interface Command {
   isActive?(): boolean;
   /** Explains a disabled command where the reason is not obvious, such as the file's DMN version. */
   getDisabledReason?(): string | undefined;
+  /** Names what the command would act on now, such as the step that Undo takes back. */
+  getDetailKey?(): TranslationKey | undefined;
   /** A returned promise is awaited, so that its failure is reported. */
   executeCommand(services: Services): unknown;
+}
+
+/** Returns the label with the command's current detail, as in "Undo: Move". */
+export function getDetailedLabel(command: Command): string {
+  const label = i18n.t(command.labelKey);
+  const detailKey = command.getDetailKey?.();
+  return detailKey === undefined ? label : i18n.t('common.detailedLabel', { label, detail: i18n.t(detailKey) });
 }
 
 export function isCommandEnabled(command: Command): boolean {

@@ -1,6 +1,13 @@
 import { DOCUMENT_ROUTES } from '../navigation/routes';
 import { useDocumentStore } from '../store/documentStore';
-import { redoEdit, selectCanRedo, selectCanUndo, undoEdit } from '../store/history';
+import {
+  redoEdit,
+  selectCanRedo,
+  selectCanUndo,
+  selectRedoLabelKey,
+  selectUndoLabelKey,
+  undoEdit,
+} from '../store/history';
 import type { Command } from './command';
 
 export const undoCommand: Command = {
@@ -12,6 +19,7 @@ export const undoCommand: Command = {
   shortcut: 'Mod+Z',
   isMutation: true,
   isEnabled: () => selectCanUndo(useDocumentStore.getState()),
+  getDetailKey: () => selectUndoLabelKey(useDocumentStore.getState()),
   executeCommand: undoEdit,
 };
 
@@ -25,6 +33,7 @@ export const redoCommand: Command = {
   alternateShortcut: 'Mod+Y',
   isMutation: true,
   isEnabled: () => selectCanRedo(useDocumentStore.getState()),
+  getDetailKey: () => selectRedoLabelKey(useDocumentStore.getState()),
   executeCommand: redoEdit,
 };
 

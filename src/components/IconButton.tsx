@@ -9,13 +9,15 @@ interface IconButtonProps extends Omit<TouchableProps, 'ref'> {
   /** Leave out to draw `children` instead. */
   readonly icon?: IconName;
   readonly color?: ColorToken;
+  /** Defaults to `label`. */
+  readonly tooltip?: string;
   readonly shortcut?: string;
 }
 
 /** An icon-only button, which shows its label on hover or long press. */
-export function IconButton({ icon, color, shortcut, style, children, ...props }: IconButtonProps): ReactNode {
+export function IconButton({ icon, color, tooltip, shortcut, style, children, ...props }: IconButtonProps): ReactNode {
   const viewRef = useRef<View>(null);
-  const tooltipHandlers = useTooltip(viewRef, props.label, shortcut);
+  const tooltipHandlers = useTooltip(viewRef, tooltip ?? props.label, shortcut);
   return (
     <Touchable ref={viewRef} {...tooltipHandlers} {...props} style={[styles.button, style]}>
       {icon ? <Icon name={icon} color={color} /> : children}

@@ -41,6 +41,7 @@ export function useDraftText(value: string, edit: TextEdit): DraftText {
     function createInput(text: string, { labelKey, applyText, onCommit }: TextEdit): PendingInput {
       const applyInput = (document: DmnDocument): DmnDocument => applyText(document, text);
       return {
+        labelKey,
         applyInput,
         commitInput() {
           setDraft(null);

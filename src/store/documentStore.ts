@@ -12,6 +12,7 @@ export interface HistoryEntry {
 
 /** Typed text that has not entered the document yet. Each keystroke replaces it. */
 export interface PendingInput {
+  readonly labelKey: TranslationKey;
   /** Returns `document` as the commit would leave it, and changes no state. */
   applyInput(document: DmnDocument): DmnDocument;
   commitInput(): void;

@@ -39,12 +39,21 @@ export function applyEdit(labelKey: TranslationKey, edit: (document: DmnDocument
   applyEditWithResult(labelKey, (document) => ({ document: edit(document) }));
 }
 
+/** Returns the name of the step that Undo would take back. Typed text becomes the newest step first. */
+export function selectUndoLabelKey({ pendingInput, undoStack }: DocumentState): TranslationKey | undefined {
+  return (pendingInput ?? undoStack.at(-1))?.labelKey;
+}
+
+export function selectRedoLabelKey({ pendingInput, redoStack }: DocumentState): TranslationKey | undefined {
+  return pendingInput === null ? redoStack.at(-1)?.labelKey : undefined;
+}
+
 export function selectCanUndo(state: DocumentState): boolean {
-  return state.undoStack.length > 0 || state.pendingInput !== null;
+  return selectUndoLabelKey(state) !== undefined;
 }
 
 export function selectCanRedo(state: DocumentState): boolean {
-  return state.redoStack.length > 0 && state.pendingInput === null;
+  return selectRedoLabelKey(state) !== undefined;
 }
 
 /** Restores the newest entry of one stack, and pushes the state that it replaces on the other. */

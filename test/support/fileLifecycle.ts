@@ -31,6 +31,7 @@ export function renameDecision(name: string): void {
 /** Makes `name` the pending input, as a keystroke in a field does. */
 export function typeDecisionName(name: string): void {
   setPendingInput({
+    labelKey: 'canvas.edits.rename',
     applyInput: (document) => setDecisionName(document, name),
     commitInput: () => renameDecision(name),
   });

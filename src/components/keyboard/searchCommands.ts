@@ -1,7 +1,6 @@
 import fuzzysort from 'fuzzysort';
 import { isCommandAvailable } from '../../commands/availability';
-import type { Command } from '../../commands/command';
-import { i18n } from '../../i18n';
+import { getDetailedLabel, type Command } from '../../commands/command';
 
 /** On fuzzysort's scale from 0 to 1. Low enough for initials such as "arb", high enough to drop scattered letters. */
 const MIN_MATCH_SCORE = 0.25;
@@ -27,7 +26,7 @@ export function searchCommands(
   recentIds: readonly string[],
 ): PaletteEntry[] {
   const allEntries = commands.map((command): PaletteEntry => {
-    const label = i18n.t(command.labelKey);
+    const label = getDetailedLabel(command);
     const isAvailable = isCommandAvailable(command);
     return {
       command,
