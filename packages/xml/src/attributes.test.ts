@@ -9,6 +9,8 @@ const parseRoot = (source: string) => parseXmlText(source).root;
 it.each([
   ['a longer name', '<a valid="1" x:id="2"/>'],
   ['the value of another attribute', `<a label=" id='1'"/>`],
+  ['the end of another value', '<a label=" id=" x="1"/>'],
+  ['a value after an XML 1.1 line break', '<?xml version="1.1"?><a x=\u0085"1"/>'],
 ])('does not take %s for the attribute', (_name, source) => {
   expect(getAttribute(parseRoot(source), 'id')).toBeUndefined();
 });

@@ -7,20 +7,44 @@ interface XmlAttribute {
   readonly value: string;
 }
 
-const QUOTED_VALUE = `"[^"]*"|'[^']*'`;
-const ATTRIBUTE_PATTERN = new RegExp(`\\s([^\\s=]+)\\s*=\\s*(${QUOTED_VALUE})`, 'g');
+/** Offsets in a start tag. The value lies between its quotes. */
+interface AttributeRange {
+  readonly nameStart: number;
+  readonly valueStart: number;
+  readonly valueEnd: number;
+}
 
-const patternsByName = new Map<string, RegExp>();
+const ATTRIBUTE_PATTERN = /\s([^\s=]+)\s*=\s*("[^"]*"|'[^']*')/g;
 
-/** Matches a start tag up to the end of the attribute. Group 1 is `name=`, group 2 the quoted value. */
-function getAttributePattern(name: string): RegExp {
-  let pattern = patternsByName.get(name);
-  if (!pattern) {
-    const otherAttributes = `(?:\\s+[^\\s=]+\\s*=\\s*(?:${QUOTED_VALUE}))*?`;
-    pattern = new RegExp(`^<\\S+${otherAttributes}(\\s+${name.replace(/\./g, '\\.')}\\s*=\\s*)(${QUOTED_VALUE})`);
-    patternsByName.set(name, pattern);
+const SPACE_CODE = 0x20;
+
+/** In a well-formed tag, the only characters up to the space are whitespace. */
+function isWhitespaceAt(startTag: string, offset: number): boolean {
+  return startTag.charCodeAt(offset) <= SPACE_CODE;
+}
+
+/** Steps from one `=` outside a value to the next. A pattern for each name would have to be compiled first. */
+function findAttribute(startTag: string, name: string): AttributeRange | undefined {
+  let equalsOffset = startTag.indexOf('=');
+  while (equalsOffset !== -1) {
+    let nameEnd = equalsOffset;
+    while (isWhitespaceAt(startTag, nameEnd - 1)) nameEnd -= 1;
+    let quoteOffset = equalsOffset + 1;
+    while (isWhitespaceAt(startTag, quoteOffset)) quoteOffset += 1;
+    const valueEnd = startTag.indexOf(startTag.charAt(quoteOffset), quoteOffset + 1);
+    // XML 1.1 allows further line breaks before the quote.
+    if (valueEnd === -1) return undefined;
+    const nameStart = nameEnd - name.length;
+    if (startTag.startsWith(name, nameStart) && isWhitespaceAt(startTag, nameStart - 1)) {
+      return { nameStart, valueStart: quoteOffset + 1, valueEnd };
+    }
+    equalsOffset = startTag.indexOf('=', valueEnd);
   }
-  return pattern;
+  return undefined;
+}
+
+function readAttribute(startTag: string, range: AttributeRange | undefined): string | undefined {
+  return range && decodeAttributeValue(startTag.slice(range.valueStart, range.valueEnd));
 }
 
 export function formatAttribute(name: string, value: string): string {
@@ -40,32 +64,33 @@ export function listAttributes(element: XmlElement): XmlAttribute[] {
 }
 
 /** Returns the decoded value of the attribute that is written as `name`. */
-export function getAttribute(element: XmlElement, name: string): string | undefined {
-  const quotedValue = getAttributePattern(name).exec(element.startTag)?.[2];
-  return quotedValue === undefined ? undefined : decodeAttributeValue(quotedValue.slice(1, -1));
+export function getAttribute({ startTag }: XmlElement, name: string): string | undefined {
+  return readAttribute(startTag, findAttribute(startTag, name));
 }
 
 function writeAttribute(startTag: string, name: string, value: string | undefined): string {
-  const match = getAttributePattern(name).exec(startTag);
-  if (!match) {
+  const range = findAttribute(startTag, name);
+  if (readAttribute(startTag, range) === value) return startTag;
+  if (!range) {
     const attributesEnd = startTag.slice(0, startTag.endsWith('/>') ? -2 : -1).trimEnd().length;
     return startTag.slice(0, attributesEnd) + formatAttribute(name, value ?? '') + startTag.slice(attributesEnd);
   }
-  const [head, assignment = '', quotedValue = ''] = match;
-  const quote = quotedValue.charAt(0);
-  const attribute = value === undefined ? '' : assignment + quote + escapeAttributeValue(value, quote) + quote;
-  return head.slice(0, -(assignment.length + quotedValue.length)) + attribute + startTag.slice(head.length);
+  const { nameStart, valueStart, valueEnd } = range;
+  if (value === undefined) return startTag.slice(0, nameStart).trimEnd() + startTag.slice(valueEnd + 1);
+  const quote = startTag.charAt(valueEnd);
+  return startTag.slice(0, valueStart) + escapeAttributeValue(value, quote) + startTag.slice(valueEnd);
 }
 
-/** Sets the attribute in place, appends it, or removes it if `value` is `undefined`. No change returns `element`. */
-export function setAttribute(element: XmlElement, name: string, value: string | undefined): XmlElement {
-  if (getAttribute(element, name) === value) return element;
-  return copyElement(element, { startTag: writeAttribute(element.startTag, name, value) });
-}
-
+/** Sets each attribute in place, appends it, or removes it if its value is `undefined`. No change returns `element`. */
 export function setAttributes(
   element: XmlElement,
   attributes: Readonly<Record<string, string | undefined>>,
 ): XmlElement {
-  return Object.entries(attributes).reduce((result, [name, value]) => setAttribute(result, name, value), element);
+  let { startTag } = element;
+  for (const name in attributes) startTag = writeAttribute(startTag, name, attributes[name]);
+  return startTag === element.startTag ? element : copyElement(element, { startTag });
+}
+
+export function setAttribute(element: XmlElement, name: string, value: string | undefined): XmlElement {
+  return setAttributes(element, { [name]: value });
 }

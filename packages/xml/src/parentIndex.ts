@@ -1,6 +1,11 @@
 import { diffDescendants } from './diffElements';
 import type { NodeKey, XmlElement } from './tree';
 
+interface ChildIndex {
+  readonly children: readonly XmlElement[];
+  readonly childrenByKey: ReadonlyMap<NodeKey, XmlElement>;
+}
+
 /**
  * Every parent that a key has had in any revision of a document. The revisions share one append-only index, so an edit
  * copies nothing; a lookup confirms a candidate against the tree of its own revision.
@@ -10,11 +15,15 @@ export interface ParentIndex {
   /** Parsed elements have consecutive keys: the parent of `key` is at `key - rootKey`. */
   readonly parsedParentKeys: readonly NodeKey[];
   readonly insertedParentKeys: Map<NodeKey, readonly NodeKey[]>;
+  /** By parent key, for the revision that was searched last. One per revision would grow with the undo history. */
+  readonly childIndexes: Map<NodeKey, ChildIndex>;
 }
 
 const MAX_LINEAR_SEARCH_LENGTH = 32;
 
-const childMaps = new WeakMap<readonly XmlElement[], Map<NodeKey, XmlElement>>();
+export function createParentIndex(rootKey: NodeKey, parsedParentKeys: readonly NodeKey[]): ParentIndex {
+  return { rootKey, parsedParentKeys, insertedParentKeys: new Map(), childIndexes: new Map() };
+}
 
 export function listParentCandidates(index: ParentIndex, key: NodeKey): readonly NodeKey[] {
   const insertedKeys = index.insertedParentKeys.get(key);
@@ -23,15 +32,15 @@ export function listParentCandidates(index: ParentIndex, key: NodeKey): readonly
   return parsedKey === undefined ? [] : [parsedKey];
 }
 
-export function findChildByKey({ children }: XmlElement, key: NodeKey): XmlElement | undefined {
+export function findChildByKey(index: ParentIndex, parent: XmlElement, key: NodeKey): XmlElement | undefined {
+  const { children } = parent;
   if (children.length <= MAX_LINEAR_SEARCH_LENGTH) return children.find((child) => child.key === key);
-  let childMap = childMaps.get(children);
-  if (!childMap) {
-    childMap = new Map();
-    for (const child of children) childMap.set(child.key, child);
-    childMaps.set(children, childMap);
-  }
-  return childMap.get(key);
+  const childIndex = index.childIndexes.get(parent.key);
+  if (childIndex?.children === children) return childIndex.childrenByKey.get(key);
+  const childrenByKey = new Map<NodeKey, XmlElement>();
+  for (const child of children) childrenByKey.set(child.key, child);
+  index.childIndexes.set(parent.key, { children, childrenByKey });
+  return childrenByKey.get(key);
 }
 
 /** Records the parents of the descendants that `element` has gained since `previous`. */

@@ -3,13 +3,15 @@ import { XMLParser } from 'fast-xml-parser';
 import { decodeBytes } from './encoding';
 import { extendScope, ROOT_SCOPE } from './namespaces';
 import type { NamespaceScope } from './NamespaceScope';
+import { createParentIndex } from './parentIndex';
 import { createNodeKey, NO_CHILDREN, type NodeKey, type XmlDocument, type XmlElement } from './tree';
 import { validateSyntax } from './validate';
 import { detectFormat } from './whitespace';
 import { MAX_FILE_SIZE_BYTES, MAX_FILE_SIZE_MB, XmlParseError } from './XmlParseError';
 
-/** A node of fast-xml-parser's ordered output. Text nodes have neither field. */
+/** A node of fast-xml-parser's ordered output. */
 interface ParsedNode {
+  /** Undefined for a text node. */
   readonly element?: readonly ParsedNode[];
   readonly [metadata: symbol]: { readonly startIndex: number; readonly endIndex: number } | undefined;
 }
@@ -29,8 +31,8 @@ const parser = new XMLParser({
   transformTagName: (name) => (name.endsWith('/') ? 'element/' : 'element'),
 });
 
-/** Groups: prefix, local name. */
-const START_TAG_PATTERN = /<(?:([^\s/>:]+):)?([^\s/>]+)[^"'>]*(?:(?:"[^"]*"|'[^']*')[^"'>]*)*>/y;
+/** Group 1 is the qualified name. */
+const START_TAG_PATTERN = /<([^\s/>]+)[^"'>]*(?:(?:"[^"]*"|'[^']*')[^"'>]*)*>/y;
 
 /**
  * Replaces the prolog and the processing instructions with as many spaces. The parser fails on valid ones: it takes an
@@ -44,58 +46,90 @@ function blankDeclarations(source: string, rootOffset: number): string {
   );
 }
 
+function memoizeByText<Result>(compute: (text: string) => Result): (text: string) => Result {
+  const results = new Map<string, Result>();
+  return (text) => {
+    let result = results.get(text);
+    if (result === undefined) {
+      result = compute(text);
+      results.set(text, result);
+    }
+    return result;
+  };
+}
+
+function isElementNode({ element }: ParsedNode): boolean {
+  return element !== undefined;
+}
+
+function splitName(qualifiedName: string): Pick<XmlElement, 'prefix' | 'localName'> {
+  const separatorIndex = qualifiedName.indexOf(':');
+  const hasPrefix = separatorIndex > 0 && separatorIndex < qualifiedName.length - 1;
+  return hasPrefix
+    ? { prefix: qualifiedName.slice(0, separatorIndex), localName: qualifiedName.slice(separatorIndex + 1) }
+    : { prefix: '', localName: qualifiedName };
+}
+
 function buildDocument(source: string, nodes: readonly ParsedNode[]): XmlDocument {
   const format = detectFormat(source);
   const parsedParentKeys: NodeKey[] = [];
 
-  function buildElements(
-    siblings: readonly ParsedNode[],
-    contentStart: number,
+  const getName = memoizeByText(splitName);
+  // Indentation and end tags repeat throughout a file. Sharing their strings saves a fifth of the tree's memory.
+  const shareText = memoizeByText((text) => text);
+
+  function buildElement(
+    node: ParsedNode,
+    leadingStart: number,
     parentKey: NodeKey,
     parentScope: NamespaceScope,
-  ): readonly XmlElement[] {
-    let elements: XmlElement[] | undefined;
-    let previousEnd = contentStart;
-    for (const node of siblings) {
-      const range = node[METADATA];
-      if (!node.element || !range) continue;
-      const { startIndex, endIndex } = range;
-      START_TAG_PATTERN.lastIndex = startIndex;
-      const match = START_TAG_PATTERN.exec(source);
-      if (!match) throw new Error(`The parser reported a start tag at offset ${startIndex}, which has none`);
-      const startTag = match[0];
-      const prefix = match[1] ?? '';
-      const key = createNodeKey();
-      parsedParentKeys.push(parentKey);
-      const scope = extendScope(parentScope, startTag);
-      const startTagEnd = startIndex + startTag.length;
-      const children = buildElements(node.element, startTagEnd, key, scope);
-      const endTagStart = startTagEnd === endIndex ? endIndex : source.lastIndexOf('<', endIndex - 1);
-      const trailingStart = children.length === 0 ? startTagEnd : children[children.length - 1]?.sourceEnd;
-      (elements ??= []).push({
-        key,
-        prefix,
-        localName: match[2] ?? '',
-        namespace: scope.get(prefix) ?? '',
-        scope,
-        format,
-        leadingMarkup: source.slice(previousEnd, startIndex),
-        startTag,
-        children,
-        trailingMarkup: source.slice(trailingStart, endTagStart),
-        endTag: source.slice(endTagStart, endIndex),
-        source,
-        sourceStart: startIndex,
-        sourceEnd: endIndex,
-      });
-      previousEnd = endIndex;
-    }
-    return elements ?? NO_CHILDREN;
+  ): XmlElement {
+    const range = node[METADATA];
+    START_TAG_PATTERN.lastIndex = range?.startIndex ?? 0;
+    const match = START_TAG_PATTERN.exec(source);
+    if (!range || !match)
+      throw new Error(`The parser reported an element after offset ${leadingStart}, which has none`);
+    const { startIndex, endIndex } = range;
+    const startTag = match[0];
+    const { prefix, localName } = getName(match[1] ?? '');
+    const key = createNodeKey();
+    parsedParentKeys.push(parentKey);
+    const scope = extendScope(parentScope, startTag);
+    let contentOffset = startIndex + startTag.length;
+    const isSelfClosing = contentOffset === endIndex;
+    const childNodes = node.element?.filter(isElementNode) ?? [];
+    const children =
+      childNodes.length === 0
+        ? NO_CHILDREN
+        : childNodes.map((childNode) => {
+            const child = buildElement(childNode, contentOffset, key, scope);
+            contentOffset = child.sourceEnd;
+            return child;
+          });
+    const endTagStart = isSelfClosing ? endIndex : source.lastIndexOf('<', endIndex - 1);
+    const trailingMarkup = source.slice(contentOffset, endTagStart);
+    return {
+      key,
+      prefix,
+      localName,
+      namespace: scope.get(prefix) ?? '',
+      scope,
+      format,
+      leadingMarkup: shareText(source.slice(leadingStart, startIndex)),
+      startTag,
+      children,
+      trailingMarkup: children.length === 0 ? trailingMarkup : shareText(trailingMarkup),
+      endTag: isSelfClosing ? '' : shareText(source.slice(endTagStart, endIndex)),
+      source,
+      sourceStart: startIndex,
+      sourceEnd: endIndex,
+    };
   }
 
-  const [root] = buildElements(nodes, 0, 0, ROOT_SCOPE);
-  if (!root) throw new Error('The parser reported no root element in well-formed XML');
-  const parentIndex = { rootKey: root.key, parsedParentKeys, insertedParentKeys: new Map() };
+  const rootNode = nodes.find(isElementNode);
+  if (!rootNode) throw new Error('The parser reported no root element in well-formed XML');
+  const root = buildElement(rootNode, 0, 0, ROOT_SCOPE);
+  const parentIndex = createParentIndex(root.key, parsedParentKeys);
   return { root, epilog: source.slice(root.sourceEnd), parentIndex, origin: undefined };
 }
 

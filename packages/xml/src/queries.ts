@@ -24,7 +24,7 @@ function searchPath(document: XmlDocument, key: NodeKey, descendantKeys: readonl
   for (const parentKey of listParentCandidates(document.parentIndex, key)) {
     const path = searchPath(document, parentKey, [...descendantKeys, key]);
     const parent = path?.[path.length - 1];
-    const element = parent && findChildByKey(parent, key);
+    const element = parent && findChildByKey(document.parentIndex, parent, key);
     if (path && element) return [...path, element];
   }
   return undefined;

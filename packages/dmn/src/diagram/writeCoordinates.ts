@@ -3,7 +3,7 @@ import {
   getAttribute,
   insertChildren,
   mapChildren,
-  setAttribute,
+  setAttributes,
   type ElementTemplate,
   type XmlElement,
 } from '@terrace/xml';
@@ -30,13 +30,12 @@ export function formatBounds(bounds: Bounds): Record<string, string> {
 
 /** An attribute that already has its value stays as written, `100.0` for example. */
 export function setCoordinates(node: XmlElement, coordinates: Coordinates): XmlElement {
-  return Object.entries(coordinates).reduce(
-    (result, [name, value]) =>
-      Number.parseFloat(getAttribute(result, name) ?? '') === value
-        ? result
-        : setAttribute(result, name, formatCoordinate(value)),
-    node,
-  );
+  const attributes: Record<string, string> = {};
+  for (const name in coordinates) {
+    const value = coordinates[name] ?? NaN;
+    if (Number.parseFloat(getAttribute(node, name) ?? '') !== value) attributes[name] = formatCoordinate(value);
+  }
+  return setAttributes(node, attributes);
 }
 
 export function setBoundsAttributes(node: XmlElement, { x, y, width, height }: Bounds): XmlElement {
