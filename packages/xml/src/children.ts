@@ -54,26 +54,28 @@ function collapseElement(element: XmlElement): XmlElement {
  * removed child goes with it; comments and text stay. No change returns `parent`.
  */
 export function mapChildren(parent: XmlElement, mapChild: (child: XmlElement) => XmlElement | undefined): XmlElement {
-  const children: XmlElement[] = [];
+  // Overwriting a copy is several times as fast on Hermes as filling an empty array.
+  const children = parent.children.slice();
+  let childCount = 0;
   let orphanedMarkup = '';
   let hasChanged = false;
-  parent.children.forEach((child) => {
+  for (const child of parent.children) {
     const result = mapChild(child);
     if (result !== child) hasChanged = true;
-    if (!result) {
-      orphanedMarkup += child.leadingMarkup.trimEnd();
-    } else if (orphanedMarkup === '') {
-      children.push(result);
-    } else {
-      children.push(copyElement(result, { leadingMarkup: orphanedMarkup + result.leadingMarkup }));
+    if (result) {
+      children[childCount] =
+        orphanedMarkup === '' ? result : copyElement(result, { leadingMarkup: orphanedMarkup + result.leadingMarkup });
+      childCount += 1;
       orphanedMarkup = '';
+    } else {
+      orphanedMarkup += child.leadingMarkup.trimEnd();
     }
-  });
+  }
   if (!hasChanged) return parent;
+  children.length = childCount;
   const trailingMarkup = orphanedMarkup + parent.trailingMarkup;
   if (children.length === 0 && isWhitespace(trailingMarkup)) return collapseElement(parent);
-  // The copy drops the spare capacity that `push` allocated, which the undo history would retain.
-  return replaceContent(parent, children.slice(), trailingMarkup);
+  return replaceContent(parent, children, trailingMarkup);
 }
 
 export function removeChildren(parent: XmlElement, shouldRemove: (child: XmlElement) => boolean): XmlElement {

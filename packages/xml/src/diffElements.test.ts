@@ -31,6 +31,12 @@ it('reports a removed subtree', () => {
   expect(listChanges(removeChildren(root, (child) => child.localName === 'b'))).toEqual(['b>', 'c>']);
 });
 
+it('reports a removal and an insertion without the children between them', () => {
+  const shortened = removeChildren(root, (child) => child.localName === 'b');
+
+  expect(listChanges(insertChildren(shortened, 2, [{ localName: 'f' }]))).toEqual(['>f', 'b>', 'c>']);
+});
+
 it('reports nothing for reordered children', () => {
   expect(listChanges(setChildren(root, root.children.slice().reverse()))).toEqual([]);
 });

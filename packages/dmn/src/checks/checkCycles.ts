@@ -2,7 +2,7 @@ import type { NodeKey } from '@terrace/xml';
 
 import type { DmnDocument } from '../document/DmnDocument';
 import { getModelIndex, type ModelIndex } from '../model/modelIndex';
-import { appendToList } from '../model/multimap';
+import { appendToList } from '../model/maps';
 import { listElements } from '../model/queries';
 import { memoizeByRevision } from '../model/revisionCache';
 import type { Connection, DmnElement } from '../model/types';

@@ -7,9 +7,9 @@ import type { ElementProblem } from './types';
 
 function collectUsedKeys({ connections, services }: ModelIndex): Set<NodeKey | undefined> {
   const usedKeys = new Set<NodeKey | undefined>(services.flatMap(({ members }) => members?.inputDataKeys ?? []));
-  connections.forEach(({ kind, sourceKey }) => {
+  for (const { kind, sourceKey } of connections) {
     if (kind !== 'association') usedKeys.add(sourceKey);
-  });
+  }
   return usedKeys;
 }
 
@@ -22,12 +22,12 @@ export function checkElements(document: DmnDocument): ElementProblem[] {
   const index = getModelIndex(document);
   const usedKeys = collectUsedKeys(index);
   const problems: ElementProblem[] = [];
-  index.elements.forEach((element) => {
+  for (const element of index.elements) {
     const { key, kind, name, logicKind } = element;
-    if (kind === 'textAnnotation' || kind === 'group') return;
+    if (kind === 'textAnnotation' || kind === 'group') continue;
     if (name.trim() === '') problems.push(createWarning('unnamedElement', element));
     if (kind === 'decision' && logicKind === undefined) problems.push(createWarning('decisionWithoutLogic', element));
     if (kind === 'inputData' && !usedKeys.has(key)) problems.push(createWarning('unusedInput', element));
-  });
+  }
   return problems;
 }

@@ -34,13 +34,13 @@ function isValidAssociation(document: DmnDocument, { key }: Connection): boolean
 export function checkMissingReferences(document: DmnDocument): MissingReferenceProblem[] {
   const { connections, services, resolver } = getModelIndex(document);
   const problems: MissingReferenceProblem[] = [];
-  connections.forEach((connection) => {
+  for (const connection of connections) {
     const { key, kind, sourceKey, targetKey, danglingHref } = connection;
-    if (danglingHref === undefined || (kind === 'association' && isValidAssociation(document, connection))) return;
+    if (danglingHref === undefined || (kind === 'association' && isValidAssociation(document, connection))) continue;
     const elementKey = targetKey ?? sourceKey;
     const element = elementKey === undefined ? undefined : findElement(document, elementKey);
     problems.push(createMissingReference(element, { referenceKind: kind, referenceKey: key, href: danglingHref }));
-  });
+  }
   for (const service of services) {
     for (const reference of readRootChild(getElementByKey(document, service.key)).serviceReferences) {
       if (resolver.resolveReference(reference) !== undefined) continue;
@@ -51,15 +51,23 @@ export function checkMissingReferences(document: DmnDocument): MissingReferenceP
   return problems;
 }
 
+/** A connection object has fixed ends, and an element never changes its kind, so a verdict holds in every revision. */
+const allowedConnections = new WeakSet<Connection>();
+
 /** The kind of an imported source is only inferred, so its requirements are not judged. */
 export function checkForbiddenRequirements(document: DmnDocument): ForbiddenRequirementProblem[] {
   const { connections, elementsByKey } = getModelIndex(document);
   const problems: ForbiddenRequirementProblem[] = [];
-  connections.forEach(({ key, kind, sourceKey, targetKey }) => {
-    if (kind === 'association' || sourceKey === undefined || targetKey === undefined) return;
+  for (const connection of connections) {
+    if (allowedConnections.has(connection)) continue;
+    const { key, kind, sourceKey, targetKey } = connection;
+    if (kind === 'association' || sourceKey === undefined || targetKey === undefined) continue;
     const source = elementsByKey.get(sourceKey);
     const target = elementsByKey.get(targetKey);
-    if (!source || !target || source.isImported || isConnectionAllowed(kind, source.kind, target.kind)) return;
+    if (!source || !target || source.isImported || isConnectionAllowed(kind, source.kind, target.kind)) {
+      allowedConnections.add(connection);
+      continue;
+    }
     problems.push({
       id: `forbiddenRequirement:${key}`,
       code: 'forbiddenRequirement',
@@ -70,6 +78,6 @@ export function checkForbiddenRequirements(document: DmnDocument): ForbiddenRequ
       sourceKind: source.kind,
       sourceName: source.name,
     });
-  });
+  }
   return problems;
 }

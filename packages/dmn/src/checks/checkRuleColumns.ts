@@ -30,5 +30,5 @@ const checkElementTables = memoizeByElement((elementNode): readonly RuleColumnMi
 });
 
 export function checkRuleColumns(document: DmnDocument): RuleColumnMismatchProblem[] {
-  return listLogicOwners(document).flatMap((elementNode) => checkElementTables(elementNode));
+  return listLogicOwners(document).flatMap(checkElementTables);
 }

@@ -3,12 +3,12 @@ import { getAttribute } from '@terrace/xml';
 import type { DmnDocument } from '../document/DmnDocument';
 import { hasFeature } from '../document/versions';
 import { reuseList } from '../model/equality';
+import { listValues } from '../model/maps';
 import { getModelIndex, type ModelIndex } from '../model/modelIndex';
 import { memoizeByRevision, type PreviousRevision } from '../model/revisionCache';
 import { findDiagramRoot, listDiagramNodes, listEmbeddedDiagramNodes } from './diagramNodes';
 import { hasVisibleShape, type DiagramSource } from './diagramSource';
 import { getGeneratedSource } from './generatedSource';
-import { patchDmndi } from './patchDmndi';
 import { projectEdges } from './projectEdges';
 import { projectShapes, sortInPaintingOrder } from './projectShapes';
 import { readBiodi } from './readBiodi';
@@ -29,19 +29,9 @@ interface DiagramIndex {
   readonly resolver: ModelIndex['resolver'];
 }
 
-function readStoredSources(
-  document: DmnDocument,
-  index: ModelIndex,
-  previous: PreviousRevision<DiagramIndex>,
-): DiagramSource[] {
+function readStoredSources(document: DmnDocument, index: ModelIndex): DiagramSource[] {
   if (!hasFeature(document, 'diagramInterchange')) return [readBiodi(document.root, index)];
-  const previousNodes = previous?.result.resolver === index.resolver ? listDiagramNodes(previous.root) : [];
-  return listDiagramNodes(document.root).map((node, diagramIndex) => {
-    const previousNode = previousNodes[diagramIndex];
-    const previousSource = previous?.result.storedSources[diagramIndex];
-    const patchedSource = previousNode && previousSource && patchDmndi(node, previousNode, previousSource, index);
-    return patchedSource ?? readDmndi(node, index, 'dmndi');
-  });
+  return listDiagramNodes(document.root).map((node) => readDmndi(node, index, 'dmndi'));
 }
 
 export function readEmbeddedSources({ root }: DmnDocument, index: ModelIndex): DiagramSource[] {
@@ -63,8 +53,8 @@ function projectDiagram(source: DiagramSource, index: ModelIndex, previous: Diag
   const projectedShapes = projectShapes(source, index, previousProjection);
   const { shapesByKey } = projectedShapes;
   const edgesByKey = projectEdges(source, index, projectedShapes, previousProjection);
-  const shapes = reuseList(sortInPaintingOrder(Array.from(shapesByKey.values())), previous?.diagram.shapes);
-  const edges = reuseList(Array.from(edgesByKey.values()), previous?.diagram.edges);
+  const shapes = reuseList(sortInPaintingOrder(listValues(shapesByKey)), previous?.diagram.shapes);
+  const edges = reuseList(listValues(edgesByKey), previous?.diagram.edges);
   const isGenerated = source.format === 'generated';
   const isUnchanged =
     previous?.diagram.shapes === shapes &&
@@ -82,7 +72,7 @@ function buildDiagramIndex(document: DmnDocument, previous: PreviousRevision<Dia
     hasFeature(document, 'diagramInterchange') &&
     findDiagramRoot(previous.root) === findDiagramRoot(document.root);
   if (isUnchanged) return previous.result;
-  const storedSources = readStoredSources(document, index, previous);
+  const storedSources = readStoredSources(document, index);
   const entries = selectSources(document, index, storedSources).map((source, diagramIndex) =>
     projectDiagram(source, index, previous?.result.entries[diagramIndex]),
   );

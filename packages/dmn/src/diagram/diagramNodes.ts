@@ -31,9 +31,7 @@ export function findDiagramChild(parent: XmlElement, localName: string): XmlElem
   return parent.children.find((child) => child.localName === localName);
 }
 
-export function findDiagramRoot(root: XmlElement): XmlElement | undefined {
-  return findDiagramChild(root, 'DMNDI');
-}
+export const findDiagramRoot = memoizeByElement((root) => findDiagramChild(root, 'DMNDI'));
 
 function listDiagramChildren(parent: XmlElement | undefined): XmlElement[] {
   return parent?.children.filter((child) => child.localName === 'DMNDiagram') ?? [];

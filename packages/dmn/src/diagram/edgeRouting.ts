@@ -12,7 +12,7 @@ import {
 import type { NodeKey } from '@terrace/xml';
 
 import type { DmnDocument } from '../document/DmnDocument';
-import { appendToList } from '../model/multimap';
+import { appendToList } from '../model/maps';
 import { listElementConnections } from '../model/queries';
 import type { ConnectionKind } from '../model/types';
 import { getEdgeEnd } from './queries';

@@ -138,10 +138,10 @@ export function projectEdges(
 
   // Associations come second, because they can end on the edge of a requirement.
   const associations: Connection[] = [];
-  index.connections.forEach((connection) => {
+  for (const connection of index.connections) {
     if (connection.kind === 'association') associations.push(connection);
     else addFirstEdge(connection);
-  });
+  }
   associations.forEach(addFirstEdge);
   if (storedCount === storedEdges.size) return edgesByKey;
   storedEdges.forEach(({ connectionKey, geometry }, key) => {

@@ -2,7 +2,7 @@ import { containsPoint, getCenter, type Bounds } from '@terrace/layout';
 import type { NodeKey } from '@terrace/xml';
 
 import type { ModelIndex } from '../model/modelIndex';
-import { appendToList } from '../model/multimap';
+import { appendToList } from '../model/maps';
 import type { DmnElement } from '../model/types';
 import type { StoredBounds } from './diagramNodes';
 import type { DiagramSource, ShapeSource } from './diagramSource';

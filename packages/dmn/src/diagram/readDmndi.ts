@@ -34,9 +34,9 @@ export function readDmndi(
     edges.set(edges.has(connectionKey) ? node.key : connectionKey, { connectionKey, node, geometry });
   }
 
-  diagramNode.children.forEach((node) => {
+  for (const node of diagramNode.children) {
     if (node.localName === 'DMNShape') addShape(node);
     else if (node.localName === 'DMNEdge') addEdge(node);
-  });
+  }
   return { format, name: getAttribute(diagramNode, 'name') ?? '', shapes, edges };
 }

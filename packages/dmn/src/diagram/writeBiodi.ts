@@ -13,7 +13,7 @@ import {
 
 import { upsertChild } from '../document/childElements';
 import type { DmnDocument } from '../document/DmnDocument';
-import { appendToList } from '../model/multimap';
+import { appendToList } from '../model/maps';
 import { formatHref } from '../model/placeholders';
 import { readRootChild } from '../model/records';
 import type { DiagramEdit } from './diagramEdit';

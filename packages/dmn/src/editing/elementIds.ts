@@ -16,12 +16,12 @@ export function findReferences(document: DmnDocument, keys: ReadonlySet<NodeKey>
   const { resolver, elementsByKey, connectionsByKey } = getModelIndex(document);
   const ids = new Set(Array.from(keys, (key) => (elementsByKey.get(key) ?? connectionsByKey.get(key))?.id));
   const references: Reference[] = [];
-  document.root.children.forEach((child) => {
-    listSubtreeReferences(child).forEach((reference) => {
+  for (const child of document.root.children) {
+    for (const reference of listSubtreeReferences(child)) {
       const key = ids.has(reference.id) ? resolver.resolveReference(reference) : undefined;
       if (key !== undefined && keys.has(key)) references.push(reference);
-    });
-  });
+    }
+  }
   return references;
 }
 

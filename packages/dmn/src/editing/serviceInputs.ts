@@ -5,7 +5,7 @@ import type { DmnDocument } from '../document/DmnDocument';
 import { insertInSchemaOrder } from '../document/schemaOrder';
 import { areListsEqual } from '../model/equality';
 import { getModelIndex, type ModelIndex } from '../model/modelIndex';
-import { appendToList } from '../model/multimap';
+import { appendToList } from '../model/maps';
 import { listMemberKeys } from '../model/queries';
 import { readReference } from '../model/references';
 import type { DmnElement } from '../model/types';

@@ -1,7 +1,7 @@
 import { containsBounds, getItem } from '@terrace/layout';
 import type { NodeKey } from '@terrace/xml';
 
-import { appendToList } from '../model/multimap';
+import { appendToList } from '../model/maps';
 import type { LayoutShape } from './types';
 
 /** The containers that hold at least one shape, each after the containers inside it, with their direct children. */

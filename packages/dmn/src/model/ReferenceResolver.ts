@@ -1,7 +1,7 @@
 import { getAttribute, type NodeKey, type XmlElement } from '@terrace/xml';
 
 import type { DmnDocument } from '../document/DmnDocument';
-import { appendToList } from './multimap';
+import type { IdIndex } from './IdIndex';
 import {
   formatHref,
   getPlaceholder,
@@ -15,25 +15,6 @@ import type { DmnElement, ElementKind } from './types';
 
 const FILE_NAME_PATTERN = /^[^:/]+\.(dmn|xml)$/i;
 
-/** The keys that have each ID. A duplicated ID resolves to its first key. */
-class IdIndex {
-  readonly firstKeys = new Map<string, NodeKey>();
-  private readonly laterKeys = new Map<string, NodeKey[]>();
-
-  add(id: string | undefined, key: NodeKey): void {
-    if (id === undefined) return;
-    if (this.firstKeys.has(id)) appendToList(this.laterKeys, id, key);
-    else this.firstKeys.set(id, key);
-  }
-
-  /** Returns the first key of `id` that `usedKeys` lacks, so that each duplicate gets its own diagram node. */
-  findUnusedKey(id: string, usedKeys: ReadonlyMap<NodeKey, unknown>): NodeKey | undefined {
-    const firstKey = this.firstKeys.get(id);
-    if (this.laterKeys.size === 0 || firstKey === undefined || !usedKeys.has(firstKey)) return firstKey;
-    return this.laterKeys.get(id)?.find((key) => !usedKeys.has(key)) ?? firstKey;
-  }
-}
-
 /** A `dmnElementRef`, split into its prefix and its ID. */
 export interface QualifiedReference {
   readonly node: XmlElement;
@@ -45,8 +26,8 @@ export interface QualifiedReference {
 
 /** Resolves the references of one revision of a model. */
 export class ReferenceResolver {
-  readonly elementIds = new IdIndex();
-  readonly connectionIds = new IdIndex();
+  readonly elementIds: IdIndex;
+  readonly connectionIds: IdIndex;
   readonly placeholders = new Map<string, DmnElement>();
   readonly targetsByPlaceholderKey = new Map<NodeKey, ExternalTarget>();
   readonly imports: readonly ModelImport[];
@@ -54,7 +35,9 @@ export class ReferenceResolver {
   private readonly document: DmnDocument;
   private readonly embeddedServices: ReadonlyMap<string, ExternalTarget>;
 
-  constructor(document: DmnDocument) {
+  constructor(document: DmnDocument, elementIds: IdIndex, connectionIds: IdIndex) {
+    this.elementIds = elementIds;
+    this.connectionIds = connectionIds;
     this.document = document;
     this.imports = listImports(document.root);
     this.modelNamespace = getAttribute(document.root, 'namespace')?.trim() ?? '';

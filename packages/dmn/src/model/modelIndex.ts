@@ -3,7 +3,9 @@ import type { NodeKey, XmlElement } from '@terrace/xml';
 import { listDiagramNodes, readShapeNode } from '../diagram/diagramNodes';
 import type { DmnDocument } from '../document/DmnDocument';
 import { areListsEqual, reuseList } from './equality';
-import { areRecordsEqual, readRootChild, type ConnectionRecord, type RootChildRecord } from './records';
+import { IdIndex } from './IdIndex';
+import { indexByKey, listValues } from './maps';
+import { areRecordsEqual, readRootChild, type ConnectionRecord } from './records';
 import { ReferenceResolver } from './ReferenceResolver';
 import type { Reference } from './references';
 import { memoizeByRevision, type PreviousRevision } from './revisionCache';
@@ -101,46 +103,32 @@ function resolveService(
 }
 
 function buildModelIndex(document: DmnDocument, previous: ModelIndex | undefined): ModelIndex {
-  const resolver = new ReferenceResolver(document);
-  const elementsByKey = new Map<NodeKey, DmnElement>();
-  const connectionRecords: ConnectionRecord[] = [];
-  const serviceRecords: RootChildRecord[] = [];
-  document.root.children.forEach((node) => {
-    if (node.namespace !== document.root.namespace) return;
-    const record = readRootChild(node);
-    if (record.element) {
-      elementsByKey.set(node.key, record.element);
-      resolver.elementIds.add(record.element.id, node.key);
-      if (record.element.kind === 'decisionService') serviceRecords.push(record);
-    }
-    record.connections.forEach((connectionRecord) => {
-      connectionRecords.push(connectionRecord);
-      resolver.connectionIds.add(connectionRecord.id, connectionRecord.key);
-    });
-  });
+  const { root } = document;
+  const records = root.children.filter(({ namespace }) => namespace === root.namespace).map(readRootChild);
+  const unresolvedElements = records.map(({ element }) => element).filter((element) => element !== undefined);
+  const connectionRecords = records.flatMap(({ connections }) => connections);
+  const resolver = new ReferenceResolver(document, new IdIndex(unresolvedElements), new IdIndex(connectionRecords));
 
   addDiagramPlaceholders(document, resolver, true);
-  const services = serviceRecords.flatMap(({ element, serviceReferences }) =>
-    element ? resolveService(element, serviceReferences, resolver) : [],
+  const services = records
+    .filter(({ element }) => element?.kind === 'decisionService')
+    .flatMap(({ element, serviceReferences }) => (element ? resolveService(element, serviceReferences, resolver) : []));
+  const connections = connectionRecords.map((record) =>
+    resolveConnection(record, resolver, previous?.connectionsByKey.get(record.key)),
   );
-  for (const service of services) elementsByKey.set(service.key, service);
-  const connectionsByKey = new Map<NodeKey, Connection>();
-  connectionRecords.forEach((record) => {
-    const connection = resolveConnection(record, resolver, previous?.connectionsByKey.get(record.key));
-    connectionsByKey.set(record.key, connection);
-  });
   addDiagramPlaceholders(document, resolver, false);
 
-  const elements = Array.from(elementsByKey.values());
-  const importedElements = Array.from(resolver.placeholders.values());
-  for (const placeholder of importedElements) elementsByKey.set(placeholder.key, placeholder);
+  const servicesByKey = indexByKey(services);
+  const elements =
+    services.length === 0 ? unresolvedElements : unresolvedElements.map((each) => servicesByKey.get(each.key) ?? each);
+  const importedElements = listValues(resolver.placeholders);
   return {
     elements: reuseList(elements, previous?.elements),
     importedElements: reuseList(importedElements, previous?.importedElements),
     services,
-    connections: reuseList(Array.from(connectionsByKey.values()), previous?.connections),
-    elementsByKey,
-    connectionsByKey,
+    connections: reuseList(connections, previous?.connections),
+    elementsByKey: indexByKey(elements.concat(importedElements)),
+    connectionsByKey: indexByKey(connections),
     resolver,
   };
 }
@@ -172,13 +160,8 @@ function patchModelIndex(root: XmlElement, previousRoot: XmlElement, index: Mode
   });
   if (!isPatchable) return undefined;
   if (changedElements.size === 0) return index;
-  const elementsByKey = new Map(index.elementsByKey);
-  changedElements.forEach((element, key) => elementsByKey.set(key, element));
-  return {
-    ...index,
-    elementsByKey,
-    elements: index.elements.map((element) => changedElements.get(element.key) ?? element),
-  };
+  const elements = index.elements.map((element) => changedElements.get(element.key) ?? element);
+  return { ...index, elements, elementsByKey: indexByKey(elements.concat(index.importedElements)) };
 }
 
 function updateModelIndex(document: DmnDocument, previous: PreviousRevision<ModelIndex>): ModelIndex {

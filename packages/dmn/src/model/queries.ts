@@ -4,7 +4,7 @@ import { getChildText } from '../document/childElements';
 import type { DmnDocument } from '../document/DmnDocument';
 import { hasFeature, type DmnFeature } from '../document/versions';
 import { getModelIndex } from './modelIndex';
-import { appendToList } from './multimap';
+import { appendToList } from './maps';
 import type { Connection, DmnElement, ElementKind, ModelProperties } from './types';
 
 const REQUIRED_FEATURES: Readonly<Partial<Record<ElementKind, DmnFeature>>> = {

@@ -9,7 +9,6 @@ import { updateServiceInputs } from '../editing/serviceInputs';
 import { getModelIndex, type ModelIndex } from '../model/modelIndex';
 import { listConnections } from '../model/queries';
 import { getId } from '../model/references';
-import type { Connection } from '../model/types';
 
 interface DeleteElementsParameters {
   /** Keys of elements, placeholders and connections, dangling ones too. Keys that the model lacks are ignored. */
@@ -34,12 +33,11 @@ function findVariableRequirementKeys(document: DmnDocument, keys: readonly NodeK
 /** Adds the connections that end on `keys`, and then the associations that end on those connections. */
 function addAttachedConnections({ connections }: ModelIndex, keys: readonly NodeKey[]): Set<NodeKey> {
   const deletedKeys = new Set(keys);
-  const isDeleted = (key: NodeKey | undefined): boolean => key !== undefined && deletedKeys.has(key);
-  const addIfAttached = ({ key, sourceKey, targetKey }: Connection): void => {
-    if (isDeleted(sourceKey) || isDeleted(targetKey)) deletedKeys.add(key);
-  };
-  connections.forEach(addIfAttached);
-  connections.filter(({ kind }) => kind === 'association').forEach(addIfAttached);
+  const endKeys: ReadonlySet<NodeKey | undefined> = deletedKeys;
+  const associations = connections.filter(({ kind }) => kind === 'association');
+  for (const { key, sourceKey, targetKey } of connections.concat(associations)) {
+    if (endKeys.has(sourceKey) || endKeys.has(targetKey)) deletedKeys.add(key);
+  }
   return deletedKeys;
 }
 

@@ -65,6 +65,22 @@ describe.each(Object.entries(MODELS))('random edits of a model with %s', (_descr
     });
   });
 
+  it('give the projection and the problems of a fresh document, whichever revision was projected before', () => {
+    const describeRevision = (revision: DmnDocument) => ({
+      model: describeDocument(revision),
+      problems: checkDocument(revision).map(({ code, elementName }) => `${code} ${elementName}`),
+    });
+    const property = fc.property(fc.nat(), fc.array(fc.nat(), { minLength: 15 }), (seed, stepNumbers) => {
+      const steps = applyEditSequence(createModel(), seed, ATTEMPT_COUNT);
+      for (const stepNumber of stepNumbers) {
+        const { document } = steps[stepNumber % steps.length];
+
+        expect(describeRevision(document)).toEqual(describeRevision(reopenDocument(document)));
+      }
+    });
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+
   it('leave no dangling reference', () => {
     assertForEachRevision(createModel(), (revision) => expect(listDanglingReferences(revision)).toEqual([]));
   });
