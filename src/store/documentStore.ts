@@ -1,11 +1,11 @@
-import type { DmnDocument, NodeKey } from '@terrace/dmn';
+import type { DmnDocument, NodeKey, StoredRevision } from '@terrace/dmn';
 import type { FileReference } from '@terrace/services';
 import type { TranslationKey } from '../i18n';
 import { createStore } from './createStore';
 
 export interface HistoryEntry {
   readonly labelKey: TranslationKey;
-  readonly document: DmnDocument;
+  readonly document: StoredRevision;
   readonly selection: readonly NodeKey[];
   readonly diagramIndex: number;
 }

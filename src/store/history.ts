@@ -1,4 +1,4 @@
-import type { DmnDocument, NodeKey } from '@terrace/dmn';
+import { pushRevision, restoreRevision, type DmnDocument, type NodeKey } from '@terrace/dmn';
 import { i18n, type TranslationKey } from '../i18n';
 import { commitPendingInput, useDocumentStore, type DocumentState, type HistoryEntry } from './documentStore';
 import { hideSnackbar, showSnackbar } from './overlayStore';
@@ -18,7 +18,7 @@ export function applyEditWithResult<Result extends EditResult>(
   edit: (document: DmnDocument) => Result,
 ): Result | null {
   commitPendingInput();
-  const { document, selection, diagramIndex, undoStack } = useDocumentStore.getState();
+  const { document, savedDocument, selection, diagramIndex, undoStack } = useDocumentStore.getState();
   if (document === null || document.isReadOnly) {
     return null;
   }
@@ -27,7 +27,7 @@ export function applyEditWithResult<Result extends EditResult>(
     useDocumentStore.setState({
       document: result.document,
       selection: result.selection ?? selection,
-      undoStack: [...undoStack, { labelKey, document, selection, diagramIndex }],
+      undoStack: pushRevision(undoStack, { labelKey, document, selection, diagramIndex }, savedDocument),
       redoStack: [],
     });
   }
@@ -67,11 +67,11 @@ function moveThroughHistory(sourceStack: 'undoStack' | 'redoStack', targetStack:
   const { document, selection, diagramIndex } = state;
   const replacedEntry: HistoryEntry = { labelKey: entry.labelKey, document, selection, diagramIndex };
   useDocumentStore.setState({
-    document: entry.document,
+    document: restoreRevision(entry.document, document),
     selection: entry.selection,
     diagramIndex: entry.diagramIndex,
     [sourceStack]: state[sourceStack].slice(0, -1),
-    [targetStack]: [...state[targetStack], replacedEntry],
+    [targetStack]: pushRevision(state[targetStack], replacedEntry, state.savedDocument),
   });
 }
 

@@ -4,5 +4,6 @@ export { createDocument } from './createDocument';
 export type { DmnDocument } from './DmnDocument';
 export { DmnParseError, type DmnParseErrorCode, type DmnParseFailure } from './DmnParseError';
 export { parseDocument, parseDocumentText } from './parseDocument';
+export { pushRevision, restoreRevision, type StoredRevision } from './revisionStack';
 export { serializeDocument, serializeToText } from './serializeDocument';
 export { getFirstVersion, hasFeature, type DmnFeature, type DmnVersion } from './versions';
