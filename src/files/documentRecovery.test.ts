@@ -72,7 +72,7 @@ describe('after the app is ended', () => {
 
   it('restores text that was being typed up to a pause', async () => {
     typeDecisionName('Typed');
-    await jest.advanceTimersByTimeAsync(2050);
+    await jest.advanceTimersByTimeAsync(2000);
 
     await restartAndRestore(services);
 
@@ -183,16 +183,16 @@ describe('the recovery copy', () => {
     expect(services.privateFiles.contents.size).toBe(1);
   });
 
-  it('waits until typing ends', async () => {
-    renameDecision('Edited');
-    for (const name of ['T', 'Ty', 'Typ', 'Type', 'Typed']) {
+  it('waits for a pause in typing, across several fields', async () => {
+    for (const name of ['First', 'Second', 'Third']) {
       typeDecisionName(name);
-      await jest.advanceTimersByTimeAsync(1500);
+      await jest.advanceTimersByTimeAsync(1900);
+      commitPendingInput();
+      await jest.advanceTimersByTimeAsync(900);
     }
     expect(services.privateFiles.contents.size).toBe(0);
 
-    commitPendingInput();
-    await jest.advanceTimersByTimeAsync(50);
+    await jest.advanceTimersByTimeAsync(100);
 
     expect(services.privateFiles.contents.size).toBe(1);
   });
@@ -200,14 +200,14 @@ describe('the recovery copy', () => {
   it('leaves the typed text that it holds uncommitted', async () => {
     typeDecisionName('Typed');
 
-    await jest.advanceTimersByTimeAsync(2050);
+    await jest.advanceTimersByTimeAsync(2000);
 
     expect(getOpenState().decisionName).toBe('Risk');
   });
 
   it('is deleted when the typed text that it holds is discarded', async () => {
     typeDecisionName('Typed');
-    await jest.advanceTimersByTimeAsync(2050);
+    await jest.advanceTimersByTimeAsync(2000);
 
     setPendingInput(null);
     await jest.advanceTimersByTimeAsync(1000);

@@ -7,20 +7,17 @@ import { showSnackbar } from '../store/overlayStore';
 import { updateRecoveryCopy } from './documentRecovery';
 
 const DELAY_AFTER_EDIT_MS = 1000;
-/** Lets the result of a drop or a committed text paint first. */
-const DELAY_AFTER_INTERACTION_MS = 50;
-/** Typing counts as paused after this time without a keystroke. */
-const TYPING_PAUSE_MS = 2000;
+const DELAY_AFTER_KEYSTROKE_MS = 2000;
+/** Lets the result of a drop paint first. */
+const DELAY_AFTER_DRAG_MS = 50;
 
 /**
- * Updates the recovery copy shortly after each edit and in each pause of typing, but never between two quick keystrokes
- * or during a drag. Updates it at once when the app leaves the foreground or unmounts.
+ * Updates the recovery copy shortly after each edit and in each pause of typing, but not during typing or a drag.
+ * Updates it at once when the app leaves the foreground or unmounts.
  */
 export function scheduleRecoveryCopies(services: Services): Unsubscribe {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  /** Runs for as long as the user types. */
-  let typingTimer: ReturnType<typeof setTimeout> | undefined;
-  let isOverdue = false;
+  let isWaitingForDrop = false;
   let hasReportedFailure = false;
 
   async function updateCopy(): Promise<void> {
@@ -35,57 +32,42 @@ export function scheduleRecoveryCopies(services: Services): Unsubscribe {
     }
   }
 
-  function flushCopy(): void {
-    commitPendingInput();
-    void updateCopy();
-  }
-
-  function isInteracting(): boolean {
-    return typingTimer !== undefined || useInteractionStore.getState().isDragging;
-  }
-
-  // A running timer is not restarted, so that a steady stream of edits cannot put the copy off.
+  /** Does nothing while the timer runs, so that a steady stream of edits cannot postpone the copy. */
   function startTimer(delayMs: number): void {
     timer ??= setTimeout(() => {
       timer = undefined;
-      isOverdue = isInteracting();
-      if (!isOverdue) {
+      isWaitingForDrop = useInteractionStore.getState().isDragging;
+      if (!isWaitingForDrop) {
         void updateCopy();
       }
     }, delayMs);
   }
 
-  function resumeIfIdle(): void {
-    if (isOverdue && !isInteracting()) {
-      startTimer(DELAY_AFTER_INTERACTION_MS);
+  function stopTimer(): void {
+    clearTimeout(timer);
+    timer = undefined;
+  }
+
+  function flushCopy(): void {
+    commitPendingInput();
+    stopTimer();
+    void updateCopy();
+  }
+
+  const unsubscribeFromInteraction = useInteractionStore.subscribe(({ isDragging }) => {
+    if (isWaitingForDrop && !isDragging) {
+      startTimer(DELAY_AFTER_DRAG_MS);
     }
-  }
-
-  function endTyping(): void {
-    clearTimeout(typingTimer);
-    typingTimer = undefined;
-    resumeIfIdle();
-  }
-
-  function restartTypingTimer(): void {
-    clearTimeout(typingTimer);
-    typingTimer = setTimeout(() => {
-      isOverdue = true;
-      endTyping();
-    }, TYPING_PAUSE_MS);
-  }
-
-  const unsubscribeFromInteraction = useInteractionStore.subscribe(resumeIfIdle);
+  });
   const unsubscribeFromDocument = useDocumentStore.subscribe((state, previousState) => {
-    const hasInputChanged = state.pendingInput !== previousState.pendingInput;
-    const hasInputEnded = hasInputChanged && state.pendingInput === null;
-    if (hasInputEnded) {
-      endTyping();
-    } else if (hasInputChanged) {
-      restartTypingTimer();
+    if (state.openCount !== previousState.openCount) {
+      return;
     }
-    // The copy may hold typed text that has now been discarded.
-    if ((hasInputEnded || state.document !== previousState.document) && state.openCount === previousState.openCount) {
+    if (state.pendingInput !== previousState.pendingInput) {
+      // A commit postpones the copy too, because the keystrokes for the next cell often follow at once.
+      stopTimer();
+      startTimer(state.pendingInput === null ? DELAY_AFTER_EDIT_MS : DELAY_AFTER_KEYSTROKE_MS);
+    } else if (state.document !== previousState.document) {
       startTimer(DELAY_AFTER_EDIT_MS);
     }
   });
@@ -100,8 +82,6 @@ export function scheduleRecoveryCopies(services: Services): Unsubscribe {
     unsubscribeFromInteraction();
     unsubscribeFromDocument();
     appStateSubscription.remove();
-    clearTimeout(timer);
-    clearTimeout(typingTimer);
     flushCopy();
   };
 }
