@@ -12,7 +12,7 @@ export type * from './scene/types';
 export { getPictureBounds, renderSvg, type SvgFonts } from './svg/renderSvg';
 export { measureText } from './text/measureText';
 export { COLUMN_WIDTH_EM, listSourceRows, type SourceRow } from './source/sourceRows';
-export { createXmlHighlighter, type XmlHighlighter, type XmlTokenKind } from './source/xmlHighlighter';
+export { createXmlHighlighter, type XmlHighlighter } from './source/xmlHighlighter';
 export { PRINT_PAGE } from './print/pageMetrics';
 export { renderPrintHtml } from './print/renderPrintHtml';
 export { getTableTitle, listPrintContents } from './print/printContents';

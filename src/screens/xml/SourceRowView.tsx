@@ -1,4 +1,4 @@
-import type { SourceRow, XmlHighlighter, XmlTokenKind } from '@terrace/render';
+import type { SourceRow, XmlHighlighter } from '@terrace/render';
 import { memo, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import { createThemedStyles, SPACING, TEXT_STYLES } from '../../theme';
@@ -32,11 +32,16 @@ export const SourceRowView = memo(function SourceRowView(props: SourceRowViewPro
         {row.lineNumber}
       </Text>
       <Text allowFontScaling={false} selectable style={[styles.code, type, indent]}>
-        {highlightRange(row.start, row.end).map(({ kind, text }, index) => (
-          <Text key={index} style={tokenStyles[kind]}>
-            {text.replaceAll('\t', ' ')}
-          </Text>
-        ))}
+        {highlightRange(row.start, row.end).map(({ kind, text }, index) => {
+          const shownText = text.replaceAll('\t', ' ');
+          // Most tokens need no element of their own, which makes a row much cheaper to mount.
+          if (kind === 'punctuation' || shownText.trim() === '') return shownText;
+          return (
+            <Text key={index} style={tokenStyles[kind]}>
+              {shownText}
+            </Text>
+          );
+        })}
       </Text>
     </View>
   );
@@ -52,17 +57,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     userSelect: 'none',
   },
   // The negative margin gives a row room to spare, so that a glyph wider than estimated cannot wrap it a second time.
-  code: { ...TEXT_STYLES.codeSmall, flex: 1, marginRight: -200 },
+  code: { ...TEXT_STYLES.codeSmall, flex: 1, marginRight: -200, color: colors.textSecondary },
 }));
 
-const useTokenStyles = createThemedStyles(
-  ({ colors }) =>
-    ({
-      punctuation: { color: colors.textSecondary },
-      tagName: { color: colors.syntaxKeyword },
-      attributeName: { color: colors.syntaxNumber },
-      attributeValue: { color: colors.syntaxString },
-      comment: { color: colors.textSecondary },
-      text: { color: colors.text },
-    }) satisfies Record<XmlTokenKind, object>,
-);
+const useTokenStyles = createThemedStyles(({ colors }) => ({
+  tagName: { color: colors.syntaxKeyword },
+  attributeName: { color: colors.syntaxNumber },
+  attributeValue: { color: colors.syntaxString },
+  comment: { color: colors.textSecondary },
+  text: { color: colors.text },
+}));

@@ -1,6 +1,6 @@
 import { findPartitionIndex } from '@terrace/layout';
 
-export type XmlTokenKind = 'punctuation' | 'tagName' | 'attributeName' | 'attributeValue' | 'comment' | 'text';
+type XmlTokenKind = 'punctuation' | 'tagName' | 'attributeName' | 'attributeValue' | 'comment' | 'text';
 
 export interface XmlToken {
   readonly kind: XmlTokenKind;
