@@ -63,7 +63,8 @@ function ExportNotice({ format, status, picture }: ExportActionsProps): ReactNod
   if (status.kind === 'canceled') return <Banner icon="information-outline" message={t('export.canceled')} />;
   if (format !== 'png') return null;
   if (picture.scene.items.length === 0) return <Banner icon="information-outline" message={t('export.emptyPng')} />;
-  return picture.isLegible ? null : <Banner icon="alert" tone="warning" message={t('export.smallText')} />;
+  if (picture.isLegible) return null;
+  return <Banner icon="alert" tone="warning" message={t(picture.hasLabels ? 'export.smallText' : 'export.noText')} />;
 }
 
 /** The main button with what the user needs to know before pressing it, or the progress that takes its place. */

@@ -47,14 +47,13 @@ export function ExportPreview({ source, format, style }: ExportPreviewProps): Re
   const isPng = format === 'png';
   const hasPicture = picture.scene.items.length > 0;
   const name = isPng ? picture.fileName : format === 'pdf' ? createFileName(title, 'pdf') : title;
-  const details = isPng
-    ? [hasPicture ? t('export.pixelSize', { width: picture.widthPx, height: picture.heightPx }) : '']
-    : [
-        t('export.diagramCount', { count: diagramCount }),
-        t('export.tableCount', { count: tables.length }),
-        ...(literals.length > 0 ? [t('export.literalCount', { count: literals.length })] : []),
-        t('export.pageSize'),
-      ];
+  const counts = [
+    t('export.diagramCount', { count: diagramCount }),
+    t('export.tableCount', { count: tables.length }),
+    ...(literals.length > 0 ? [t('export.literalCount', { count: literals.length })] : []),
+  ];
+  const pixelSize = hasPicture ? t('export.pixelSize', { width: picture.widthPx, height: picture.heightPx }) : '';
+  const details = isPng ? pixelSize : `${t('export.pageSize')}\n${counts.join(' · ')}`;
   const contentSize = isPng && hasPicture ? picture.bounds : PAGE_SIZE;
   const paperSize = area && fitSize(contentSize, { width: area.width, height: area.height - captionHeight });
   const paperStyle = [styles.paper, { backgroundColor: paperTheme.colors.surface }];
@@ -90,7 +89,7 @@ export function ExportPreview({ source, format, style }: ExportPreviewProps): Re
               {name}
             </AppText>
             <AppText variant="caption" color="textSecondary" style={styles.captionText}>
-              {details.join(' · ')}
+              {details}
             </AppText>
           </View>
         </View>

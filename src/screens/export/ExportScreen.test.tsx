@@ -19,13 +19,13 @@ const CANCELED_MESSAGE = 'Canceled. Nothing was exported or printed.';
 it('says what the PDF will contain', async () => {
   await renderReviewScreen('Export', THREE_TABLES_MODEL_XML);
 
-  expect(await screen.findByText('1 diagram · 3 decision tables · A4 landscape')).toBeOnTheScreen();
+  expect(await screen.findByText('A4 landscape 1 diagram · 3 decision tables')).toBeOnTheScreen();
 });
 
 it('counts the literal expressions of the PDF', async () => {
   await renderReviewScreen('Export', CYCLE_MODEL_XML);
 
-  expect(await screen.findByText(/ · 2 literal expressions · /)).toBeOnTheScreen();
+  expect(await screen.findByText(/ · 2 literal expressions$/)).toBeOnTheScreen();
 });
 
 it('names the logic that the PDF leaves out', async () => {

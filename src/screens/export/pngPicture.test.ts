@@ -13,9 +13,10 @@ function createPicture(shapesByDiagramName: Record<string, string>, diagramIndex
 }
 
 it.each([
-  [152, { widthPx: 600, heightPx: 300, isLegible: true }],
-  [4048, { widthPx: 4096, heightPx: 100, isLegible: true }],
-  [40912, { widthPx: 4096, heightPx: 10, isLegible: false }],
+  [152, { widthPx: 600, heightPx: 300, isLegible: true, hasLabels: true }],
+  [4048, { widthPx: 4096, heightPx: 100, isLegible: true, hasLabels: true }],
+  [10192, { widthPx: 4096, heightPx: 40, isLegible: false, hasLabels: true }],
+  [40912, { widthPx: 4096, heightPx: 10, isLegible: false, hasLabels: false }],
 ])('sizes a diagram that is %d pt wide', (width, expectedPicture) => {
   expect(createPicture({ Main: createShapeXml('A', [0, 0, width, 52]) })).toMatchObject(expectedPicture);
 });

@@ -8,6 +8,8 @@ const PREFERRED_PIXELS_PER_POINT = 3;
 const MAX_SIDE_PX = 4096;
 /** Below this scale, a name is less than 8 pixels high. */
 const MIN_LEGIBLE_PIXELS_PER_POINT = 0.55;
+/** Below this scale, a name would be less than 3 pixels high. */
+const MIN_LABELED_PIXELS_PER_POINT = 0.2;
 
 export interface PngPicture {
   readonly fileName: string;
@@ -18,6 +20,8 @@ export interface PngPicture {
   readonly widthPx: number;
   readonly heightPx: number;
   readonly isLegible: boolean;
+  /** False where the scale leaves only an overview: outlines and lines, without text, markers or arrowheads. */
+  readonly hasLabels: boolean;
 }
 
 export function createPngPicture(document: DmnDocument, diagramIndex: number, title: string): PngPicture {
@@ -35,5 +39,6 @@ export function createPngPicture(document: DmnDocument, diagramIndex: number, ti
     widthPx: Math.max(1, Math.round(bounds.width * scale)),
     heightPx: Math.max(1, Math.round(bounds.height * scale)),
     isLegible: scale >= MIN_LEGIBLE_PIXELS_PER_POINT,
+    hasLabels: scale >= MIN_LABELED_PIXELS_PER_POINT,
   };
 }
