@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ServicesContext } from './hooks/useServices';
 import { i18n } from './i18n';
@@ -21,7 +22,9 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
         <GestureHandlerRootView style={styles.root}>
           <SafeAreaProvider>
             <KeyboardProvider>
-              <ThemeProvider>{children}</ThemeProvider>
+              <ThemeProvider>
+                <Portal.Host>{children}</Portal.Host>
+              </ThemeProvider>
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

@@ -13,20 +13,15 @@ import { StartScreen } from '../screens/start/StartScreen';
 import { XmlScreen } from '../screens/xml/XmlScreen';
 import { closeDocument, useDocumentStore } from '../store/documentStore';
 import { useTheme } from '../theme';
-import { createNavigationTheme } from '../theme/libraryThemes';
 import { EditorRoute } from './EditorRoute';
-import { navigationRef, useRouteStore } from './navigation';
-import { ALL_ROUTES, type RouteParameters } from './routes';
+import { mirrorFocusedRoute, navigationRef } from './navigation';
+import { createNavigationTheme } from './navigationTheme';
+import type { RouteParameters } from './routes';
 
 const Stack = createNativeStackNavigator<RouteParameters>();
 
 // iOS swipes back from anywhere on the screen, which would take drags away from the canvas and the table.
 const NO_BACK_GESTURE = { gestureEnabled: false };
-
-function mirrorFocusedRoute(): void {
-  const focusedName = navigationRef.getCurrentRoute()?.name;
-  useRouteStore.setState({ routeName: ALL_ROUTES.find((name) => name === focusedName) ?? 'Start' });
-}
 
 /** A document is open for as long as the editor is on the stack. */
 function closeOpenDocument(): void {
