@@ -1,5 +1,5 @@
 import { listQuickCreateOptions, type DmnDocument, type QuickCreateOption, type Shape } from '@terrace/dmn';
-import { getItem, type Bounds, type Point } from '@terrace/layout';
+import { getItem, type Bounds } from '@terrace/layout';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +10,7 @@ import { ElementGlyph } from '../../../../components/scene/ElementGlyph';
 import { useEntranceProgress } from '../../../../hooks/useEntranceProgress';
 import { createThemedStyles, RADIUS } from '../../../../theme';
 import { quickCreate } from '../elementActions';
-import { PALETTE_INSET_PT, positionPalettes } from './positionPalettes';
+import { PALETTE_INSET_PT, positionPalettes, type PaletteSurroundings } from './positionPalettes';
 
 const GLYPH_WIDTH_PT = 30;
 const BADGE_SIZE_PT = 15;
@@ -59,26 +59,17 @@ function Palette({
 interface QuickCreatePalettesProps {
   readonly document: DmnDocument;
   readonly shape: Shape;
-  /** The shape, its connect handle and the uncovered part of the canvas, in view coordinates. */
-  readonly shapeBounds: Bounds;
-  readonly connectCenter: Point;
-  readonly freeArea: Bounds;
+  readonly surroundings: PaletteSurroundings;
 }
 
 /** One button for each kind of element that the shape can require, on its left, or be required by, on its right. */
-export function QuickCreatePalettes({
-  document,
-  shape,
-  shapeBounds,
-  connectCenter,
-  freeArea,
-}: QuickCreatePalettesProps): ReactNode {
+export function QuickCreatePalettes({ document, shape, surroundings }: QuickCreatePalettesProps): ReactNode {
   const allOptions = listQuickCreateOptions(document, shape.elementKey);
   const palettes = (['left', 'right'] as const)
     .map((side) => ({ side, options: allOptions.filter((option) => option.side === side) }))
     .filter(({ options }) => options.length > 0);
   const requests = palettes.map(({ side, options }) => ({ side, buttonCount: options.length }));
-  const positions = positionPalettes(shapeBounds, connectCenter, freeArea, requests);
+  const positions = positionPalettes(surroundings, requests);
 
   return palettes.map(({ side, options }, index) => (
     <Palette key={side} bounds={getItem(positions, index)}>

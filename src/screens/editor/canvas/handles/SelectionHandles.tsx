@@ -1,4 +1,5 @@
-import { intersectsBounds, type Point } from '@terrace/layout';
+import { isContainerShape, type Diagram, type Shape } from '@terrace/dmn';
+import { intersectsBounds, type Bounds, type Point } from '@terrace/layout';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../../components/Icon';
@@ -7,7 +8,7 @@ import { createThemedStyles, RADIUS } from '../../../../theme';
 import { selectIsIdle, useCanvasStore } from '../canvasStore';
 import type { OpenDiagram } from '../openDiagram';
 import { usePreviewStore } from '../previewStore';
-import { toViewBounds, toViewPoint } from '../viewport/viewport';
+import { toDiagramBounds, toViewBounds, toViewPoint, type Viewport } from '../viewport/viewport';
 import { getFreeArea, useViewportStore } from '../viewport/viewportStore';
 import { listHandles, POINT_HANDLE_RADIUS_PT, type Handle } from './listHandles';
 import { CONNECT_HANDLE_RADIUS_PT } from './positionConnectHandle';
@@ -27,6 +28,14 @@ function HandleView({ type, center }: { readonly type: Handle['type']; readonly 
   );
 }
 
+/** Returns the view bounds of the other shapes in `freeArea`. A container is mostly empty, so it is left out. */
+function listNeighbors(diagram: Diagram, shape: Shape, viewport: Viewport, freeArea: Bounds): Bounds[] {
+  const area = toDiagramBounds(viewport, freeArea);
+  return diagram.shapes
+    .filter((other) => intersectsBounds(area, other.bounds) && other.key !== shape.key && !isContainerShape(other))
+    .map(({ bounds }) => toViewBounds(viewport, bounds));
+}
+
 function HandleSet(openDiagram: OpenDiagram): ReactNode {
   const viewportState = useViewportStore();
   const { viewport } = viewportState;
@@ -44,9 +53,12 @@ function HandleSet(openDiagram: OpenDiagram): ReactNode {
         <QuickCreatePalettes
           document={openDiagram.document}
           shape={connectHandle.shape}
-          connectCenter={toViewPoint(viewport, connectHandle.point)}
-          shapeBounds={shapeBounds}
-          freeArea={freeArea}
+          surroundings={{
+            shape: shapeBounds,
+            connectCenter: toViewPoint(viewport, connectHandle.point),
+            neighbors: listNeighbors(openDiagram.diagram, connectHandle.shape, viewport, freeArea),
+            freeArea,
+          }}
         />
       )}
     </>

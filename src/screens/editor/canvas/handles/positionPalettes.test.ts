@@ -8,9 +8,13 @@ const REQUESTS = [
   { side: 'right', buttonCount: 3 },
 ] as const;
 
-function positionOnPhone(shape: Bounds, requests: readonly (typeof REQUESTS)[number][]): Bounds[] {
+function positionOnPhone(
+  shape: Bounds,
+  requests: readonly (typeof REQUESTS)[number][],
+  neighbors: Bounds[] = [],
+): Bounds[] {
   const connectCenter = { x: shape.x + shape.width / 2, y: shape.y + shape.height + 32 };
-  return positionPalettes(shape, connectCenter, SMALL_PHONE_AREA, requests);
+  return positionPalettes({ shape, connectCenter, neighbors, freeArea: SMALL_PHONE_AREA }, requests);
 }
 
 it('stands the palettes on both sides of a centered decision', () => {
@@ -24,6 +28,26 @@ it('lays a palette above the shape where its side has no space', () => {
   const [left] = positionOnPhone({ x: 10, y: 300, width: 160, height: 80 }, [REQUESTS[0]]);
 
   expect(left).toEqual({ x: 4, y: 230, width: 224, height: 48 });
+});
+
+it('lays a palette above the shape where it would cover the neighbor at its side', () => {
+  const neighbor = { x: 10, y: 300, width: 88, height: 44 };
+
+  const [left] = positionOnPhone({ x: 140, y: 300, width: 88, height: 44 }, [REQUESTS[0]], [neighbor]);
+
+  expect(left).toEqual({ x: 72, y: 230, width: 224, height: 48 });
+});
+
+it('docks a palette at the bottom where neighbors surround the shape', () => {
+  const neighbors = [
+    { x: 10, y: 300, width: 88, height: 44 },
+    { x: 100, y: 60, width: 168, height: 220 },
+    { x: 100, y: 390, width: 168, height: 140 },
+  ];
+
+  const [left] = positionOnPhone({ x: 140, y: 300, width: 88, height: 44 }, [REQUESTS[0]], neighbors);
+
+  expect(left).toEqual({ x: 4, y: 544, width: 224, height: 48 });
 });
 
 it('docks the palettes at the bottom for a tiny shape, one above the other where they must', () => {

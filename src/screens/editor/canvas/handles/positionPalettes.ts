@@ -20,11 +20,18 @@ const PALETTE_GAP_PT = 4;
 const BORDER_GAP_PT = 4;
 /** How much further from the shape a lying palette may be, to clear the other one. */
 const ROW_DISTANCES_PT = [0, 16, 32, 56, 88, 128, 176, 232];
+/** The upright position, and the rows at the first four distances. */
+const NEAR_CANDIDATE_COUNT = 9;
 
 /** Beside a narrower shape than this, the palettes would hide its neighbors and take the taps meant for them. */
 const DOCKING_SHAPE_WIDTH_PT = 52;
 /** In a wider area than this, the bottom corners are too far from the shape. */
 const DOCKING_AREA_WIDTH_PT = 500;
+
+/** A neighbor narrower than this is too small to be tapped, and a view of such shapes has thousands. */
+const MIN_NEIGHBOR_WIDTH_PT = 24;
+/** The covered area of neighbors, in square points, that is as bad as one step down the list of candidates. */
+const RANK_COST = 150;
 
 type Side = 'left' | 'right';
 
@@ -33,9 +40,18 @@ interface PaletteRequest {
   readonly buttonCount: number;
 }
 
+/** In view coordinates. */
+export interface PaletteSurroundings {
+  readonly shape: Bounds;
+  readonly connectCenter: Point;
+  /** The other shapes in view. */
+  readonly neighbors: readonly Bounds[];
+  readonly freeArea: Bounds;
+}
+
 /**
  * Lists the positions of a palette in order of preference: upright beside the shape, else lying above or below it.
- * On a phone that is zoomed far out, the palette's bottom corner comes before those.
+ * On a phone, the palette's bottom corner comes after the nearest of those, or first if it is zoomed far out.
  */
 function listCandidates(shape: Bounds, area: Bounds, { side, buttonCount }: PaletteRequest): Bounds[] {
   const length = buttonCount * TOUCH_TARGET_PT + 2 * PALETTE_INSET_PT;
@@ -51,24 +67,38 @@ function listCandidates(shape: Bounds, area: Bounds, { side, buttonCount }: Pale
   const rows = ROW_DISTANCES_PT.flatMap(listRowYs).map((y) =>
     createCenteredBounds({ x: center.x, y }, { width: length, height: thickness }),
   );
-  const isDocked = shape.width < DOCKING_SHAPE_WIDTH_PT && area.width < DOCKING_AREA_WIDTH_PT;
-  const dockedRows = (isDocked ? [1, 2] : []).map((rowCount) => ({
+  const dockedRows = (area.width < DOCKING_AREA_WIDTH_PT ? [1, 2] : []).map((rowCount) => ({
     x: side === 'left' ? area.x : area.x + area.width - length,
     y: area.y + area.height - rowCount * (thickness + PALETTE_GAP_PT),
     width: length,
     height: thickness,
   }));
-  return [...dockedRows, upright, ...rows].map((candidate) => clampBounds(candidate, area));
+  const candidates = [upright, ...rows];
+  candidates.splice(shape.width < DOCKING_SHAPE_WIDTH_PT ? 0 : NEAR_CANDIDATE_COUNT, 0, ...dockedRows);
+  return candidates.map((candidate) => clampBounds(candidate, area));
+}
+
+function getCoveredArea(palette: Bounds, neighbors: readonly Bounds[]): number {
+  return neighbors
+    .filter((neighbor) => intersectsBounds(neighbor, palette))
+    .map((neighbor) => clipBounds(neighbor, palette))
+    .reduce((sum, { width, height }) => sum + width * height, 0);
+}
+
+/** Moves the candidates that cover neighbors down the list, by how much they cover. */
+function rankCandidates(candidates: readonly Bounds[], neighbors: readonly Bounds[]): Bounds[] {
+  return candidates
+    .map((candidate, index) => ({ candidate, cost: index * RANK_COST + getCoveredArea(candidate, neighbors) }))
+    .sort((first, second) => first.cost - second.cost)
+    .map(({ candidate }) => candidate);
 }
 
 /**
- * Returns the bounds of each palette of quick-create buttons, in the view coordinates of `shape` and `freeArea`.
- * A palette stays inside `freeArea`, and clear of the shape, its handles and the other palette wherever it can.
+ * Returns the bounds of each palette of quick-create buttons. A palette stays inside `freeArea`, and wherever it can,
+ * clear of the shape, its handles and the other palette, and then of the neighbors.
  */
 export function positionPalettes(
-  shape: Bounds,
-  connectCenter: Point,
-  freeArea: Bounds,
+  { shape, connectCenter, neighbors, freeArea }: PaletteSurroundings,
   requests: readonly PaletteRequest[],
 ): Bounds[] {
   const area = expandBounds(freeArea, -BORDER_GAP_PT);
@@ -77,7 +107,10 @@ export function positionPalettes(
     height: TOUCH_TARGET_PT - 4,
   });
   const shapeObstacles = [expandBounds(shape, SHAPE_GAP_PT / 2), connectHandle];
-  const candidateLists = requests.map((request) => listCandidates(shape, area, request));
+  const tappableNeighbors = neighbors.filter(({ width }) => width >= MIN_NEIGHBOR_WIDTH_PT);
+  const candidateLists = requests.map((request) =>
+    rankCandidates(listCandidates(shape, area, request), tappableNeighbors),
+  );
   const isFree = (candidate: Bounds, obstacles: readonly Bounds[]): boolean =>
     containsBounds(freeArea, candidate) && !obstacles.some((obstacle) => intersectsBounds(obstacle, candidate));
 
