@@ -48,6 +48,7 @@ export const OverlayLayer = memo(function OverlayLayer({
   const hoveredKey = usePreviewStore((state) => state.hoveredKey);
   const selection = useDocumentStore((state) => state.selection);
   const sourceKey = useCanvasStore((state) => state.connectionSourceKey);
+  const renamingKey = useCanvasStore((state) => state.renamingKey);
   const lastRefusal = useCanvasStore((state) => state.refusal);
   const { geometry = NO_GEOMETRY, guides = [], rubberBand, acceptingShape, selectionRectangle, dropZone } = preview;
   const refusedShape = (preview.refusal ?? lastRefusal)?.shape;
@@ -55,7 +56,8 @@ export const OverlayLayer = memo(function OverlayLayer({
 
   const area = toDiagramBounds(viewport, paintArea);
   const selectedKeys = sourceKey === null ? (preview.selection ?? selection) : [sourceKey];
-  const shownKeys = selectedKeys.filter((key) => key !== rubberBand?.replacedEdgeKey);
+  // The rename field has an outline of its own.
+  const shownKeys = selectedKeys.filter((key) => key !== rubberBand?.replacedEdgeKey && key !== renamingKey);
   const changed = cullGeometry(geometry, area);
   const selected = cullGeometry(resolveKeys(diagram, geometry, shownKeys), area);
   const hovered = resolveKeys(diagram, NO_GEOMETRY, hoveredKey === null ? [] : [hoveredKey]);
