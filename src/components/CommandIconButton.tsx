@@ -1,4 +1,4 @@
-import { useSyncExternalStore, type ReactNode } from 'react';
+import { memo, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getDetailedLabel, type Command } from '../commands/command';
 import { useCommand } from '../hooks/useCommand';
@@ -6,7 +6,11 @@ import { subscribeToStores } from '../store/createStore';
 import { IconButton } from './IconButton';
 
 /** The accessible name stays the command's label, so that voice control finds the button whatever its detail. */
-export function CommandIconButton({ command }: { readonly command: Command }): ReactNode {
+export const CommandIconButton = memo(function CommandIconButton({
+  command,
+}: {
+  readonly command: Command;
+}): ReactNode {
   const { t } = useTranslation();
   const { label, isEnabled, onPress } = useCommand(command);
   const detailKey = useSyncExternalStore(subscribeToStores, () => command.getDetailKey?.());
@@ -21,4 +25,4 @@ export function CommandIconButton({ command }: { readonly command: Command }): R
       onPress={onPress}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Command } from '../commands/command';
@@ -33,10 +33,10 @@ interface DocumentHeaderProps {
   readonly children?: ReactNode;
 }
 
-function SaveButton(): ReactNode {
+const SaveButton = memo(function SaveButton(): ReactNode {
   const { label, isEnabled, onPress } = useCommand(saveCommand);
   return <Button label={label} disabled={!isEnabled} onPress={onPress} style={styles.saveButton} />;
-}
+});
 
 /** The header of a screen that edits the open document. The More menu has the commands that have no button. */
 export function DocumentHeader({

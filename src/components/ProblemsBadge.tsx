@@ -1,5 +1,5 @@
 import type { ProblemSeverity } from '@terrace/dmn';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { showProblemsCommand } from '../commands/reviewCommands';
@@ -28,7 +28,7 @@ function SeverityCount({ severity, count }: { readonly severity: ProblemSeverity
 }
 
 /** The header's error and warning counts. Opens the list of problems. */
-export function ProblemsBadge(): ReactNode {
+export const ProblemsBadge = memo(function ProblemsBadge(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { errorCount, warningCount } = useProblems();
@@ -48,7 +48,7 @@ export function ProblemsBadge(): ReactNode {
       </View>
     </IconButton>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   button: { paddingHorizontal: SPACING.xs, borderRadius: RADIUS.pill },

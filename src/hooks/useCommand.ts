@@ -17,9 +17,10 @@ interface CommandBinding {
 export function useCommand(command: Command): CommandBinding {
   const { t } = useTranslation();
   const services = useServices();
+  const label = t(command.labelKey);
   return {
-    label: t(command.labelKey),
-    shortLabel: t(command.shortLabelKey ?? command.labelKey),
+    label,
+    shortLabel: command.shortLabelKey === undefined ? label : t(command.shortLabelKey),
     isEnabled: useSyncExternalStore(subscribeToStores, () => isCommandEnabled(command)),
     isActive: useSyncExternalStore(subscribeToStores, () => command.isActive?.()),
     onPress: useCallback(() => void runCommand(command, services), [command, services]),

@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { memo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../AppText';
@@ -21,13 +21,19 @@ const LABEL_PADDING_PT = 4;
 /** The bar's padding and border on both sides. */
 const FRAME_WIDTH_PT = 2 * (SPACING.xs + 1);
 
-function ToolbarButton({ item, baseWidth }: { readonly item: ToolbarItem; readonly baseWidth: number }): ReactNode {
+interface ToolbarButtonProps {
+  readonly item: ToolbarItem;
+  readonly baseWidth: number;
+  /** In a tooltip, on hover. */
+  readonly showsShortcut: boolean;
+}
+
+const ToolbarButton = memo(function ToolbarButton({ item, baseWidth, showsShortcut }: ToolbarButtonProps): ReactNode {
   const styles = useStyles();
   const services = useServices();
   const viewRef = useRef<View>(null);
   const { label, shortLabel, isEnabled, isActive, onPress } = useCommand(item);
   const { onHoverIn, onHoverOut } = useTooltip(viewRef, label, item.shortcut);
-  const showsShortcut = useIsWideLayout() && item.shortcut !== undefined;
   const color = isActive ? 'onPrimaryContainer' : item.isEmphasized ? 'primary' : 'text';
 
   function activateItem(): void {
@@ -66,7 +72,7 @@ function ToolbarButton({ item, baseWidth }: { readonly item: ToolbarItem; readon
       </AppText>
     </Touchable>
   );
-}
+});
 
 interface ToolbarProps {
   readonly items: readonly ToolbarItem[];
@@ -78,17 +84,23 @@ export function Toolbar({ items, width }: ToolbarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const getItemWidth = ({ shortLabelKey, labelKey }: ToolbarItem): number => {
-    const labelWidth = measureLabel(t(shortLabelKey ?? labelKey), fontScale);
-    return Math.max(TOUCH_TARGET_PT, labelWidth + 2 * LABEL_PADDING_PT);
-  };
+  const isWide = useIsWideLayout();
+  const buttons = items.map((item) => {
+    const labelWidth = measureLabel(t(item.shortLabelKey ?? item.labelKey), fontScale);
+    return { item, isOptional: item.isOptional, width: Math.max(TOUCH_TARGET_PT, labelWidth + 2 * LABEL_PADDING_PT) };
+  });
   const availableWidth = width - FRAME_WIDTH_PT;
-  const visibleItems = fitToolbarItems(items, { availableWidth, getItemWidth });
-  const hasEqualWidths = visibleItems.every((item) => getItemWidth(item) <= availableWidth / visibleItems.length);
+  const visibleButtons = fitToolbarItems(buttons, availableWidth);
+  const hasEqualWidths = visibleButtons.every((button) => button.width <= availableWidth / visibleButtons.length);
   return (
     <View role="toolbar" aria-label={t('editor.toolbar.title')} style={[styles.bar, { width }]}>
-      {visibleItems.map((item) => (
-        <ToolbarButton key={item.id} item={item} baseWidth={hasEqualWidths ? 0 : getItemWidth(item)} />
+      {visibleButtons.map(({ item, width: buttonWidth }) => (
+        <ToolbarButton
+          key={item.id}
+          item={item}
+          baseWidth={hasEqualWidths ? 0 : buttonWidth}
+          showsShortcut={isWide && item.shortcut !== undefined}
+        />
       ))}
     </View>
   );

@@ -1,5 +1,5 @@
 import type { DmnVersion } from '@terrace/dmn';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import type { Command } from '../../commands/command';
@@ -30,7 +30,7 @@ function selectSaveStatus(state: DocumentState): 'readOnly' | 'edited' | 'notSav
   return state.file === null ? 'notSaved' : 'saved';
 }
 
-function PaneToggle({ command }: { readonly command: Command }): ReactNode {
+const PaneToggle = memo(function PaneToggle({ command }: { readonly command: Command }): ReactNode {
   const { label, isActive, onPress } = useCommand(command);
   return (
     <IconButton
@@ -42,7 +42,7 @@ function PaneToggle({ command }: { readonly command: Command }): ReactNode {
       onPress={onPress}
     />
   );
-}
+});
 
 export function EditorHeader({ version }: { readonly version: DmnVersion }): ReactNode {
   const { t } = useTranslation();
