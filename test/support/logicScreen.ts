@@ -20,10 +20,15 @@ export function openTable(modelText: string): void {
   useLogicStore.setState({ elementKey: getElementKey('Risk level') });
 }
 
-/** Presses the last control with the accessible name `label`, whatever its role. */
+/** Presses the last control with the accessible name `label`. A cell is activated as a screen reader does it. */
 export async function pressLabel(label: string | RegExp): Promise<void> {
   const controls = await screen.findAllByLabelText(label);
-  await act(async () => fireEvent.press(controls[controls.length - 1]));
+  const control = controls[controls.length - 1];
+  await act(async () =>
+    control.props.accessibilityActions
+      ? fireEvent(control, 'accessibilityAction', { nativeEvent: { actionName: 'activate' } })
+      : fireEvent.press(control),
+  );
 }
 
 export function typeInto(label: string, text: string): void {

@@ -1,6 +1,8 @@
 import { parser } from '@bpmn-io/lezer-feel';
 import { highlightTree, tagHighlighter, tags, type Tag } from '@lezer/highlight';
 
+import { tokenizeSimpleFeel } from './simpleFeel';
+
 /** Input entries and allowed values are unary tests; all other FEEL text is an expression. */
 export type FeelDialect = 'expression' | 'unaryTests';
 
@@ -31,7 +33,7 @@ const highlighter = tagHighlighter(TOKEN_STYLES);
 // Cells repeat their values, and a virtualized row is highlighted each time it scrolls into view.
 const tokenCache = new Map<string, readonly FeelToken[]>();
 
-function parseTokens(text: string, dialect: FeelDialect): FeelToken[] {
+export function parseTokens(text: string, dialect: FeelDialect): FeelToken[] {
   const tokens: FeelToken[] = [];
   let offset = 0;
   function appendToken(end: number, kind: FeelTokenKind): void {
@@ -53,7 +55,7 @@ export function tokenizeFeel(text: string, dialect: FeelDialect): readonly FeelT
   let tokens = tokenCache.get(cacheKey);
   if (!tokens) {
     if (tokenCache.size >= MAX_CACHED_TEXT_COUNT) tokenCache.clear();
-    tokens = parseTokens(text, dialect);
+    tokens = tokenizeSimpleFeel(text, dialect) ?? parseTokens(text, dialect);
     tokenCache.set(cacheKey, tokens);
   }
   return tokens;

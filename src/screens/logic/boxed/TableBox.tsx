@@ -6,10 +6,10 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { describeHitPolicy } from '../../../i18n/describeHitPolicy';
 import { useTheme } from '../../../theme';
+import { CellContent } from '../table/grid/CellContent';
 import { HEADER_FILLS, useCellStyles } from '../table/grid/cellStyles';
 import { ColumnTitle } from '../table/grid/ColumnHeader';
 import { layOutColumns, type LayoutColumn } from '../table/grid/gridLayout';
-import { CellContent } from '../table/grid/RuleRow';
 import { HitPolicyBadge } from '../table/HitPolicyBadge';
 import { getEntryText } from '../table/tableStructure';
 import { useBoxStyles } from './Box';
@@ -37,7 +37,7 @@ export function TableBox({ table }: { readonly table: DecisionTable }): ReactNod
     return (
       <View key={column.id} style={[styles.box, styles.stack, { width: column.width, backgroundColor }]}>
         {content}
-        {column.hasDoubleBorder && <View style={[cellStyles.doubleBorder, { right: 0 }]} />}
+        {column.hasDoubleBorder && <View style={cellStyles.doubleBorder} />}
       </View>
     );
   }

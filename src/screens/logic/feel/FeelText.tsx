@@ -1,7 +1,9 @@
-import { tokenizeFeel, type FeelDialect } from '@terrace/dmn';
+import { tokenizeFeel, type FeelDialect, type FeelToken } from '@terrace/dmn';
 import type { ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { Text, type TextProps, type TextStyle } from 'react-native';
 import { createThemedStyles, TEXT_STYLES } from '../../../theme';
+
+type TokenStyles = Readonly<Partial<Record<FeelToken['kind'], TextStyle>>>;
 
 interface FeelSpansProps {
   readonly text: string;
@@ -9,29 +11,45 @@ interface FeelSpansProps {
   readonly dialect: FeelDialect | undefined;
 }
 
+function listTokens(text: string, dialect: FeelDialect | undefined): readonly FeelToken[] {
+  return dialect ? tokenizeFeel(text, dialect) : [{ text, kind: 'plain' }];
+}
+
+/** Neighboring tokens without a color become one string, because each child of a `Text` is a node of its own. */
+function renderSpans(tokens: readonly FeelToken[], styles: TokenStyles): ReactNode[] {
+  const spans: ReactNode[] = [];
+  for (const { kind, text } of tokens) {
+    const previousSpan = spans.at(-1);
+    if (styles[kind]) {
+      spans.push(
+        <Text key={spans.length} style={styles[kind]}>
+          {text}
+        </Text>,
+      );
+    } else if (typeof previousSpan === 'string') {
+      spans[spans.length - 1] = previousSpan + text;
+    } else {
+      spans.push(text);
+    }
+  }
+  return spans;
+}
+
 /** The highlighted parts of `text`, for inside a `Text` or a `TextInput`. */
 export function FeelSpans({ text, dialect }: FeelSpansProps): ReactNode {
-  const styles = useStyles();
-  if (dialect === undefined) {
-    return text;
-  }
-  return tokenizeFeel(text, dialect).map(({ kind, text: tokenText }, index) =>
-    kind === 'plain' || kind === 'operator' ? (
-      tokenText
-    ) : (
-      <Text key={index} style={styles[kind]}>
-        {tokenText}
-      </Text>
-    ),
-  );
+  return renderSpans(listTokens(text, dialect), useStyles());
 }
 
 /** The text of a cell or a boxed expression. */
 export function FeelText({ text, dialect, style, ...textProps }: FeelSpansProps & TextProps): ReactNode {
   const styles = useStyles();
+  const tokenStyles: TokenStyles = styles;
+  const tokens = listTokens(text, dialect);
+  // A single token, as in most cells, needs no span.
+  const onlyKind = text === '-' ? 'comment' : tokens.length === 1 && tokens[0]?.kind;
   return (
-    <Text {...textProps} style={[dialect ? styles.code : styles.prose, text === '-' && styles.comment, style]}>
-      <FeelSpans text={text} dialect={dialect} />
+    <Text {...textProps} style={[dialect ? styles.code : styles.prose, onlyKind && tokenStyles[onlyKind], style]}>
+      {onlyKind ? text : renderSpans(tokens, tokenStyles)}
     </Text>
   );
 }

@@ -8,6 +8,31 @@ import * as tableLabels from './tableLabels';
 
 afterEach(() => jest.restoreAllMocks());
 
+describe('a press on the cells', () => {
+  /** The cells start at the origin of the page. */
+  function pressBetween(startPoint: object, endPoint: object): void {
+    const cell = screen.getByLabelText('Rule 1, Age: 18');
+    fireEvent(cell, 'pressIn', { nativeEvent: startPoint });
+    fireEvent.press(cell, { nativeEvent: endPoint });
+  }
+
+  it('edits the cell in which the finger went down', async () => {
+    await renderLogicScreen(createTableModel());
+
+    pressBetween({ pageX: 150, pageY: 46 }, { pageX: 150, pageY: 42 });
+
+    expect(screen.getByLabelText('Rule 2 · Plan')).toBeOnTheScreen();
+  });
+
+  it('edits nothing after a swipe', async () => {
+    await renderLogicScreen(createTableModel());
+
+    pressBetween({ pageX: 150, pageY: 46 }, { pageX: 50, pageY: 46 });
+
+    expect(screen.queryByTestId('selection-frame')).toBeNull();
+  });
+});
+
 describe('editing by touch', () => {
   it('shows the typed text in the cell before it is committed', async () => {
     await renderLogicScreen(createTableModel());
@@ -215,6 +240,6 @@ describe('a long table', () => {
     expect(describeCell).not.toHaveBeenCalled();
     await pressLabel('Next rule');
 
-    expect(new Set(describeCell.mock.calls.map(([ruleIndex]) => ruleIndex))).toEqual(new Set([2]));
+    expect(new Set(describeCell.mock.calls.map(([ruleLabel]) => ruleLabel))).toEqual(new Set(['Rule 3']));
   });
 });

@@ -54,20 +54,17 @@ export function TableEditor({ table, isCompact }: TableEditorProps): ReactNode {
     <View style={styles.editor}>
       <TableInputHandlers editsInCell={editsInCell} />
       {!isCompact && <MismatchBanner table={table} />}
-      <View
-        style={[styles.editor, isWide && table.isEditable && { marginBottom: Math.max(0, clearance - SPACING.lg) }]}
-      >
-        <TableGrid
-          table={table}
-          editsInCell={editsInCell}
-          showsHeader={!isCompact}
-          footer={
-            <View style={!isWide && { paddingBottom: clearance }}>
-              <GridFooter table={table} />
-            </View>
-          }
-        />
-      </View>
+      <TableGrid
+        table={table}
+        editsInCell={editsInCell}
+        showsHeader={!isCompact}
+        bottomMargin={table.isEditable ? Math.max(0, clearance - SPACING.lg) : 0}
+        footer={
+          <View style={!isWide && { paddingBottom: clearance }}>
+            <GridFooter table={table} />
+          </View>
+        }
+      />
       {showsInputBar ? (
         <ActiveCellInputBar table={table} isCompact={isCompact} />
       ) : (

@@ -15,9 +15,9 @@ export interface ResolvedSelection extends GridSelection {
 
 export function clampPosition(table: DecisionTable, position: GridPosition): GridPosition {
   const ruleIndex = Math.max(HEADER_INDEX, Math.min(position.ruleIndex, table.rules.length - 1));
-  const minimumGridIndex = ruleIndex === HEADER_INDEX ? HEADER_INDEX : 0;
-  const maximumGridIndex = getTableStructure(table).columns.length - 1;
-  return { ruleIndex, gridIndex: Math.max(minimumGridIndex, Math.min(position.gridIndex, maximumGridIndex)) };
+  const minGridIndex = ruleIndex === HEADER_INDEX ? HEADER_INDEX : 0;
+  const maxGridIndex = getTableStructure(table).columns.length - 1;
+  return { ruleIndex, gridIndex: Math.max(minGridIndex, Math.min(position.gridIndex, maxGridIndex)) };
 }
 
 export function isSamePosition(first: GridPosition, second: GridPosition): boolean {
@@ -86,6 +86,14 @@ export function selectRange(active: GridPosition, extent: GridPosition): void {
 
 export function revealPosition(position: GridPosition): void {
   useLogicStore.setState({ revealRequest: { ...position } });
+}
+
+/** Scrolls to the latest revealed position again, which a change of the viewport may have hidden. */
+export function repeatRevealRequest(): void {
+  const { revealRequest } = useLogicStore.getState();
+  if (revealRequest) {
+    revealPosition(revealRequest);
+  }
 }
 
 export function selectPosition(position: GridPosition): void {

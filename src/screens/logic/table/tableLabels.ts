@@ -4,12 +4,9 @@ import { describeHitPolicy } from '../../../i18n/describeHitPolicy';
 import type { GridPosition } from '../logicStore';
 import { getColumnName, getEntryText, getTableStructure } from './tableStructure';
 
-export function describeCell(ruleIndex: number, columnName: string, text: string | undefined): string {
-  return i18n.t('logic.grid.cell', {
-    ruleNumber: ruleIndex + 1,
-    column: columnName,
-    text: text ?? i18n.t('logic.grid.missingCell'),
-  });
+/** Joins translated parts. Filling in a translation for each cell would slow down scrolling. */
+export function describeCell(ruleLabel: string, columnName: string, text: string | undefined): string {
+  return `${ruleLabel}, ${columnName}: ${text ?? i18n.t('logic.grid.missingCell')}`;
 }
 
 /** Returns the accessible name of the cell, column header or hit policy badge at `position`. */
@@ -21,6 +18,6 @@ export function describePosition(table: DecisionTable, { ruleIndex, gridIndex }:
   const rule = table.rules[ruleIndex];
   const columnName = getColumnName(table, column);
   return rule
-    ? describeCell(ruleIndex, columnName, getEntryText(rule, column))
+    ? describeCell(i18n.t('logic.grid.rule', { ruleNumber: ruleIndex + 1 }), columnName, getEntryText(rule, column))
     : i18n.t('logic.grid.header', { column: columnName });
 }

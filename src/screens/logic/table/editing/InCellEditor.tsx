@@ -10,6 +10,7 @@ import { createThemedStyles, TEXT_STYLES } from '../../../../theme';
 import { FeelInput, type FeelInputHandle } from '../../feel/FeelInput';
 import { requestInputFocus, useLogicStore } from '../../logicStore';
 import { useIsLogicInFront } from '../../useIsLogicInFront';
+import { SELECTION_BORDER_WIDTH_PT } from '../grid/cellStyles';
 import { CELL_PADDING_PT, getCellBounds, type GridLayout } from '../grid/gridLayout';
 import type { GridScroll } from '../grid/useGridScroll';
 import { clampPosition, revealPosition, selectPosition, tabToPosition, type ResolvedSelection } from '../selection';
@@ -18,7 +19,6 @@ import { ensurePosition, findAdjacentPosition } from './cellEditing';
 import { SuggestionList } from './SuggestionList';
 import { useCellDraft } from './useCellDraft';
 
-const BORDER_WIDTH_PT = 2;
 const MIN_WIDTH_PT = 180;
 const MAX_HEIGHT_PT = 240;
 const MAX_LISTED_SUGGESTION_COUNT = 6;
@@ -127,12 +127,12 @@ export function InCellEditor({ selection, layout, scroll }: InCellEditorProps): 
 
   const { x, y, width: cellWidth, height } = getCellBounds(layout, active, active);
   const width = Math.max(cellWidth, MIN_WIDTH_PT);
-  const { offsetX, offsetY, viewport } = scroll;
+  const { offsetX, offsetY, viewportWidth, viewportHeight } = scroll;
   // The editor stays in view when its cell is scrolled away.
   const positionStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: clamp(x - offsetX.get(), 0, Math.max(0, viewport.width - width)) },
-      { translateY: clamp(y - offsetY.get(), 0, Math.max(0, viewport.height - height)) },
+      { translateX: clamp(x - offsetX.get(), 0, Math.max(0, viewportWidth - width)) },
+      { translateY: clamp(y - offsetY.get(), 0, Math.max(0, viewportHeight.get() - height)) },
     ],
   }));
   const [opensUpward, setOpensUpward] = useState(false);
@@ -142,7 +142,7 @@ export function InCellEditor({ selection, layout, scroll }: InCellEditorProps): 
       setOpensUpward(y - offsetY.get() + height + LOWER_CLEARANCE_PT > windowHeight);
     }
   }, [isEditing, y, offsetY, height, windowHeight]);
-  const paddingVertical = (layout.minRowHeight - layout.lineHeight) / 2 - BORDER_WIDTH_PT;
+  const paddingVertical = (layout.minRowHeight - layout.lineHeight) / 2 - SELECTION_BORDER_WIDTH_PT;
 
   return (
     <Animated.View
@@ -165,7 +165,7 @@ export function InCellEditor({ selection, layout, scroll }: InCellEditorProps): 
           placeholder={draft.placeholder}
           readOnly={!table.isEditable || cell === undefined}
           textStyle={[draft.dialect ? TEXT_STYLES.codeSmall : TEXT_STYLES.caption, styles.text, { paddingVertical }]}
-          frameStyle={{ minHeight: height - 2 * BORDER_WIDTH_PT, maxHeight: Math.max(height, MAX_HEIGHT_PT) }}
+          frameStyle={{ minHeight: height - 2 * SELECTION_BORDER_WIDTH_PT, maxHeight: Math.max(height, MAX_HEIGHT_PT) }}
           onChangeText={changeText}
           onPasteText={(pastedText) => draft.pasteText(pastedText, inputRef.current)}
         />
@@ -190,6 +190,6 @@ export function InCellEditor({ selection, layout, scroll }: InCellEditorProps): 
 const useStyles = createThemedStyles(({ colors, floatingSurface }) => ({
   editor: { position: 'absolute' },
   idle: { opacity: 0, pointerEvents: 'none' },
-  frame: { ...floatingSurface, borderWidth: BORDER_WIDTH_PT, borderColor: colors.selection },
-  text: { paddingHorizontal: CELL_PADDING_PT - BORDER_WIDTH_PT },
+  frame: { ...floatingSurface, borderWidth: SELECTION_BORDER_WIDTH_PT, borderColor: colors.selection },
+  text: { paddingHorizontal: CELL_PADDING_PT - SELECTION_BORDER_WIDTH_PT },
 }));

@@ -1,5 +1,5 @@
+import type { TFunction } from 'i18next';
 import { memo, useEffect, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Icon } from '../../../../components/Icon';
@@ -57,11 +57,11 @@ interface ColumnHeaderProps {
   readonly column: LayoutColumn;
   readonly isSelected: boolean;
   readonly presses: GridPresses;
+  readonly t: TFunction;
 }
 
 export const ColumnHeader = memo(function ColumnHeader(props: ColumnHeaderProps): ReactNode {
-  const { bandHeight, column, isSelected, presses } = props;
-  const { t } = useTranslation();
+  const { bandHeight, column, isSelected, presses, t } = props;
   const { colors } = useTheme();
   const styles = useStyles();
   const cellStyles = useCellStyles();
@@ -78,16 +78,18 @@ export const ColumnHeader = memo(function ColumnHeader(props: ColumnHeaderProps)
       style={[styles.header, { left: column.x, width: column.width, backgroundColor }]}
     >
       <View style={[styles.band, { height: bandHeight }]}>
-        <AppText variant="label" color="textSecondary" numberOfLines={1} style={styles.bandLabel}>
-          {column.isFirstOfKind && t(`export.document.${BAND_LABELS[kind]}`)}
-        </AppText>
+        {column.isFirstOfKind && (
+          <AppText variant="label" color="textSecondary" numberOfLines={1} style={styles.bandLabel}>
+            {t(`export.document.${BAND_LABELS[kind]}`)}
+          </AppText>
+        )}
         {column.isMovable && <Icon name="drag-horizontal" size={16} color="outline" />}
       </View>
-      <View style={[cellStyles.cell, styles.title]}>
+      <View style={[cellStyles.cell, cellStyles.centered, styles.title]}>
         <ColumnTitle column={column} />
       </View>
-      {column.hasDoubleBorder && <View style={[cellStyles.doubleBorder, styles.doubleBorder]} />}
-      {isSelected && <View style={styles.selectionFrame} />}
+      {column.hasDoubleBorder && <View style={cellStyles.doubleBorder} />}
+      {isSelected && <View style={[StyleSheet.absoluteFill, cellStyles.selectionBorder]} />}
     </Touchable>
   );
 });
@@ -97,14 +99,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   band: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: SPACING.xs,
     paddingHorizontal: CELL_PADDING_PT,
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },
   bandLabel: { flex: 1, textTransform: 'uppercase', letterSpacing: 0.3 },
-  title: { flex: 1, cursor: 'pointer' },
-  doubleBorder: { right: 0, bottom: 0 },
-  selectionFrame: { ...StyleSheet.absoluteFill, borderWidth: 2, borderColor: colors.selection },
+  title: { flex: 1 },
   resizeZone: { position: 'absolute', top: 0, bottom: 0, width: MOUSE_RESIZE_WIDTH_PT },
 }));

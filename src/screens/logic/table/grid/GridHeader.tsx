@@ -1,5 +1,6 @@
 import { getHitPolicyBadge, type DecisionTable } from '@terrace/dmn';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -11,6 +12,7 @@ import { createThemedStyles } from '../../../../theme';
 import { HEADER_INDEX, showTableSheet, useLogicStore } from '../../logicStore';
 import { HitPolicyBadge } from '../HitPolicyBadge';
 import { resolveSelection } from '../selection';
+import { useCellStyles } from './cellStyles';
 import { ColumnHeader, ResizeZone } from './ColumnHeader';
 import { createHeaderDrag } from './drags';
 import type { GridLayout, LayoutColumn } from './gridLayout';
@@ -35,7 +37,9 @@ function showHitPolicies(): void {
 }
 
 export function GridHeader({ table, layout, columns, scroll, presses }: GridHeaderProps): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
+  const cellStyles = useCellStyles();
   const { haptics, mouse } = useServices();
   const selectedGridIndex = useLogicStore(({ selection }) => {
     const active = selection && resolveSelection(table, selection).active;
@@ -50,12 +54,12 @@ export function GridHeader({ table, layout, columns, scroll, presses }: GridHead
   return (
     <View style={[styles.header, { height: layout.headerHeight }]}>
       {/* In a row of its own, so that each column header has the index of its cells. */}
-      <View role="row" style={[styles.corner, { width: layout.numberWidth }]}>
+      <View role="row" style={[cellStyles.borders, styles.corner, { width: layout.numberWidth }]}>
         <View role="cell">
           <IconButton
             label={describeHitPolicy(table)}
             onPress={showHitPolicies}
-            style={selectedGridIndex === HEADER_INDEX && styles.selectedBadge}
+            style={selectedGridIndex === HEADER_INDEX && cellStyles.selectionBorder}
           >
             <HitPolicyBadge text={getHitPolicyBadge(table)} size={BADGE_SIZE_PT} />
           </IconButton>
@@ -71,6 +75,7 @@ export function GridHeader({ table, layout, columns, scroll, presses }: GridHead
                 column={column}
                 isSelected={column.gridIndex === selectedGridIndex}
                 presses={presses}
+                t={t}
               />
             ))}
             {mouse && columns.map((column) => <ResizeZone key={column.id} column={column} />)}
@@ -86,12 +91,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   corner: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderRightWidth: 1,
-    borderBottomWidth: 1,
-    borderColor: colors.divider,
     backgroundColor: colors.surfaceVariant,
   },
-  selectedBadge: { borderWidth: 2, borderColor: colors.selection },
   viewport: { flex: 1, overflow: 'hidden' },
   content: { flex: 1 },
 }));

@@ -10,9 +10,9 @@ import type { GridScroll } from './useGridScroll';
 /** For a mouse. The scroll view's own bar would lie below the last rule, out of view in a long table. */
 export function HorizontalScrollBar({ layout, scroll }: { layout: GridLayout; scroll: GridScroll }): ReactNode {
   const styles = useStyles();
-  const { offsetX, viewport } = scroll;
-  const thumbWidth = Math.max(TOUCH_TARGET_PT, viewport.width ** 2 / layout.width);
-  const ratio = (viewport.width - thumbWidth) / (layout.width - viewport.width);
+  const { offsetX, viewportWidth } = scroll;
+  const thumbWidth = Math.max(TOUCH_TARGET_PT, viewportWidth ** 2 / layout.width);
+  const ratio = (viewportWidth - thumbWidth) / (layout.width - viewportWidth);
   const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() * ratio }] }));
   const gesture = useGridDrag(scroll, (pressedPoint) => {
     const thumbX = scroll.getOffset().x * ratio;

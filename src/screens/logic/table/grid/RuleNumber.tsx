@@ -1,11 +1,12 @@
+import type { TFunction } from 'i18next';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
-import { AppText } from '../../../../components/AppText';
+import { Text, View } from 'react-native';
 import { Icon } from '../../../../components/Icon';
 import { SEVERITY_ICONS } from '../../../../components/severityIcons';
-import { createThemedStyles, SPACING } from '../../../../theme';
+import { createThemedStyles, SPACING, TEXT_STYLES } from '../../../../theme';
 import { HEADER_INDEX } from '../../logicStore';
+import { useCellStyles } from './cellStyles';
+import { ACTIVATE_ACTIONS } from './PressArea';
 import type { GridPresses } from './useGridPresses';
 
 interface RuleNumberProps {
@@ -15,50 +16,41 @@ interface RuleNumberProps {
   readonly isMismatched: boolean;
   readonly hasGrip: boolean;
   readonly presses: GridPresses;
+  readonly t: TFunction;
 }
 
 /** The number of a rule, which is also its drag handle and opens its menu. */
 export const RuleNumber = memo(function RuleNumber(props: RuleNumberProps): ReactNode {
-  const { ruleIndex, top, height, isMismatched, hasGrip, presses } = props;
-  const { t } = useTranslation();
+  const { ruleIndex, top, height, isMismatched, hasGrip, presses, t } = props;
   const styles = useStyles();
-  const position = { ruleIndex, gridIndex: HEADER_INDEX };
+  const cellStyles = useCellStyles();
   const ruleNumber = ruleIndex + 1;
   return (
-    <Pressable
+    <View
       role="rowheader"
-      tabIndex={-1}
+      accessible
       aria-label={t(isMismatched ? 'logic.grid.mismatchedRule' : 'logic.grid.rule', { ruleNumber })}
-      onPointerDown={(event) => presses.onPointerDown(position, event)}
-      onPress={() => presses.onPress(position)}
-      style={({ pressed }) => [styles.number, { top, height }, pressed && styles.pressed]}
+      accessibilityActions={ACTIVATE_ACTIONS}
+      onAccessibilityAction={() => presses.onPress({ ruleIndex, gridIndex: HEADER_INDEX })}
+      style={[cellStyles.row, cellStyles.borders, styles.number, { top, height }]}
     >
       {isMismatched && <Icon name={SEVERITY_ICONS.error} size={16} color="error" />}
       {hasGrip && !isMismatched && <Icon name="drag-vertical" size={16} color="outline" />}
-      <AppText variant="caption" color={isMismatched ? 'error' : 'textSecondary'} style={styles.digits}>
-        {ruleNumber}
-      </AppText>
-    </Pressable>
+      <Text style={[styles.digits, isMismatched && styles.mismatchedDigits]}>{ruleNumber}</Text>
+    </View>
   );
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
   number: {
-    position: 'absolute',
     left: 0,
     right: 0,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
     paddingRight: SPACING.xs,
-    borderRightWidth: 1,
-    borderBottomWidth: 1,
-    borderColor: colors.divider,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-    userSelect: 'none',
+    cursor: 'pointer',
   },
-  pressed: { backgroundColor: colors.hover },
-  digits: { fontVariant: ['tabular-nums'] },
+  digits: { ...TEXT_STYLES.caption, color: colors.textSecondary, fontVariant: ['tabular-nums'] },
+  mismatchedDigits: { color: colors.error },
 }));

@@ -1,37 +1,15 @@
 import type { Rule } from '@terrace/dmn';
+import type { TFunction } from 'i18next';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { AppText } from '../../../../components/AppText';
-import { i18n } from '../../../../i18n';
+import { View } from 'react-native';
 import { FeelText } from '../../feel/FeelText';
 import { describeCell } from '../tableLabels';
 import { getDialect, getEntryText } from '../tableStructure';
-import { useCellStyles } from './cellStyles';
+import { CellContent, getDisplayedText } from './CellContent';
+import { CELL_BORDER_WIDTH_PT, useCellStyles } from './cellStyles';
 import type { LayoutColumn } from './gridLayout';
+import { ACTIVATE_ACTIONS } from './PressArea';
 import type { GridPresses } from './useGridPresses';
-
-/** More than the tallest row can display. */
-const MAX_DISPLAYED_LENGTH = 2000;
-
-interface CellContentProps {
-  readonly text: string | undefined;
-  readonly column: LayoutColumn;
-  /** Unlimited when left out. */
-  readonly lineCount?: number;
-}
-
-export function CellContent({ text, column, lineCount }: CellContentProps): ReactNode {
-  if (text !== undefined) {
-    const displayedText = text.slice(0, MAX_DISPLAYED_LENGTH).trim();
-    return <FeelText text={displayedText} dialect={getDialect(column.kind)} numberOfLines={lineCount} />;
-  }
-  return column.isExtra ? null : (
-    <AppText variant="captionStrong" color="error" numberOfLines={1}>
-      {i18n.t('logic.grid.missingCell')}
-    </AppText>
-  );
-}
 
 interface RuleRowProps {
   readonly rule: Rule;
@@ -41,42 +19,56 @@ interface RuleRowProps {
   readonly top: number;
   readonly height: number;
   readonly lineCount: number;
+  readonly lineHeight: number;
   readonly presses: GridPresses;
+  /** A prop, because `useTranslation` takes as long to mount as several cells. */
+  readonly t: TFunction;
 }
 
 /** The cells of one rule. The selection and the typed text are drawn over it, so they never render it again. */
 export const RuleRow = memo(function RuleRow(props: RuleRowProps): ReactNode {
-  const { rule, ruleIndex, columns, top, height, lineCount, presses } = props;
-  useTranslation();
+  const { rule, ruleIndex, columns, top, height, lineCount, lineHeight, presses, t } = props;
   const styles = useCellStyles();
+  const ruleLabel = t('logic.grid.rule', { ruleNumber: ruleIndex + 1 });
+
+  function renderCell(column: LayoutColumn): ReactNode {
+    const { id, gridIndex, kind, width, isExtra } = column;
+    const text = getEntryText(rule, column);
+    const cellProps = {
+      role: 'cell',
+      accessible: true,
+      'aria-label': describeCell(ruleLabel, column.name, isExtra ? (text ?? '') : text),
+      accessibilityActions: ACTIVATE_ACTIONS,
+      onAccessibilityAction: () => presses.onPress({ ruleIndex, gridIndex }),
+    } as const;
+    // A cell of one line, as most are, is centered by its padding and needs no view around its text.
+    if (lineCount === 1 && text !== undefined && !isExtra) {
+      return (
+        <FeelText
+          key={id}
+          {...cellProps}
+          text={getDisplayedText(text)}
+          dialect={getDialect(kind)}
+          numberOfLines={1}
+          style={[styles.cell, { width, paddingTop: (height - CELL_BORDER_WIDTH_PT - lineHeight) / 2 }]}
+        />
+      );
+    }
+    const isInvalid = isExtra === (text !== undefined);
+    return (
+      <View
+        key={id}
+        {...cellProps}
+        style={[styles.cell, styles.centered, isExtra && styles.unavailable, isInvalid && styles.invalid, { width }]}
+      >
+        <CellContent text={text} column={column} numberOfLines={lineCount} />
+      </View>
+    );
+  }
+
   return (
     <View role="row" testID="rule-row" style={[styles.row, { top, height, left: columns[0]?.x }]}>
-      {columns.map((column) => {
-        const position = { ruleIndex, gridIndex: column.gridIndex };
-        const text = getEntryText(rule, column);
-        const isInvalid = column.isExtra === (text !== undefined);
-        return (
-          <Pressable
-            key={column.id}
-            role="cell"
-            tabIndex={-1}
-            aria-label={describeCell(ruleIndex, column.name, column.isExtra ? (text ?? '') : text)}
-            onPointerDown={(event) => presses.onPointerDown(position, event)}
-            onPress={() => presses.onPress(position)}
-            onLongPress={() => presses.onLongPress(position)}
-            style={({ pressed }) => [
-              styles.cell,
-              { width: column.width },
-              column.isExtra && styles.unavailable,
-              isInvalid && styles.invalid,
-              pressed && styles.pressed,
-            ]}
-          >
-            <CellContent text={text} column={column} lineCount={lineCount} />
-            {column.hasDoubleBorder && <View style={styles.doubleBorder} />}
-          </Pressable>
-        );
-      })}
+      {columns.map(renderCell)}
     </View>
   );
 });

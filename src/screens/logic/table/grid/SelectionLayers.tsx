@@ -1,28 +1,24 @@
 import type { DecisionTable } from '@terrace/dmn';
 import type { Bounds } from '@terrace/layout';
 import type { ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { createThemedStyles, RADIUS, TOUCH_TARGET_PT } from '../../../../theme';
 import { HEADER_INDEX, useLogicStore } from '../../logicStore';
 import { selectRange, useSelection, type ResolvedSelection } from '../selection';
+import { CellContent } from './CellContent';
+import { createBoundsStyle, SELECTION_BORDER_WIDTH_PT } from './cellStyles';
 import { createRangeDrag } from './drags';
 import { CELL_PADDING_PT, getCellBounds, type GridLayout } from './gridLayout';
-import { CellContent } from './RuleRow';
 import { useGridDrag } from './useGridDrag';
 import type { GridScroll } from './useGridScroll';
 
-const BORDER_WIDTH_PT = 2;
 const HANDLE_DIAMETER_PT = 16;
 const DROP_LINE_WIDTH_PT = 4;
 
 interface LayerProps {
   readonly table: DecisionTable;
   readonly layout: GridLayout;
-}
-
-function toStyle({ x, y, width, height }: Bounds): ViewStyle {
-  return { left: x, top: y, width, height };
 }
 
 function useCellSelection(table: DecisionTable): ResolvedSelection | undefined {
@@ -38,7 +34,11 @@ export function SelectionFill({ table, layout, isInNumbers }: LayerProps & { isI
     return null;
   }
   const bounds = getCellBounds(layout, selection.topLeft, selection.bottomRight);
-  return <View style={[styles.fill, toStyle(isInNumbers ? { ...bounds, x: 0, width: layout.numberWidth } : bounds)]} />;
+  return (
+    <View
+      style={[styles.fill, createBoundsStyle(isInNumbers ? { ...bounds, x: 0, width: layout.numberWidth } : bounds)]}
+    />
+  );
 }
 
 /** The outline of the selected cells. In the edited cell, it shows the text as it is typed. */
@@ -52,10 +52,10 @@ export function SelectionFrame({ table, layout }: LayerProps): ReactNode {
   }
   const bounds = getCellBounds(layout, selection.topLeft, selection.bottomRight);
   // The row grows only when the text is committed, so until then the text may use its padding.
-  const draftLineCount = Math.floor((bounds.height - 2 * BORDER_WIDTH_PT) / layout.lineHeight);
+  const draftLineCount = Math.floor((bounds.height - 2 * SELECTION_BORDER_WIDTH_PT) / layout.lineHeight);
   return (
-    <View testID="selection-frame" style={[styles.frame, draftText !== null && styles.fill, toStyle(bounds)]}>
-      {draftText !== null && <CellContent text={draftText} column={column} lineCount={draftLineCount} />}
+    <View testID="selection-frame" style={[styles.frame, draftText !== null && styles.fill, createBoundsStyle(bounds)]}>
+      {draftText !== null && <CellContent text={draftText} column={column} numberOfLines={draftLineCount} />}
     </View>
   );
 }
@@ -112,8 +112,8 @@ export function ReorderIndicator({ layout }: { readonly layout: GridLayout }): R
       : { ...target, x: target.x + (isAfter ? target.width - DROP_LINE_WIDTH_PT : 0), width: DROP_LINE_WIDTH_PT };
   return (
     <>
-      <View style={[styles.fill, styles.dragged, toStyle(getBounds(fromIndex))]} />
-      {toIndex !== fromIndex && <View style={[styles.dropLine, toStyle(line)]} />}
+      <View style={[styles.fill, styles.dragged, createBoundsStyle(getBounds(fromIndex))]} />
+      {toIndex !== fromIndex && <View style={[styles.dropLine, createBoundsStyle(line)]} />}
     </>
   );
 }
@@ -124,8 +124,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     position: 'absolute',
     pointerEvents: 'none',
     justifyContent: 'center',
-    paddingHorizontal: CELL_PADDING_PT - BORDER_WIDTH_PT,
-    borderWidth: BORDER_WIDTH_PT,
+    paddingHorizontal: CELL_PADDING_PT - SELECTION_BORDER_WIDTH_PT,
+    borderWidth: SELECTION_BORDER_WIDTH_PT,
     borderColor: colors.selection,
   },
   handle: { position: 'absolute', width: TOUCH_TARGET_PT, height: TOUCH_TARGET_PT },
@@ -133,7 +133,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: HANDLE_DIAMETER_PT,
     height: HANDLE_DIAMETER_PT,
     borderRadius: RADIUS.pill,
-    borderWidth: BORDER_WIDTH_PT,
+    borderWidth: SELECTION_BORDER_WIDTH_PT,
     borderColor: colors.surface,
     backgroundColor: colors.selection,
   },

@@ -9,7 +9,7 @@ import { useServices } from '../../../../hooks/useServices';
 import { createThemedStyles, RADIUS, SPACING } from '../../../../theme';
 import { HEADER_INDEX } from '../../logicStore';
 import { InCellEditor } from '../editing/InCellEditor';
-import { useSelection } from '../selection';
+import { repeatRevealRequest, useSelection } from '../selection';
 import { GridBody } from './GridBody';
 import { GridHeader } from './GridHeader';
 import { findPosition, type GridLayout } from './gridLayout';
@@ -21,12 +21,16 @@ import { useMountedColumns } from './useMountedColumns';
 import { useRevealRequests } from './useRevealRequests';
 
 const CARD_BORDER_WIDTH_PT = 1;
+/** The screen's header and the margins of the card. */
+const DESKTOP_FRAME_HEIGHT_PT = 108;
 
 interface TableGridProps {
   readonly table: DecisionTable;
   readonly editsInCell: boolean;
   /** False where the keyboard leaves no room for it. */
   readonly showsHeader: boolean;
+  /** Keeps the card clear of the toolbar. */
+  readonly bottomMargin: number;
   readonly footer: ReactNode;
 }
 
@@ -44,7 +48,7 @@ function SelectionFollower(props: {
 }
 
 /** The table: edge to edge on a phone, and a card in a wide window. */
-export function TableGrid({ table, editsInCell, showsHeader, footer }: TableGridProps): ReactNode {
+export function TableGrid({ table, editsInCell, showsHeader, bottomMargin, footer }: TableGridProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { mouse } = useServices();
@@ -54,12 +58,28 @@ export function TableGrid({ table, editsInCell, showsHeader, footer }: TableGrid
   // The first render is laid out from the window, which saves a second one wherever no scroll bar takes up width.
   const frameWidth = insets.left + insets.right + (isWide ? 2 * (SPACING.xl + CARD_BORDER_WIDTH_PT) : 0);
   const [gridWidth, setGridWidth] = useState(windowSize.width - frameWidth);
-  const [viewportHeight, setViewportHeight] = useState(windowSize.height);
   const layout = useGridLayout(table, gridWidth);
-  const scroll = useGridScroll({ width: gridWidth - layout.numberWidth, height: viewportHeight });
+  // A finger scrolls ahead of JavaScript, so a touch screen also mounts the height that the headers take.
+  const mountedHeight =
+    windowSize.height - (editsInCell ? layout.headerHeight + DESKTOP_FRAME_HEIGHT_PT + bottomMargin : 0);
+  const scroll = useGridScroll(gridWidth - layout.numberWidth, mountedHeight);
   const columns = useMountedColumns(layout, scroll);
   const presses = useGridPresses(editsInCell);
   const gridRef = useRef<View>(null);
+
+  // A screen that another one covers reports a size of 0.
+  function updateGridWidth(width: number): void {
+    if (width > 0 && width !== gridWidth) {
+      setGridWidth(width);
+    }
+  }
+
+  function updateViewportHeight(height: number): void {
+    if (height > 0) {
+      scroll.viewportHeight.set(height);
+      repeatRevealRequest();
+    }
+  }
 
   const showContextMenu = useEffectEvent(({ x, y, windowX, windowY }: MousePosition) => {
     const offset = scroll.getOffset();
@@ -81,7 +101,7 @@ export function TableGrid({ table, editsInCell, showsHeader, footer }: TableGrid
   );
 
   return (
-    <View style={isWide ? styles.wideArea : styles.area}>
+    <View style={isWide ? [styles.wideArea, { marginBottom: SPACING.xl + bottomMargin }] : styles.area}>
       <View
         ref={gridRef}
         role="table"
@@ -97,13 +117,13 @@ export function TableGrid({ table, editsInCell, showsHeader, footer }: TableGrid
           columns={columns}
           scroll={scroll}
           presses={presses}
+          mountedHeight={mountedHeight}
           editsInCell={editsInCell}
           footer={footer}
-          // A screen that another one covers reports a size of 0.
-          onViewportLayout={({ nativeEvent }) => setViewportHeight((height) => nativeEvent.layout.height || height)}
-          onContentLayout={({ nativeEvent }) => setGridWidth((width) => nativeEvent.layout.width || width)}
+          onViewportLayout={({ nativeEvent }) => updateViewportHeight(nativeEvent.layout.height)}
+          onContentLayout={({ nativeEvent }) => updateGridWidth(nativeEvent.layout.width)}
         />
-        {editsInCell && layout.width > scroll.viewport.width && <HorizontalScrollBar layout={layout} scroll={scroll} />}
+        {editsInCell && layout.width > scroll.viewportWidth && <HorizontalScrollBar layout={layout} scroll={scroll} />}
       </View>
       <SelectionFollower table={table} layout={layout} scroll={scroll} editsInCell={editsInCell} />
     </View>

@@ -1,6 +1,11 @@
 import type { CellKind } from '@terrace/dmn';
+import type { Bounds } from '@terrace/layout';
+import type { ViewStyle } from 'react-native';
 import { createThemedStyles, type ColorToken } from '../../../../theme';
 import { CELL_PADDING_PT } from './gridLayout';
+
+export const CELL_BORDER_WIDTH_PT = 1;
+export const SELECTION_BORDER_WIDTH_PT = 2;
 
 export const HEADER_FILLS: Record<CellKind, ColorToken> = {
   input: 'inputDataFill',
@@ -9,31 +14,34 @@ export const HEADER_FILLS: Record<CellKind, ColorToken> = {
   description: 'surface',
 };
 
-export const useCellStyles = createThemedStyles(({ colors }) => ({
-  row: { position: 'absolute', flexDirection: 'row' },
-  cell: {
-    justifyContent: 'center',
-    paddingHorizontal: CELL_PADDING_PT,
-    borderRightWidth: 1,
-    borderBottomWidth: 1,
+export function createBoundsStyle({ x, y, width, height }: Bounds): ViewStyle {
+  return { left: x, top: y, width, height };
+}
+
+export const useCellStyles = createThemedStyles(({ colors }) => {
+  const borders = {
+    borderRightWidth: CELL_BORDER_WIDTH_PT,
+    borderBottomWidth: CELL_BORDER_WIDTH_PT,
     borderColor: colors.divider,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-    userSelect: 'none',
-    cursor: 'auto',
-  },
-  pressed: { backgroundColor: colors.hover },
-  invalid: { backgroundColor: colors.errorContainer },
-  unavailable: { backgroundColor: colors.surfaceVariant },
-  doubleBorder: {
-    position: 'absolute',
-    top: 0,
-    bottom: -1,
-    right: -1,
-    width: 3,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.surface,
-  },
-}));
+  };
+  return {
+    row: { position: 'absolute', flexDirection: 'row' },
+    borders,
+    cell: { ...borders, paddingHorizontal: CELL_PADDING_PT },
+    centered: { justifyContent: 'center' },
+    invalid: { backgroundColor: colors.errorContainer },
+    unavailable: { backgroundColor: colors.surfaceVariant },
+    selectionBorder: { borderWidth: SELECTION_BORDER_WIDTH_PT, borderColor: colors.selection },
+    doubleBorder: {
+      position: 'absolute',
+      top: 0,
+      bottom: 0,
+      right: 0,
+      width: 3,
+      borderLeftWidth: 1,
+      borderRightWidth: 1,
+      borderColor: colors.outline,
+      backgroundColor: colors.surface,
+    },
+  };
+});

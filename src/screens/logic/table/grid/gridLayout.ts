@@ -89,6 +89,14 @@ function measureLine(line: string, isCode: boolean): number {
   return measureText(line, isCode ? 'monospace' : 'regular');
 }
 
+/** Returns the width of the widest line in ems. */
+function measureCell(text: string, isCode: boolean): number {
+  const sample = text.slice(0, SAMPLED_TEXT_LENGTH);
+  return sample.includes('\n')
+    ? Math.max(...sample.split('\n').map((line) => measureLine(line, isCode)))
+    : measureLine(sample, isCode);
+}
+
 /** Returns the width of the widest line of the header and of the first rules, at font scale 1. */
 function measureColumn(table: DecisionTable, column: GridColumn): number {
   const isCode = getDialect(column.kind) !== undefined;
@@ -96,10 +104,11 @@ function measureColumn(table: DecisionTable, column: GridColumn): number {
   for (const detail of listColumnDetails(table, column)) {
     width = Math.max(width, measureText(detail, 'monospace') * TEXT_STYLES.codeTiny.fontSize);
   }
-  const texts = new Set(table.rules.slice(0, SAMPLED_RULE_COUNT).map((rule) => getEntryText(rule, column) ?? ''));
-  for (const text of texts) {
-    for (const line of text.slice(0, SAMPLED_TEXT_LENGTH).split('\n')) {
-      width = Math.max(width, measureLine(line, isCode) * FONT_SIZE_PT);
+  for (const rule of table.rules.slice(0, SAMPLED_RULE_COUNT)) {
+    const text = getEntryText(rule, column) ?? '';
+    // No character is wider than 1 em.
+    if (text.length * FONT_SIZE_PT > width) {
+      width = Math.max(width, measureCell(text, isCode) * FONT_SIZE_PT);
     }
   }
   return width;

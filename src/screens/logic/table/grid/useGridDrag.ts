@@ -72,10 +72,10 @@ export function useGridDrag(scroll: GridScroll, createDrag: DragFactory, isEnabl
 
     function scrollAtEdges(): void {
       const { drag, startOffset, distance } = state;
-      const { viewport, getOffset, scrollTo } = latestRef.current.scroll;
+      const { viewportWidth, viewportHeight, getOffset, scrollTo } = latestRef.current.scroll;
       for (const axis of drag?.scrollAxes ?? []) {
         const position = (drag?.origin[axis] ?? 0) - startOffset[axis] + distance[axis];
-        const step = getScrollStep(position, axis === 'x' ? viewport.width : viewport.height, distance[axis]);
+        const step = getScrollStep(position, axis === 'x' ? viewportWidth : viewportHeight.get(), distance[axis]);
         if (step !== 0) {
           scrollTo({ [axis]: getOffset()[axis] + step });
           reportPosition();

@@ -9,7 +9,7 @@ import type { GridScroll } from './useGridScroll';
 const SCROLL_STEP_PT = 300;
 
 /** Returns the columns in and near the viewport. */
-export function useMountedColumns(layout: GridLayout, { offsetX, viewport }: GridScroll): readonly LayoutColumn[] {
+export function useMountedColumns(layout: GridLayout, { offsetX, viewportWidth }: GridScroll): readonly LayoutColumn[] {
   const [stepCount, setStepCount] = useState(0);
   useAnimatedReaction(
     () => Math.floor(offsetX.get() / SCROLL_STEP_PT),
@@ -19,10 +19,10 @@ export function useMountedColumns(layout: GridLayout, { offsetX, viewport }: Gri
       }
     },
   );
-  const x = Math.min(stepCount * SCROLL_STEP_PT, Math.max(0, layout.width - viewport.width));
+  const x = Math.min(stepCount * SCROLL_STEP_PT, Math.max(0, layout.width - viewportWidth));
   const dragX = useLogicStore((state) => state.dragOrigin?.x) ?? x;
   const findGridIndex = (contentX: number): number => findPosition(layout, { x: contentX, y: 0 }).gridIndex;
   const firstIndex = findGridIndex(Math.min(dragX, x - SCROLL_STEP_PT));
-  const lastIndex = findGridIndex(Math.max(dragX, x + viewport.width + 2 * SCROLL_STEP_PT));
+  const lastIndex = findGridIndex(Math.max(dragX, x + viewportWidth + 2 * SCROLL_STEP_PT));
   return useMemo(() => layout.columns.slice(firstIndex, lastIndex + 1), [layout.columns, firstIndex, lastIndex]);
 }

@@ -17,7 +17,7 @@ function findOffset(start: number, length: number, offset: number, viewportLengt
   return end > offset + viewportLength ? Math.min(start, end + margin - viewportLength) : undefined;
 }
 
-/** Scrolls to each requested position, and to the edited cell when the keyboard changes the viewport. */
+/** Scrolls to each requested position, and again when the width of the viewport changes. */
 export function useRevealRequests(layout: GridLayout, scroll: GridScroll): void {
   const request = useLogicStore((state) => state.revealRequest);
   const revealRequest = useEffectEvent(() => {
@@ -29,8 +29,8 @@ export function useRevealRequests(layout: GridLayout, scroll: GridScroll): void 
     const { x, y, width, height } = getCellBounds(layout, position, position);
     const offset = scroll.getOffset();
     scroll.scrollTo({
-      x: request.gridIndex === HEADER_INDEX ? undefined : findOffset(x, width, offset.x, scroll.viewport.width),
-      y: request.ruleIndex === HEADER_INDEX ? undefined : findOffset(y, height, offset.y, scroll.viewport.height),
+      x: request.gridIndex === HEADER_INDEX ? undefined : findOffset(x, width, offset.x, scroll.viewportWidth),
+      y: request.ruleIndex === HEADER_INDEX ? undefined : findOffset(y, height, offset.y, scroll.viewportHeight.get()),
     });
   });
 
