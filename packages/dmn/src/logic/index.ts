@@ -22,6 +22,7 @@ export { setHitPolicy } from './operations/setHitPolicy';
 export { setLiteralText } from './operations/setLiteralText';
 export { setLiteralType } from './operations/setLiteralType';
 export { updateColumn, type ColumnChanges } from './operations/updateColumn';
+export { isSimpleFeel } from './simpleFeel';
 export { formatSpreadsheetText, parseSpreadsheetText } from './spreadsheetText';
 export { listCellSuggestions, listModelValues } from './suggestions';
 export {

@@ -22,12 +22,14 @@ function getTokenKind(text: string): FeelTokenKind {
   return Number.isNaN(Number(text)) ? 'keyword' : 'number';
 }
 
-/**
- * Returns the parser's tokens for what most cells hold, in a fraction of its time: a literal, or a list of literals,
- * comparisons and intervals. Returns `undefined` for other text.
- */
+/** True for what most cells hold: nothing, a literal or, as unary tests, a list of literals, comparisons and intervals. */
+export function isSimpleFeel(text: string, dialect: FeelDialect): boolean {
+  return SIMPLE_TEXT_PATTERNS[dialect].test(text);
+}
+
+/** Returns the parser's tokens in a fraction of its time, or `undefined` if `text` is not simple. */
 export function tokenizeSimpleFeel(text: string, dialect: FeelDialect): FeelToken[] | undefined {
-  if (!SIMPLE_TEXT_PATTERNS[dialect].test(text)) return undefined;
+  if (!isSimpleFeel(text, dialect)) return undefined;
   return text
     .split(TOKEN_PATTERN)
     .map((part, index): FeelToken => ({ text: part, kind: index % 2 === 0 ? 'plain' : getTokenKind(part) }))
