@@ -5,6 +5,7 @@ import { useServices } from '../../../../hooks/useServices';
 import { showMenu } from '../../../../store/overlayStore';
 import { HEADER_INDEX, requestInputFocus, useLogicStore, type GridPosition } from '../../logicStore';
 import { editPosition } from '../editing/cellEditing';
+import { useCanEditInCell } from '../editing/useEditsInCell';
 import {
   extendSelection,
   getSelection,
@@ -35,6 +36,7 @@ function isRuleNumber({ ruleIndex, gridIndex }: GridPosition): boolean {
  */
 export function useGridPresses(editsInCell: boolean): GridPresses {
   const services = useServices();
+  const canEditInCell = useCanEditInCell();
   return useMemo(() => {
     let isPressOnActiveCell = false;
     const hasShift = (): boolean => services.keyboard?.getModifiers().hasShift ?? false;
@@ -56,7 +58,8 @@ export function useGridPresses(editsInCell: boolean): GridPresses {
 
     return {
       onPointerDown(position, { nativeEvent }) {
-        if (!editsInCell || nativeEvent.pointerType !== 'mouse' || nativeEvent.button !== 0) {
+        // After a touch, `editsInCell` is still false when the mouse button first goes down.
+        if (!canEditInCell || nativeEvent.pointerType !== 'mouse' || nativeEvent.button !== 0) {
           isPressOnActiveCell = false;
           return;
         }
@@ -106,5 +109,5 @@ export function useGridPresses(editsInCell: boolean): GridPresses {
         }
       },
     };
-  }, [editsInCell, services]);
+  }, [canEditInCell, editsInCell, services]);
 }
