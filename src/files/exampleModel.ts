@@ -1,158 +1,164 @@
-/** The model that "Try an example" opens. */
-export const EXAMPLE_MODEL_XML = `<?xml version="1.0" encoding="UTF-8"?>
+import type { TFunction } from 'i18next';
+
+/**
+ * Returns the model that "Try an example" opens, in the language of `t`. Its texts are inserted unescaped and used as
+ * FEEL names, which exampleModel.test.ts checks for every language.
+ */
+export function createExampleModelXml(t: TFunction): string {
+  const texts = t('example', { returnObjects: true });
+  const { columns, fields, notes, questions, values } = texts;
+  return `<?xml version="1.0" encoding="UTF-8"?>
 <definitions xmlns="https://www.omg.org/spec/DMN/20191111/MODEL/"
     xmlns:dmndi="https://www.omg.org/spec/DMN/20191111/DMNDI/"
     xmlns:dc="http://www.omg.org/spec/DMN/20180521/DC/"
     xmlns:di="http://www.omg.org/spec/DMN/20180521/DI/"
-    id="loanApprovalModel" name="Loan approval" namespace="urn:terrace:example:loan-approval">
-  <description>Decides on a personal loan from the risk of the applicant and the size of the payments.</description>
+    id="loanApprovalModel" name="${texts.approval}" namespace="urn:terrace:example:loan-approval">
+  <description>${texts.description}</description>
   <itemDefinition name="tApplicant">
-    <itemComponent name="employment"><typeRef>string</typeRef></itemComponent>
-    <itemComponent name="monthly income"><typeRef>number</typeRef></itemComponent>
-    <itemComponent name="monthly debts"><typeRef>number</typeRef></itemComponent>
+    <itemComponent name="${fields.job}"><typeRef>string</typeRef></itemComponent>
+    <itemComponent name="${fields.income}"><typeRef>number</typeRef></itemComponent>
+    <itemComponent name="${fields.debts}"><typeRef>number</typeRef></itemComponent>
   </itemDefinition>
   <itemDefinition name="tLoan">
-    <itemComponent name="amount"><typeRef>number</typeRef></itemComponent>
-    <itemComponent name="annual rate"><typeRef>number</typeRef></itemComponent>
-    <itemComponent name="months"><typeRef>number</typeRef></itemComponent>
+    <itemComponent name="${fields.amount}"><typeRef>number</typeRef></itemComponent>
+    <itemComponent name="${fields.rate}"><typeRef>number</typeRef></itemComponent>
+    <itemComponent name="${fields.months}"><typeRef>number</typeRef></itemComponent>
   </itemDefinition>
-  <inputData id="creditScore" name="Credit score"><variable name="Credit score" typeRef="number" /></inputData>
-  <inputData id="applicant" name="Applicant"><variable name="Applicant" typeRef="tApplicant" /></inputData>
-  <inputData id="requestedLoan" name="Requested loan"><variable name="Requested loan" typeRef="tLoan" /></inputData>
-  <decision id="risk" name="Risk category">
-    <question>How risky is this applicant?</question>
-    <allowedAnswers>Low, Medium, High</allowedAnswers>
-    <variable name="Risk category" typeRef="string" />
+  <inputData id="creditScore" name="${texts.creditScore}"><variable name="${texts.creditScore}" typeRef="number" /></inputData>
+  <inputData id="applicant" name="${texts.applicant}"><variable name="${texts.applicant}" typeRef="tApplicant" /></inputData>
+  <inputData id="requestedLoan" name="${texts.requestedLoan}"><variable name="${texts.requestedLoan}" typeRef="tLoan" /></inputData>
+  <decision id="risk" name="${texts.risk}">
+    <question>${questions.risk}</question>
+    <allowedAnswers>${values.low}, ${values.medium}, ${values.high}</allowedAnswers>
+    <variable name="${texts.risk}" typeRef="string" />
     <informationRequirement id="creditScore_to_risk"><requiredInput href="#creditScore" /></informationRequirement>
     <informationRequirement id="applicant_to_risk"><requiredInput href="#applicant" /></informationRequirement>
     <decisionTable id="risk_table" hitPolicy="UNIQUE">
-      <input label="Credit score">
-        <inputExpression typeRef="number"><text>Credit score</text></inputExpression>
+      <input label="${texts.creditScore}">
+        <inputExpression typeRef="number"><text>${texts.creditScore}</text></inputExpression>
       </input>
-      <input label="Employment">
-        <inputExpression typeRef="string"><text>Applicant.employment</text></inputExpression>
-        <inputValues><text>"Stable", "Variable", "None"</text></inputValues>
+      <input label="${columns.job}">
+        <inputExpression typeRef="string"><text>${texts.applicant}.${fields.job}</text></inputExpression>
+        <inputValues><text>"${values.salaried}", "${values.freelance}", "${values.none}"</text></inputValues>
       </input>
-      <output name="Risk category" typeRef="string">
-        <outputValues><text>"Low", "Medium", "High"</text></outputValues>
+      <output name="${texts.risk}" typeRef="string">
+        <outputValues><text>"${values.low}", "${values.medium}", "${values.high}"</text></outputValues>
       </output>
-      <annotation name="Note" />
+      <annotation name="${columns.note}" />
       <rule>
         <inputEntry><text>&gt;= 720</text></inputEntry>
-        <inputEntry><text>"Stable"</text></inputEntry>
-        <outputEntry><text>"Low"</text></outputEntry>
-        <annotationEntry><text>Strong history, steady income</text></annotationEntry>
+        <inputEntry><text>"${values.salaried}"</text></inputEntry>
+        <outputEntry><text>"${values.low}"</text></outputEntry>
+        <annotationEntry><text>${notes.strongHistory}</text></annotationEntry>
       </rule>
       <rule>
         <inputEntry><text>&gt;= 720</text></inputEntry>
-        <inputEntry><text>"Variable"</text></inputEntry>
-        <outputEntry><text>"Medium"</text></outputEntry>
-        <annotationEntry><text>Income can vary</text></annotationEntry>
+        <inputEntry><text>"${values.freelance}"</text></inputEntry>
+        <outputEntry><text>"${values.medium}"</text></outputEntry>
+        <annotationEntry><text>${notes.varyingIncome}</text></annotationEntry>
       </rule>
       <rule>
         <inputEntry><text>[620..720)</text></inputEntry>
-        <inputEntry><text>"Stable"</text></inputEntry>
-        <outputEntry><text>"Medium"</text></outputEntry>
-        <annotationEntry><text>Average history</text></annotationEntry>
+        <inputEntry><text>"${values.salaried}"</text></inputEntry>
+        <outputEntry><text>"${values.medium}"</text></outputEntry>
+        <annotationEntry><text>${notes.averageHistory}</text></annotationEntry>
       </rule>
       <rule>
         <inputEntry><text>[620..720)</text></inputEntry>
-        <inputEntry><text>"Variable"</text></inputEntry>
-        <outputEntry><text>"High"</text></outputEntry>
-        <annotationEntry><text>Average history, varying income</text></annotationEntry>
+        <inputEntry><text>"${values.freelance}"</text></inputEntry>
+        <outputEntry><text>"${values.high}"</text></outputEntry>
+        <annotationEntry><text>${notes.averageAndVarying}</text></annotationEntry>
       </rule>
       <rule>
         <inputEntry><text>&gt;= 620</text></inputEntry>
-        <inputEntry><text>"None"</text></inputEntry>
-        <outputEntry><text>"High"</text></outputEntry>
-        <annotationEntry><text>No regular income</text></annotationEntry>
+        <inputEntry><text>"${values.none}"</text></inputEntry>
+        <outputEntry><text>"${values.high}"</text></outputEntry>
+        <annotationEntry><text>${notes.noIncome}</text></annotationEntry>
       </rule>
       <rule>
         <inputEntry><text>&lt; 620</text></inputEntry>
         <inputEntry><text>-</text></inputEntry>
-        <outputEntry><text>"High"</text></outputEntry>
-        <annotationEntry><text>Below the minimum score</text></annotationEntry>
+        <outputEntry><text>"${values.high}"</text></outputEntry>
+        <annotationEntry><text>${notes.lowScore}</text></annotationEntry>
       </rule>
     </decisionTable>
   </decision>
-  <decision id="affordability" name="Affordability">
-    <question>Can the applicant keep up the payments?</question>
+  <decision id="affordability" name="${texts.affordability}">
+    <question>${questions.affordability}</question>
     <allowedAnswers>true, false</allowedAnswers>
-    <variable name="Affordability" typeRef="boolean" />
+    <variable name="${texts.affordability}" typeRef="boolean" />
     <informationRequirement id="applicant_to_affordability"><requiredInput href="#applicant" /></informationRequirement>
     <informationRequirement id="requestedLoan_to_affordability"><requiredInput href="#requestedLoan" /></informationRequirement>
     <knowledgeRequirement id="payment_to_affordability"><requiredKnowledge href="#payment" /></knowledgeRequirement>
     <literalExpression typeRef="boolean">
-      <text>Monthly payment(
-  Requested loan)
-+ Applicant.monthly debts
-&lt;= Applicant.monthly income
-  * 0.36</text>
+      <text>${texts.payment}(
+  ${texts.requestedLoan})
++ ${texts.applicant}.${fields.debts}
+&lt;= ${texts.applicant}.${fields.income} * 0.36</text>
     </literalExpression>
   </decision>
-  <decision id="approval" name="Loan approval">
-    <question>Do we grant this loan?</question>
-    <allowedAnswers>Approve, Refer, Decline</allowedAnswers>
-    <variable name="Loan approval" typeRef="string" />
+  <decision id="approval" name="${texts.approval}">
+    <question>${questions.approval}</question>
+    <allowedAnswers>${values.approve}, ${values.refer}, ${values.decline}</allowedAnswers>
+    <variable name="${texts.approval}" typeRef="string" />
     <informationRequirement id="risk_to_approval"><requiredDecision href="#risk" /></informationRequirement>
     <informationRequirement id="affordability_to_approval"><requiredDecision href="#affordability" /></informationRequirement>
     <authorityRequirement id="policy_to_approval"><requiredAuthority href="#policy" /></authorityRequirement>
     <decisionTable id="approval_table" hitPolicy="FIRST">
-      <input label="Affordability">
-        <inputExpression typeRef="boolean"><text>Affordability</text></inputExpression>
+      <input label="${texts.affordability}">
+        <inputExpression typeRef="boolean"><text>${texts.affordability}</text></inputExpression>
       </input>
-      <input label="Risk category">
-        <inputExpression typeRef="string"><text>Risk category</text></inputExpression>
-        <inputValues><text>"Low", "Medium", "High"</text></inputValues>
+      <input label="${texts.risk}">
+        <inputExpression typeRef="string"><text>${texts.risk}</text></inputExpression>
+        <inputValues><text>"${values.low}", "${values.medium}", "${values.high}"</text></inputValues>
       </input>
-      <output name="Loan approval" typeRef="string">
-        <outputValues><text>"Approve", "Refer", "Decline"</text></outputValues>
+      <output name="${texts.approval}" typeRef="string">
+        <outputValues><text>"${values.approve}", "${values.refer}", "${values.decline}"</text></outputValues>
       </output>
-      <annotation name="Note" />
+      <annotation name="${columns.note}" />
       <rule>
         <inputEntry><text>false</text></inputEntry>
         <inputEntry><text>-</text></inputEntry>
-        <outputEntry><text>"Decline"</text></outputEntry>
-        <annotationEntry><text>Debts would exceed 36% of income</text></annotationEntry>
+        <outputEntry><text>"${values.decline}"</text></outputEntry>
+        <annotationEntry><text>${notes.highDebts}</text></annotationEntry>
       </rule>
       <rule>
         <inputEntry><text>true</text></inputEntry>
-        <inputEntry><text>"Low"</text></inputEntry>
-        <outputEntry><text>"Approve"</text></outputEntry>
-        <annotationEntry><text>No review needed</text></annotationEntry>
+        <inputEntry><text>"${values.low}"</text></inputEntry>
+        <outputEntry><text>"${values.approve}"</text></outputEntry>
+        <annotationEntry><text>${notes.noReview}</text></annotationEntry>
       </rule>
       <rule>
         <inputEntry><text>true</text></inputEntry>
-        <inputEntry><text>"Medium"</text></inputEntry>
-        <outputEntry><text>"Refer"</text></outputEntry>
-        <annotationEntry><text>A credit officer decides</text></annotationEntry>
+        <inputEntry><text>"${values.medium}"</text></inputEntry>
+        <outputEntry><text>"${values.refer}"</text></outputEntry>
+        <annotationEntry><text>${notes.officerDecides}</text></annotationEntry>
       </rule>
       <rule>
         <inputEntry><text>true</text></inputEntry>
-        <inputEntry><text>"High"</text></inputEntry>
-        <outputEntry><text>"Decline"</text></outputEntry>
-        <annotationEntry><text>Outside the lending policy</text></annotationEntry>
+        <inputEntry><text>"${values.high}"</text></inputEntry>
+        <outputEntry><text>"${values.decline}"</text></outputEntry>
+        <annotationEntry><text>${notes.outsidePolicy}</text></annotationEntry>
       </rule>
     </decisionTable>
   </decision>
-  <businessKnowledgeModel id="payment" name="Monthly payment">
-    <variable name="Monthly payment" />
+  <businessKnowledgeModel id="payment" name="${texts.payment}">
+    <variable name="${texts.payment}" />
     <encapsulatedLogic>
-      <formalParameter name="loan" typeRef="tLoan" />
+      <formalParameter name="${fields.loan}" typeRef="tLoan" />
       <literalExpression typeRef="number">
-        <text>loan.amount
-* (loan.annual rate / 12)
-/ (1 -
-  (1 + loan.annual rate / 12)
-  ** -loan.months)</text>
+        <text>${fields.loan}.${fields.amount}
+* ${fields.loan}.${fields.rate}
+/ (1 - (1 + ${fields.loan}.${fields.rate})
+  ** -${fields.loan}.${fields.months})</text>
       </literalExpression>
     </encapsulatedLogic>
   </businessKnowledgeModel>
-  <knowledgeSource id="policy" name="Lending policy" />
-  <textAnnotation id="reviewNote"><text>Reviewed quarterly</text></textAnnotation>
+  <knowledgeSource id="policy" name="${texts.policy}" />
+  <textAnnotation id="reviewNote"><text>${texts.reviewNote}</text></textAnnotation>
   <association id="reviewNote_to_approval"><sourceRef href="#reviewNote" /><targetRef href="#approval" /></association>
   <dmndi:DMNDI>
-    <dmndi:DMNDiagram id="overview" name="Overview">
+    <dmndi:DMNDiagram id="overview" name="${texts.overview}">
       <dmndi:DMNShape dmnElementRef="creditScore"><dc:Bounds x="40" y="50" width="150" height="60" /></dmndi:DMNShape>
       <dmndi:DMNShape dmnElementRef="applicant"><dc:Bounds x="40" y="170" width="150" height="60" /></dmndi:DMNShape>
       <dmndi:DMNShape dmnElementRef="requestedLoan"><dc:Bounds x="40" y="290" width="150" height="60" /></dmndi:DMNShape>
@@ -193,3 +199,4 @@ export const EXAMPLE_MODEL_XML = `<?xml version="1.0" encoding="UTF-8"?>
   </dmndi:DMNDI>
 </definitions>
 `;
+}

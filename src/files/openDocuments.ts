@@ -6,7 +6,7 @@ import { openDocument, useDocumentStore } from '../store/documentStore';
 import { unlistRecoveryCopy, useFileStore } from '../store/fileStore';
 import { hideMenu } from '../store/overlayStore';
 import { resolveUnsavedChanges } from './closeDocument';
-import { EXAMPLE_MODEL_XML } from './exampleModel';
+import { createExampleModelXml } from './exampleModel';
 import {
   askAboutUnavailableFile,
   askToDiscardRecoveryCopy,
@@ -124,7 +124,7 @@ export function openNewModel(services: Services): Promise<boolean> {
 }
 
 export function openExampleModel(services: Services): Promise<boolean> {
-  return openUnsavedModel(services, parseDocumentText(EXAMPLE_MODEL_XML));
+  return openUnsavedModel(services, parseDocumentText(createExampleModelXml(i18n.t)));
 }
 
 export function openPickedFile(services: Services): Promise<boolean> {

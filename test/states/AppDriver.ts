@@ -96,6 +96,7 @@ export class AppDriver {
   async createModel(): Promise<void> {
     await this.pressButton('files.newModel');
     await this.waitForText('canvas.empty.title');
+    await waitForCanvas(this.page);
   }
 
   async closeModel(): Promise<void> {
@@ -108,10 +109,15 @@ export class AppDriver {
     return this.page.getByTestId('diagram-shape').and(this.page.locator(`[aria-label^="${name}"]`));
   }
 
-  async pressShape(name: string): Promise<void> {
+  /** Presses the canvas beneath the center of an accessible shape or edge, which takes no pointer events itself. */
+  async pressCanvasItem(item: Locator): Promise<void> {
     await waitForCanvas(this.page);
-    const center = await getCenter(this.getShape(name));
+    const center = await getCenter(item);
     await (this.touch ? this.touch.tap(center) : this.page.mouse.click(center.x, center.y));
+  }
+
+  async pressShape(name: string): Promise<void> {
+    await this.pressCanvasItem(this.getShape(name));
   }
 
   async selectShape(name: string): Promise<void> {

@@ -5,7 +5,7 @@ import { LARGE_MODEL_XML, LONG_FILE_NAME, LONG_TEXT_MODEL_XML, READ_ONLY_EXAMPLE
 
 async function selectDecision(app: AppDriver): Promise<void> {
   await app.openExample();
-  await app.selectShape('Risk category');
+  await app.selectShape(app.t('example.risk'));
 }
 
 export const EDITOR_STATES: readonly AppState[] = [
@@ -32,8 +32,8 @@ export const EDITOR_STATES: readonly AppState[] = [
     async reachState(app) {
       await app.openExample();
       await app.showScreen('c', 'canvas.instructions.chooseSource');
-      await app.pressShape('Credit score');
-      await app.pressShape('Requested loan');
+      await app.pressShape(app.t('example.creditScore'));
+      await app.pressShape(app.t('example.requestedLoan'));
       await app.waitForText('canvas.refusal.title');
     },
   },
@@ -77,6 +77,23 @@ export const EDITOR_STATES: readonly AppState[] = [
       await app.pressControl(app.page.getByRole('button', { name: /Pricing/ }).first());
       await expect(app.page.getByTestId('canvas')).toBeVisible();
       await app.showPanel('properties');
+    },
+  },
+  {
+    name: 'properties-several',
+    async reachState(app) {
+      await app.openExample();
+      await app.pressShortcut('Control+a');
+      await app.showPanel('properties');
+    },
+  },
+  {
+    name: 'properties-connection',
+    async reachState(app) {
+      await app.openExample();
+      await app.pressCanvasItem(app.page.getByTestId('diagram-edge').first());
+      await app.showPanel('properties');
+      await app.waitForText('editor.properties.source');
     },
   },
   {

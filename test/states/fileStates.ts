@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { EXAMPLE_MODEL_XML } from '../../src/files/exampleModel';
+import { EXAMPLE_MODEL_XML } from '../fixtures/exampleModel';
 import type { AppDriver, AppState } from './AppDriver';
 import { LONG_FILE_NAME, LONG_TEXT_MODEL_XML } from './stateModels';
 
@@ -30,6 +30,24 @@ async function hideStoredFiles({ page }: AppDriver): Promise<void> {
   });
 }
 
+/** Truncates every file in the preview's IndexedDB store, as another program might. */
+async function changeStoredFiles({ page }: AppDriver): Promise<void> {
+  const truncateFiles = () =>
+    new Promise((resolve) => {
+      const opening = indexedDB.open('terrace-files');
+      opening.onsuccess = () => {
+        const transaction = opening.result.transaction('files', 'readwrite');
+        const request = transaction.objectStore('files').openCursor();
+        request.onsuccess = () => {
+          request.result?.update({ ...request.result.value, bytes: request.result.value.bytes.slice(0, -1) });
+          request.result?.continue();
+        };
+        transaction.oncomplete = () => resolve(undefined);
+      };
+    });
+  await page.evaluate(truncateFiles);
+}
+
 async function waitForRecoveryCopy({ page }: AppDriver): Promise<void> {
   const countCopies = () =>
     new Promise<number>((resolve) => {
@@ -56,6 +74,15 @@ export const FILE_STATES: readonly AppState[] = [
       await addRecentFiles(app);
       await app.pressControl(app.page.getByLabel(app.t('files.start.actionsFor', { name: 'Loan approval' })));
       await app.waitForDialog();
+    },
+  },
+  {
+    name: 'start-missing-file',
+    async reachState(app) {
+      await addRecentFiles(app);
+      await hideStoredFiles(app);
+      await app.pressControl(app.page.getByRole('button', { name: 'Loan approval', exact: true }));
+      await app.waitForText('files.openError.locate');
     },
   },
   {
@@ -88,6 +115,14 @@ export const FILE_STATES: readonly AppState[] = [
       await editExample(app);
       await hideStoredFiles(app);
       await app.showScreen('Control+s', 'files.saveError.title');
+    },
+  },
+  {
+    name: 'save-changed-elsewhere',
+    async reachState(app) {
+      await editExample(app);
+      await changeStoredFiles(app);
+      await app.showScreen('Control+s', 'files.changedElsewhere.title');
     },
   },
   {

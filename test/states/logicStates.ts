@@ -1,12 +1,13 @@
 import { expect } from '@playwright/test';
+import type { TranslationKey } from '../../src/i18n';
 import { THREE_TABLES_MODEL_XML } from '../fixtures/reviewModels';
 import { createDecisionModel, createLargeTableModel, createTableModel } from '../fixtures/tableModels';
 import type { AppDriver, AppState } from './AppDriver';
 import { LONG_TEXT_MODEL_XML, MISMATCHED_TABLE_MODEL_XML, READ_ONLY_EXAMPLE_XML } from './stateModels';
 
-async function openExampleLogic(app: AppDriver, shapeName: string): Promise<void> {
+async function openExampleLogic(app: AppDriver, nameKey: TranslationKey): Promise<void> {
   await app.openExample();
-  await app.openLogic(shapeName);
+  await app.openLogic(app.t(nameKey));
 }
 
 async function openModelLogic(app: AppDriver, modelXml: string, shapeName = 'Risk level'): Promise<void> {
@@ -15,13 +16,15 @@ async function openModelLogic(app: AppDriver, modelXml: string, shapeName = 'Ris
 }
 
 export const LOGIC_STATES: readonly AppState[] = [
-  { name: 'table', reachState: (app) => openExampleLogic(app, 'Risk category') },
+  { name: 'table', reachState: (app) => openExampleLogic(app, 'example.risk') },
   {
     name: 'table-editing',
     async reachState(app) {
-      await openExampleLogic(app, 'Risk category');
+      await openExampleLogic(app, 'example.risk');
       await app.pressControl(app.page.getByRole('cell', { name: '[620..720)' }).first());
-      await expect(app.page.getByRole('textbox', { name: /3.*Credit score/ })).toBeFocused();
+      await expect(
+        app.page.getByRole('textbox', { name: new RegExp(`3.*${app.t('example.creditScore')}`) }),
+      ).toBeFocused();
     },
   },
   { name: 'table-empty', reachState: (app) => openModelLogic(app, createTableModel({ rules: [] })) },
@@ -32,7 +35,7 @@ export const LOGIC_STATES: readonly AppState[] = [
   {
     name: 'table-menu',
     async reachState(app) {
-      await openExampleLogic(app, 'Risk category');
+      await openExampleLogic(app, 'example.risk');
       await app.pressButton('common.more');
       await app.waitForDialog();
     },
@@ -47,13 +50,13 @@ export const LOGIC_STATES: readonly AppState[] = [
   {
     name: 'column',
     async reachState(app) {
-      await openExampleLogic(app, 'Risk category');
-      await app.pressControl(app.page.getByRole('columnheader', { name: 'Credit score' }));
+      await openExampleLogic(app, 'example.risk');
+      await app.pressControl(app.page.getByRole('columnheader', { name: app.t('example.creditScore') }));
       await app.waitForText('logic.column.expression');
     },
   },
   { name: 'logic-choice', reachState: (app) => openModelLogic(app, createDecisionModel()) },
-  { name: 'literal', reachState: (app) => openExampleLogic(app, 'Affordability') },
-  { name: 'knowledge-model', reachState: (app) => openExampleLogic(app, 'Monthly payment') },
+  { name: 'literal', reachState: (app) => openExampleLogic(app, 'example.affordability') },
+  { name: 'knowledge-model', reachState: (app) => openExampleLogic(app, 'example.payment') },
   { name: 'boxed', reachState: (app) => openModelLogic(app, THREE_TABLES_MODEL_XML, 'Offer') },
 ];

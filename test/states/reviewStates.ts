@@ -39,8 +39,8 @@ export const REVIEW_STATES: readonly AppState[] = [
   {
     name: 'find-matches',
     async reachState(app) {
-      await findInExample(app, 'loan');
-      await app.waitForText('review.find.fields.description');
+      await findInExample(app, app.t('example.applicant'));
+      await app.waitForText('review.find.fields.question');
     },
   },
   {
@@ -72,6 +72,19 @@ export const REVIEW_STATES: readonly AppState[] = [
       await openExport(app);
       await app.pressControl(app.page.getByRole('radio', { name: app.t('export.formats.png.name') }));
       await app.waitForText('export.formats.png.action');
+    },
+  },
+  {
+    name: 'export-error',
+    async reachState(app) {
+      await app.openExample();
+      await openExport(app);
+      await app.page.evaluate(() => {
+        OffscreenCanvas.prototype.getContext = () => null;
+      });
+      await app.pressControl(app.page.getByRole('radio', { name: app.t('export.formats.png.name') }));
+      await app.pressButton('export.formats.png.action');
+      await app.waitForText('export.formats.png.failed');
     },
   },
 ];

@@ -1,4 +1,4 @@
-import { EXAMPLE_MODEL_XML } from '../../src/files/exampleModel';
+import { EXAMPLE_MODEL_XML } from '../fixtures/exampleModel';
 import {
   createDecisionXml,
   createDiagramsXml,

@@ -20,7 +20,7 @@ function listClippedTexts(page: Page): Promise<string[]> {
   );
 }
 
-for (const [locale, { common, editor, files, settings }] of Object.entries({ de, uk, ja })) {
+for (const [locale, { common, editor, example, files, settings }] of Object.entries({ de, uk, ja })) {
   test.describe(`in ${locale}`, () => {
     test.use({ ...SMALL_PHONE, locale });
 
@@ -41,7 +41,7 @@ for (const [locale, { common, editor, files, settings }] of Object.entries({ de,
       await checkAndPress(common.more);
       await checkAndPress(common.close);
       await getShape(page)
-        .and(page.getByLabel(/^Risk category/))
+        .and(page.getByLabel(new RegExp(`^${example.risk}`)))
         .dispatchEvent('click');
       await checkAndPress(editor.toolbar.properties);
       await checkAndPress(common.close);

@@ -1,7 +1,7 @@
 // `STRESS_SEED=7 STRESS_STEP_COUNT=1000 npx playwright test stress` runs another sequence.
 import type { Page } from '@playwright/test';
 import { writeFile } from 'node:fs/promises';
-import { EXAMPLE_MODEL_XML } from '../../../src/files/exampleModel';
+import { EXAMPLE_MODEL_XML } from '../../fixtures/exampleModel';
 import { createRandom } from '../../edits/random';
 import type { AppDriver } from '../../states/AppDriver';
 import { test } from '../../states/test';
