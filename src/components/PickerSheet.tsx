@@ -9,6 +9,7 @@ import { useKeyPresses } from '../hooks/useKeyPresses';
 import { useScrollDivider } from '../hooks/useScrollDivider';
 import { SPACING } from '../theme';
 import { AppText } from './AppText';
+import { findNextIndex } from './findNextIndex';
 import { OptionRow } from './overlays/OptionRow';
 import { Sheet } from './overlays/Sheet';
 import { SearchField } from './SearchField';
@@ -16,7 +17,6 @@ import { SectionHeader } from './SectionHeader';
 
 /** On fuzzysort's scale from 0 to 1. Drops matches of scattered letters. */
 const MIN_MATCH_SCORE = 0.3;
-const INDEX_STEPS: Readonly<Record<string, number>> = { ArrowDown: 1, ArrowUp: -1 };
 
 export interface PickerOption {
   readonly label: string;
@@ -78,11 +78,10 @@ export function PickerSheet({ title, searchLabel, options, emptyMessage, onClose
       selectOption(matches[highlightedIndex]);
       return true;
     }
-    const step = INDEX_STEPS[key];
-    if (step === undefined || matches.length === 0) {
+    const index = findNextIndex(key, highlightedIndex, matches.length);
+    if (index === undefined) {
       return false;
     }
-    const index = Math.max(0, Math.min(highlightedIndex + step, matches.length - 1));
     setHighlightedIndex(index);
     void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
     return true;

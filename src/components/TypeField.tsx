@@ -28,7 +28,12 @@ export function TypeField({ label, typeRef, readOnly, isOutlined, onChange }: Ty
   const fieldLabel = label ?? t('editor.type.label');
   const typeText = typeRef || t('editor.type.none');
   const value = (
-    <AppText variant={typeRef ? 'code' : 'body'} color={typeRef ? 'text' : 'textSecondary'} style={styles.value}>
+    <AppText
+      variant={typeRef ? 'code' : 'body'}
+      color={typeRef ? 'text' : 'textSecondary'}
+      numberOfLines={isReadOnly ? undefined : 2}
+      style={styles.value}
+    >
       {typeText}
     </AppText>
   );

@@ -12,6 +12,7 @@ import { SPACING, TEXT_STYLES } from '../../theme';
 import { AppText } from '../AppText';
 import { BaseTextInput } from '../BaseTextInput';
 import { Divider } from '../Divider';
+import { findNextIndex } from '../findNextIndex';
 import { Icon } from '../Icon';
 import { FloatingCard } from '../overlays/FloatingCard';
 import { ModalLayer } from '../overlays/ModalLayer';
@@ -23,18 +24,6 @@ const SEARCH_ROW_HEIGHT_PT = 60;
 const TOP_MARGIN_RATIO = 0.14;
 /** The half row shows that the list scrolls. */
 const MAX_VISIBLE_ROW_COUNT = 8.5;
-const PAGE_ROW_COUNT = 8;
-
-/** Returns the row that `key` moves to, or undefined for any other key. Arrows wrap around; page keys stop at the end. */
-function findNextIndex(key: string, index: number, rowCount: number): number | undefined {
-  const nextIndexes: Record<string, number> = {
-    ArrowDown: index + 1 < rowCount ? index + 1 : 0,
-    ArrowUp: index > 0 ? index - 1 : rowCount - 1,
-    PageDown: Math.min(index + PAGE_ROW_COUNT, rowCount - 1),
-    PageUp: Math.max(index - PAGE_ROW_COUNT, 0),
-  };
-  return nextIndexes[key];
-}
 
 /** Finds and runs any command by name. The focus stays in the search field, and the arrow keys move through the list. */
 export function CommandPalette({ onClose }: { onClose(): void }): ReactNode {
@@ -79,7 +68,7 @@ export function CommandPalette({ onClose }: { onClose(): void }): ReactNode {
   }
 
   useKeyPresses(({ key }) => {
-    const nextIndex = availableCount > 0 ? findNextIndex(key, activeIndex, availableCount) : undefined;
+    const nextIndex = findNextIndex(key, activeIndex, availableCount);
     if (nextIndex !== undefined) {
       setActiveIndex(nextIndex);
       revealRow(nextIndex);

@@ -37,7 +37,7 @@ export function PaletteRow({ id, entry, isActive, onActivate, onPress }: Palette
       style={[styles.row, isActive && styles.activeRow]}
     >
       <Icon name={command.icon} color={color} />
-      <AppText color={color} numberOfLines={1} style={styles.label}>
+      <AppText color={color} numberOfLines={2} style={styles.label}>
         {labelParts.map((part, index) =>
           typeof part === 'string' ? (
             part

@@ -1,11 +1,13 @@
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useKeyPresses } from '../../hooks/useKeyPresses';
 import { useScrollDivider } from '../../hooks/useScrollDivider';
-import { hideMenu, useOverlayStore, type MenuRequest } from '../../store/overlayStore';
+import { hideMenu, useOverlayStore, type MenuItem, type MenuRequest } from '../../store/overlayStore';
 import { SPACING } from '../../theme';
 import { Divider } from '../Divider';
 import { AnchoredView } from './AnchoredView';
+import { findNextIndex } from '../findNextIndex';
 import { FloatingCard } from './FloatingCard';
 import { MenuRow } from './MenuRow';
 import { ModalLayer } from './ModalLayer';
@@ -19,6 +21,16 @@ interface MenuListProps {
 function MenuList({ menu, showsShortcuts }: MenuListProps): ReactNode {
   const sections = menu.sections.filter((items) => items.length > 0);
   const { divider, scrollProps } = useScrollDivider();
+  const [focusedItem, setFocusedItem] = useState<MenuItem>();
+
+  useKeyPresses(({ key }) => {
+    const enabledItems = sections.flat().filter((item) => item.isEnabled !== false);
+    const focusedIndex = enabledItems.findIndex((item) => item === focusedItem);
+    const nextIndex = findNextIndex(key, focusedIndex, enabledItems.length);
+    if (nextIndex !== undefined) setFocusedItem(enabledItems[nextIndex]);
+    return nextIndex !== undefined;
+  });
+
   return (
     <>
       {divider}
@@ -37,7 +49,13 @@ function MenuList({ menu, showsShortcuts }: MenuListProps): ReactNode {
               </View>
             )}
             {items.map((item, itemIndex) => (
-              <MenuRow key={itemIndex} item={item} showsShortcut={showsShortcuts} />
+              <MenuRow
+                key={itemIndex}
+                item={item}
+                showsShortcut={showsShortcuts}
+                isFocused={item === focusedItem}
+                onFocus={() => setFocusedItem(item)}
+              />
             ))}
           </Fragment>
         ))}

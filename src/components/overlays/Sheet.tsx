@@ -58,7 +58,14 @@ export function Sheet({ title, subtitle, isFullHeight, children, onClose }: Shee
 }
 
 const styles = StyleSheet.create({
-  titles: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET_PT, justifyContent: 'center', gap: 2 },
+  titles: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: TOUCH_TARGET_PT,
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: SPACING.xs,
+  },
   dialogHeader: {
     flexDirection: 'row',
     alignItems: 'flex-start',

@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { findNextIndex } from '../../components/findNextIndex';
 import { GroupedList, type ListGroup } from '../../components/GroupedList';
 import { useScreenKeyPresses } from '../../hooks/useScreenKeyPresses';
 import { revealMatch, type SearchRow } from './searchRows';
@@ -19,11 +20,11 @@ export function SearchResultList({ groups, footer }: SearchResultListProps): Rea
   useScreenKeyPresses('Find', ({ key, focusTarget }) => {
     if (focusTarget === 'control') return false;
     const rows = groups.flatMap(({ items }) => items);
-    const step = Number(key === 'ArrowDown') - Number(key === 'ArrowUp');
+    const nextIndex = findNextIndex(key, activeIndex ?? -1, rows.length);
     const openedRow = key === 'Enter' && activeIndex !== undefined ? rows[activeIndex] : undefined;
-    if (step !== 0) setActiveIndex((index = -1) => Math.max(0, Math.min(index + step, rows.length - 1)));
+    if (nextIndex !== undefined) setActiveIndex(nextIndex);
     if (openedRow) revealMatch(openedRow.element, openedRow.match);
-    return step !== 0 || openedRow !== undefined;
+    return nextIndex !== undefined || openedRow !== undefined;
   });
 
   return (

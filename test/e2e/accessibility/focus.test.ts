@@ -108,3 +108,13 @@ test('each button of the Start screen looks different with the keyboard focus', 
     expect(focusedImage.equals(await button.screenshot()), labelKey).toBe(false);
   }
 });
+
+test('the arrow keys move the focus through a menu', async ({ app, page }) => {
+  await app.openExample();
+  await app.getButton('common.more').press('Enter');
+  await expect(page.getByRole('menuitem', { name: 'Model properties' })).toBeFocused();
+
+  await page.keyboard.press('ArrowDown');
+
+  await expect(page.getByRole('menuitem', { name: 'Save as' })).toBeFocused();
+});
