@@ -3,6 +3,7 @@ import { getAttribute, type NodeKey, type XmlElement } from '@terrace/xml';
 import type { DmnDocument } from '../document/DmnDocument';
 import type { IdIndex } from './IdIndex';
 import {
+  createPlaceholderName,
   formatHref,
   getPlaceholder,
   indexEmbeddedServices,
@@ -94,5 +95,5 @@ export class ReferenceResolver {
 }
 
 function createImportedTarget({ name, namespace }: ModelImport, id: string): ExternalTarget {
-  return { namespace, id, name: id, importName: name, kind: undefined };
+  return { namespace, id, name: createPlaceholderName(id, name), importName: name, kind: undefined };
 }

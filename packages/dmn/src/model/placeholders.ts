@@ -27,6 +27,15 @@ export function formatHref({ namespace, id }: Pick<ExternalTarget, 'namespace' |
   return `${namespace}#${id}`;
 }
 
+/**
+ * An imported element's name is in a file that is not read, so its ID stands in. A generated ID, such as a UUID, says
+ * nothing, and gives way to the import's name and enough digits to tell two elements apart.
+ */
+export function createPlaceholderName(id: string, importName: string | undefined): string {
+  const digits = /[0-9a-f]{8}(?=-[0-9a-f]{4}-|[0-9a-f]{16})/i.exec(id)?.[0];
+  return digits === undefined || !importName ? id : `${importName} #${digits.slice(0, 4).toUpperCase()}`;
+}
+
 export function listImports(root: XmlElement): ModelImport[] {
   return listChildren(root, 'import').map((node) => ({
     name: getAttribute(node, 'name'),

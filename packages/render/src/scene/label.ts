@@ -28,12 +28,19 @@ function getBaseline(lineMiddleY: number, fontSize: number): number {
   return roundCoordinate(lineMiddleY + fontSize * BASELINE_OFFSET_RATIO);
 }
 
+/** A placeholder shows the name of its import instead of a type, unless its own name has that already. */
+function getTypeText({ name, typeRef = '', isImported, importName = '' }: ShapeContent): string {
+  if (!isImported) return typeRef;
+  return name.startsWith(`${importName} `) ? '' : importName;
+}
+
 function layOutLabel(shape: Shape, content: ShapeContent, area: Bounds): Label {
   const isNote = shape.kind === 'textAnnotation';
   const font = isNote ? 'regular' : 'semibold';
   const fontSizes = isNote ? NOTE_FONT_SIZES : NAME_FONT_SIZES;
-  // A placeholder's name is an ID, often a long one. It gets a single line, which leaves room for the import's name.
-  const height = content.isImported ? 0 : area.height;
+  const typeText = getTypeText(content);
+  // The name of a placeholder that is a long ID gets a single line, which leaves room for the import's name.
+  const height = content.isImported && typeText !== '' ? 0 : area.height;
   const {
     lines: nameLines,
     fontSize,
@@ -42,7 +49,6 @@ function layOutLabel(shape: Shape, content: ShapeContent, area: Bounds): Label {
   const lineHeight = fontSize * LINE_HEIGHT_RATIO;
   const nameHeight = nameLines.length * lineHeight;
 
-  const typeText = (content.isImported ? content.importName : content.typeRef) ?? '';
   const showsType =
     typeText !== '' &&
     nameHeight + TYPE_LINE_HEIGHT_PT + TYPE_CLEARANCE_PT <= area.height &&
