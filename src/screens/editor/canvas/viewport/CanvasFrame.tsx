@@ -7,10 +7,7 @@ import { useDocumentStore } from '../../../../store/documentStore';
 import type { Insets } from './viewport';
 import { getFittedViewport, isCenterInView, jumpToViewport, revealKeys, useViewportStore } from './viewportStore';
 
-/**
- * Fits the diagram on the first layout. After a rotation or a resize, what was in the middle stays there, unless that
- * would hide a selection that was in view.
- */
+/** After a rotation or a resize, what was in the middle stays there, unless that would hide a selection in view. */
 function setFrame(newFrame: Bounds): void {
   const { width, height } = newFrame;
   const { frame, viewport } = useViewportStore.getState();
@@ -18,9 +15,7 @@ function setFrame(newFrame: Bounds): void {
   const { selection } = useDocumentStore.getState();
   const wasSelectionInView = isCenterInView(selection);
   useViewportStore.setState({ frame: newFrame });
-  if (frame.width === 0) {
-    jumpToViewport(getFittedViewport());
-  } else if (width !== frame.width || height !== frame.height) {
+  if (frame.width > 0 && (width !== frame.width || height !== frame.height)) {
     const x = viewport.x + (width - frame.width) / 2;
     jumpToViewport({ ...viewport, x, y: viewport.y + (height - frame.height) / 2 });
     if (wasSelectionInView && !isCenterInView(selection)) revealKeys(selection);
@@ -58,6 +53,7 @@ interface CanvasFrameProps {
 export function CanvasFrame({ insets, children }: CanvasFrameProps): ReactNode {
   const viewRef = useRef<View>(null);
   const [isMeasured, setIsMeasured] = useState(false);
+  const [isFitted, setIsFitted] = useState(false);
   useInsets(insets);
 
   const measureFrame = useCallback(() => {
@@ -71,18 +67,25 @@ export function CanvasFrame({ insets, children }: CanvasFrameProps): ReactNode {
   // Measuring here, and not only on the layout event, puts the diagram into the screen's first frame.
   useLayoutEffect(() => {
     measureFrame();
-    const unsubscribe = useDocumentStore.subscribe((state, previousState) => {
-      if (state.diagramIndex !== previousState.diagramIndex) jumpToViewport(getFittedViewport());
-    });
-    return () => {
-      unsubscribe();
-      useViewportStore.setState(useViewportStore.getInitialState());
-    };
+    return () => useViewportStore.setState(useViewportStore.getInitialState());
   }, [measureFrame]);
+
+  // One render after the measurement, because the insets depend on the width.
+  useLayoutEffect(() => {
+    function fitDiagram(): void {
+      jumpToViewport(getFittedViewport());
+      setIsFitted(true);
+    }
+    if (!isMeasured) return undefined;
+    fitDiagram();
+    return useDocumentStore.subscribe((state, previousState) => {
+      if (state.diagramIndex !== previousState.diagramIndex) fitDiagram();
+    });
+  }, [isMeasured]);
 
   return (
     <View ref={viewRef} collapsable={false} testID="canvas-frame" style={styles.frame} onLayout={measureFrame}>
-      {isMeasured && children}
+      {isFitted && children}
     </View>
   );
 }
