@@ -5,21 +5,23 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ListActivity } from '../../../components/ListActivity';
 import { createThemedStyles, SPACING } from '../../../theme';
+import { findOpenDiagram } from '../canvas/openDiagram';
 import { LibraryPanel } from '../library/LibraryPanel';
 import { PropertiesHeading } from '../properties/PropertiesHeading';
 import { PropertiesPanel } from '../properties/PropertiesPanel';
 import { selectOpenPanels, usePanelStore, type Panel } from './panelStore';
 
-const LIBRARY_WIDTH_PT = 236;
+/** Fits the longest name of a tool, the German "Entscheidungsservice", beside a scroll bar. */
+const LIBRARY_WIDTH_PT = 252;
 const PROPERTIES_WIDTH_PT = 288;
 
 function useIsPaneOpen(panel: Panel): boolean {
   return usePanelStore((state) => state.layout !== 'sheets' && selectOpenPanels(state).includes(panel));
 }
 
-/** The panes' contents take longer to mount than the diagram, which therefore goes first. */
+/** The panes' contents take longer to mount than the diagram, which therefore goes first unless it is empty. */
 function useIsDiagramDrawn(): boolean {
-  return useDeferredValue(true, false);
+  return useDeferredValue(true, findOpenDiagram()?.diagram.shapes.length === 0);
 }
 
 export function LibraryPane(): ReactNode {

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { setPanelLayout } from './panelStore';
 
-/** Below this window width, two panes would leave the canvas less than 500 pt. */
+/** Below this window width, two panes would leave the canvas less than 470 pt. */
 const TWO_PANES_MIN_WIDTH_PT = 1010;
 
 /** Fits the panels to the window. It runs from start-up on, so that the editor's first render has the final panes. */
