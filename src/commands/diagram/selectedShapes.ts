@@ -13,6 +13,6 @@ export function getSelectedShapes(): SelectedShapes {
   return { diagramIndex, shapeKeys: getResolvedSelection().shapes.map((shape) => shape.key) };
 }
 
-export function hasSelectedShapes(minimumCount = 1): boolean {
-  return getResolvedSelection().shapes.length >= minimumCount;
+export function hasSelectedShapes(minCount = 1): boolean {
+  return getResolvedSelection().shapes.length >= minCount;
 }

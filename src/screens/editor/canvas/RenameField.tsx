@@ -22,7 +22,7 @@ import { createRenameEdit } from './elementActions';
 import { clampBounds, toViewBounds } from './viewport/viewport';
 import { getFreeArea, revealKeys, useViewportStore } from './viewport/viewportStore';
 
-const FIELD_WIDTH_PT = { minimum: 176, maximum: 320 };
+const FIELD_WIDTH_PT = { min: 176, max: 320 };
 const ANNOTATION_FIELD_WIDTH_PT = 260;
 const BORDER_WIDTH_PT = 2;
 /** Gives a trailing line break a height in the text that sizes the field. */
@@ -53,8 +53,8 @@ function LabelInput({ shape, element }: { readonly shape: Shape; readonly elemen
 
   const area = expandBounds(getFreeArea(viewportState), -SPACING.sm);
   const label = toViewBounds(viewportState.viewport, getLabelBounds(shape));
-  const minimumWidth = isAnnotation ? ANNOTATION_FIELD_WIDTH_PT : FIELD_WIDTH_PT.minimum;
-  const width = Math.min(Math.max(label.width, minimumWidth), FIELD_WIDTH_PT.maximum);
+  const minWidth = isAnnotation ? ANNOTATION_FIELD_WIDTH_PT : FIELD_WIDTH_PT.min;
+  const width = Math.min(Math.max(label.width, minWidth), FIELD_WIDTH_PT.max);
   const isLeftAligned = isAnnotation || isContainerShape(shape);
   const centered = createCenteredBounds(getCenter(label), { width, height });
   const { x, y } = clampBounds(isLeftAligned ? { ...centered, x: label.x - SPACING.sm } : centered, area);

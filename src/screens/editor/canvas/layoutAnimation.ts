@@ -11,7 +11,7 @@ import { setPreview } from './previewStore';
 import { fitToView } from './viewport/viewportStore';
 
 /** Each frame draws every moving shape anew, which a larger diagram cannot afford on a phone. */
-const MAXIMUM_ANIMATED_SHAPE_COUNT = 150;
+const MAX_ANIMATED_SHAPE_COUNT = 150;
 
 const easeOut = Easing.out(Easing.cubic);
 
@@ -32,7 +32,7 @@ export function applyLayoutEdit(
   applyEdit(labelKey, edit);
   const end = findOpenDiagram()?.diagram;
   if (fitsView) fitToView();
-  if (start && end && start !== end && end.shapes.length <= MAXIMUM_ANIMATED_SHAPE_COUNT) {
+  if (start && end && start !== end && end.shapes.length <= MAX_ANIMATED_SHAPE_COUNT) {
     useTransitionStore.setState({ transition: { start, end } });
   }
 }

@@ -24,8 +24,8 @@ import { describeEdge, describeElement } from './describeItems';
 import type { ActionName } from './performAction';
 
 /** Nobody swipes through more than this. The library and Find lead to the rest, and the selection is always included. */
-const MAXIMUM_SHAPE_COUNT = 50;
-const MAXIMUM_EDGE_COUNT = 30;
+const MAX_SHAPE_COUNT = 50;
+const MAX_EDGE_COUNT = 30;
 const EDGE_ITEM_SIZE = { width: TOUCH_TARGET_PT, height: TOUCH_TARGET_PT };
 
 const READ_ACTIONS: readonly ActionName[] = ['activate', 'showMenu'];
@@ -91,7 +91,7 @@ const AccessibleItems = memo(function AccessibleItems(props: ItemsProps): ReactN
   const { shapes, edges } = cullGeometry(diagram, area);
   const selectedKeys = new Set(selection);
 
-  const shapeItems = limitItems(shapes, MAXIMUM_SHAPE_COUNT, selection[0]).map((shape) => {
+  const shapeItems = limitItems(shapes, MAX_SHAPE_COUNT, selection[0]).map((shape) => {
     const element = findElement(document, shape.elementKey);
     return (
       element && (
@@ -109,7 +109,7 @@ const AccessibleItems = memo(function AccessibleItems(props: ItemsProps): ReactN
       )
     );
   });
-  const edgeItems = limitItems(edges, MAXIMUM_EDGE_COUNT, selection[0]).map((edge) => {
+  const edgeItems = limitItems(edges, MAX_EDGE_COUNT, selection[0]).map((edge) => {
     const midpoint = getPolylineMidpoint(edge.waypoints);
     return (
       containsPoint(area, midpoint) && (

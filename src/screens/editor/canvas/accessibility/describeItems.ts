@@ -12,7 +12,7 @@ import type { TFunction } from 'i18next';
 import { abbreviateName } from '../abbreviateName';
 
 /** Further connections are only counted, so that an input of 500 decisions is still a short announcement. */
-const MAXIMUM_LISTED_NAME_COUNT = 5;
+const MAX_LISTED_NAME_COUNT = 5;
 
 const RELATIONS = ['requires', 'requiredBy', 'associatedWith'] as const;
 type Relation = (typeof RELATIONS)[number];
@@ -25,7 +25,7 @@ function getSpokenName(document: DmnDocument, key: NodeKey | undefined, t: TFunc
 }
 
 function joinNames(document: DmnDocument, keys: readonly NodeKey[], t: TFunction): string {
-  const listedNames = keys.slice(0, MAXIMUM_LISTED_NAME_COUNT).map((key) => getSpokenName(document, key, t));
+  const listedNames = keys.slice(0, MAX_LISTED_NAME_COUNT).map((key) => getSpokenName(document, key, t));
   const names = listedNames.join(t('canvas.accessibility.nameSeparator'));
   const count = keys.length - listedNames.length;
   return count > 0 ? t('canvas.accessibility.namesAndMore', { names, count }) : names;

@@ -5,7 +5,7 @@ import { useTheme } from '../../../../theme';
 
 const GRID_SPACING_PT = 20;
 /** On screen. The grid thins out by powers of two to stay above this spacing. */
-const MINIMUM_SPACING_PT = 16;
+const MIN_SPACING_PT = 16;
 const DOT_DIAMETER_PT = 2;
 /** A dash that takes this share of the spacing is a dot, with its round caps. */
 const DASH_SHARE = 0.001;
@@ -19,7 +19,7 @@ export const DotGrid = memo(function DotGrid({
   readonly zoom: number;
 }): ReactNode {
   const { colors } = useTheme();
-  const doublingCount = Math.max(0, Math.ceil(Math.log2(MINIMUM_SPACING_PT / (GRID_SPACING_PT * zoom))));
+  const doublingCount = Math.max(0, Math.ceil(Math.log2(MIN_SPACING_PT / (GRID_SPACING_PT * zoom))));
   const spacing = GRID_SPACING_PT * 2 ** doublingCount;
   const left = Math.floor(area.x / spacing) * spacing;
   const top = Math.floor(area.y / spacing) * spacing;

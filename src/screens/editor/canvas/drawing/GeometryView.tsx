@@ -5,18 +5,18 @@ import { SceneItemsView } from '../../../../components/scene/SceneItemsView';
 import { ScenePaths } from '../../../../components/scene/ScenePaths';
 
 /** Below this zoom, labels and arrowheads are hard to make out. */
-const MINIMUM_DETAIL_ZOOM = 0.24;
+const MIN_DETAIL_ZOOM = 0.24;
 /** A model that is drawn by hand keeps its labels further out, so that they are there when it is fitted to a phone. */
-const SMALL_DIAGRAM = { shapeCount: 80, minimumLabelZoom: 0.14 };
+const SMALL_DIAGRAM = { shapeCount: 80, minLabelZoom: 0.14 };
 /** Beyond these counts, shapes or edges are drawn as an overview, without labels and arrowheads. */
-const MAXIMUM_DETAILED_SHAPE_COUNT = 300;
-const MAXIMUM_DETAILED_EDGE_COUNT = 450;
+const MAX_DETAILED_SHAPE_COUNT = 300;
+const MAX_DETAILED_EDGE_COUNT = 450;
 /** On screen. */
-const MINIMUM_STROKE_WIDTH_PT = 0.6;
+const MIN_STROKE_WIDTH_PT = 0.6;
 
 export function showsDetail(zoom: number, shapeCount: number): boolean {
-  if (shapeCount <= SMALL_DIAGRAM.shapeCount) return zoom >= SMALL_DIAGRAM.minimumLabelZoom;
-  return zoom >= MINIMUM_DETAIL_ZOOM && shapeCount <= MAXIMUM_DETAILED_SHAPE_COUNT;
+  if (shapeCount <= SMALL_DIAGRAM.shapeCount) return zoom >= SMALL_DIAGRAM.minLabelZoom;
+  return zoom >= MIN_DETAIL_ZOOM && shapeCount <= MAX_DETAILED_SHAPE_COUNT;
 }
 
 function removeFills(paths: readonly ScenePath[]): ScenePath[] {
@@ -43,9 +43,7 @@ export function GeometryView({ document, geometry: { shapes, edges }, zoom, isOv
   }
   function renderOverview(part: Partial<GeometryChange>, isUnfilled = false): ReactNode {
     const { paths } = createOverview({ shapes: [], edges: [], ...part });
-    return (
-      <ScenePaths paths={isUnfilled ? removeFills(paths) : paths} minStrokeWidth={MINIMUM_STROKE_WIDTH_PT / zoom} />
-    );
+    return <ScenePaths paths={isUnfilled ? removeFills(paths) : paths} minStrokeWidth={MIN_STROKE_WIDTH_PT / zoom} />;
   }
 
   return (
@@ -55,7 +53,7 @@ export function GeometryView({ document, geometry: { shapes, edges }, zoom, isOv
       ) : (
         renderOverview({ shapes: containers }, isOverlay)
       )}
-      {hasDetail && zoom >= MINIMUM_DETAIL_ZOOM && edges.length <= MAXIMUM_DETAILED_EDGE_COUNT ? (
+      {hasDetail && zoom >= MIN_DETAIL_ZOOM && edges.length <= MAX_DETAILED_EDGE_COUNT ? (
         <SceneItemsView items={edges.map(createEdgeItem)} />
       ) : (
         renderOverview({ edges })

@@ -21,7 +21,7 @@ const NO_GEOMETRY: GeometryChange = { shapes: [], edges: [] };
 const MARGIN_PT = 20;
 /** Keeps a drop zone inside the rounded corners of its service. */
 const DROP_ZONE_INSET_PT = 6;
-const MINIMUM_BAND_WIDTH_PT = 0.6;
+const MIN_BAND_WIDTH_PT = 0.6;
 
 /** Returns the shapes and edges of `keys`, each as `change` has it if it does. */
 function resolveKeys(diagram: Diagram, change: GeometryChange, keys: readonly NodeKey[]): GeometryChange {
@@ -89,7 +89,7 @@ export const OverlayLayer = memo(function OverlayLayer({
         <ScenePaths
           paths={createEdgePaths(rubberBand.kind, rubberBand.waypoints)}
           color={refusedShape ? undefined : 'selection'}
-          minStrokeWidth={MINIMUM_BAND_WIDTH_PT / zoom}
+          minStrokeWidth={MIN_BAND_WIDTH_PT / zoom}
         />
       )}
       {refusedShape && <RefusalMark shape={refusedShape} zoom={zoom} />}

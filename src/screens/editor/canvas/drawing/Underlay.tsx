@@ -13,7 +13,7 @@ const UNDERLAY_SIZE_PT = 640;
 /** The underlay is out of sight at rest, so it follows an edit only once the user pauses. */
 const UPDATE_DELAY_MS = 500;
 const MARGIN_PT = 4;
-const MINIMUM_STROKE_WIDTH_PT = 0.25;
+const MIN_STROKE_WIDTH_PT = 0.25;
 
 const DiagramOverview = memo(function DiagramOverview({ diagram }: { readonly diagram: Diagram }): ReactNode {
   const overview = createOverview(diagram);
@@ -23,7 +23,7 @@ const DiagramOverview = memo(function DiagramOverview({ diagram }: { readonly di
   return (
     <PaintedFrame viewport={viewport}>
       <SvgLayer viewport={viewport} area={toViewBounds(viewport, bounds)}>
-        <ScenePaths paths={overview.paths} minStrokeWidth={MINIMUM_STROKE_WIDTH_PT / zoom} />
+        <ScenePaths paths={overview.paths} minStrokeWidth={MIN_STROKE_WIDTH_PT / zoom} />
       </SvgLayer>
     </PaintedFrame>
   );

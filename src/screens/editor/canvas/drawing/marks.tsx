@@ -19,7 +19,7 @@ const OUTLINE_STYLES = {
 } as const;
 const TINT_OPACITY = 0.12;
 const EDGE_HALO = { width: 8, opacity: 0.2 };
-const MAXIMUM_RECOLORED_EDGE_COUNT = 50;
+const MAX_RECOLORED_EDGE_COUNT = 50;
 
 interface OutlinesProps extends MarkProps {
   readonly shapes: readonly Shape[];
@@ -50,7 +50,7 @@ export function EdgeHighlights({ edges, zoom }: MarkProps & { readonly edges: re
   const { colors } = useTheme();
   if (edges.length === 0) return null;
   const haloData = createOverview({ shapes: [], edges }).paths.map(({ data }) => data);
-  const recoloredEdges = edges.length <= MAXIMUM_RECOLORED_EDGE_COUNT ? edges : [];
+  const recoloredEdges = edges.length <= MAX_RECOLORED_EDGE_COUNT ? edges : [];
   return (
     <>
       <Path

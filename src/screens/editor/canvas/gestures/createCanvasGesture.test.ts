@@ -27,7 +27,7 @@ function createHarness(modeAfterPress: PointerMode) {
     tracking: useSharedValue(NO_TRACKING),
     mode: useSharedValue<PointerMode>('none'),
     flingAxisCount: useSharedValue(0),
-    minimumZoom: useSharedValue(0.2),
+    minZoom: useSharedValue(0.2),
   })).result.current;
   const calls: string[] = [];
   const { handlers } = createCanvasGesture(values, {

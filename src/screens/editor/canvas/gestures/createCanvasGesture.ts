@@ -7,7 +7,7 @@ import { toDiagramPoint } from '../viewport/viewport';
 import { followTouches, type Touch } from './panZoom';
 import { getTapSlop, type PointerMode, type PointerSample } from './types';
 
-const MINIMUM_FLING_SPEED_PT_PER_S = 300;
+const MIN_FLING_SPEED_PT_PER_S = 300;
 /** A finger that has rested this long before it lifts does not fling, whatever velocity was measured last. */
 const FLING_TIMEOUT_MS = 60;
 const FLING_DECELERATION = 0.994;
@@ -39,7 +39,7 @@ interface GestureValues {
   readonly mode: SharedValue<PointerMode>;
   /** The number of axes along which a fling still runs. */
   readonly flingAxisCount: SharedValue<number>;
-  readonly minimumZoom: SharedValue<number>;
+  readonly minZoom: SharedValue<number>;
 }
 
 /** Called on the JavaScript thread. */
@@ -68,7 +68,7 @@ function readTouches({ allTouches }: GestureTouchEvent): Touch[] {
  * until it turns out to be a pan, or a second one joins it.
  */
 export function createCanvasGesture(values: GestureValues, listeners: PointerListeners): PanGesture {
-  const { live, tracking, mode, flingAxisCount, minimumZoom } = values;
+  const { live, tracking, mode, flingAxisCount, minZoom } = values;
   const { onPress, onMove, onRelease, onCancel, onViewportGesture } = listeners;
   return Gesture.Pan()
     .minDistance(0)
@@ -109,7 +109,7 @@ export function createCanvasGesture(values: GestureValues, listeners: PointerLis
         scheduleOnRN(onViewportGesture);
       }
       live.isHeld.set(true);
-      writeLiveViewport(live, followTouches(readLiveViewport(live), previousTouches, touches, minimumZoom.get()));
+      writeLiveViewport(live, followTouches(readLiveViewport(live), previousTouches, touches, minZoom.get()));
       tracking.set({ ...state, owner: 'viewport', touches, canFling, moveTimeMs: Date.now() });
     })
     .onTouchesUp(({ changedTouches }) => {
@@ -130,7 +130,7 @@ export function createCanvasGesture(values: GestureValues, listeners: PointerLis
     .onEnd(({ velocityX, velocityY }) => {
       'worklet';
       const { canFling, moveTimeMs } = tracking.get();
-      const isFast = Math.hypot(velocityX, velocityY) >= MINIMUM_FLING_SPEED_PT_PER_S;
+      const isFast = Math.hypot(velocityX, velocityY) >= MIN_FLING_SPEED_PT_PER_S;
       if (canFling && isFast && Date.now() - moveTimeMs <= FLING_TIMEOUT_MS) {
         const endAxis = (): void => flingAxisCount.set(flingAxisCount.get() - 1);
         flingAxisCount.set(2);

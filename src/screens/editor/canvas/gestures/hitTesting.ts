@@ -21,7 +21,7 @@ const REACH_PT = { touch: TOUCH_TARGET_PT / 2, mouse: 8 };
 /** Within this distance on screen, a drag takes hold of a border or a divider instead of panning. */
 const GRIP_PT = { touch: 10, mouse: 6 };
 /** A finger that lands on a smaller shape than this was more likely meant to pan. */
-const MINIMUM_GRIP_HEIGHT_PT = 12;
+const MIN_GRIP_HEIGHT_PT = 12;
 
 export type Hit =
   /** `isGripped` is false for a press that is only near the shape. */
@@ -95,7 +95,7 @@ export function findHit(diagram: Diagram, sample: PointerSample): Hit | undefine
   const { point, zoom, isMouse } = sample;
   const leaf = findLeafUnder(diagram, point);
   if (leaf) {
-    return { type: 'shape', shape: leaf, isGripped: isMouse || leaf.bounds.height * zoom >= MINIMUM_GRIP_HEIGHT_PT };
+    return { type: 'shape', shape: leaf, isGripped: isMouse || leaf.bounds.height * zoom >= MIN_GRIP_HEIGHT_PT };
   }
   const grip = toDiagramDistance(GRIP_PT, sample);
   const reach = toDiagramDistance(REACH_PT, sample);

@@ -18,7 +18,7 @@ import type { Preview } from '../previewStore';
 import { getSnapTolerance, type Drag, type PointerSample, type Press } from './types';
 
 /** Up to this many shapes are previewed exactly as the edit will leave them. */
-const MAXIMUM_EXACT_SHAPE_COUNT = 12;
+const MAX_EXACT_SHAPE_COUNT = 12;
 
 function listDraggedKeys({ selection }: OpenDiagram, shape: Shape, press: Press): readonly NodeKey[] {
   if (selection.includes(shape.key)) return selection;
@@ -70,7 +70,7 @@ export function startMoveDrag(openDiagram: OpenDiagram, shape: Shape, press: Pre
   const snapIndex = createSnapIndex(restingShapes.map(({ bounds }) => bounds));
   const services = shape.kind === 'decision' ? restingShapes.filter(({ dividerY }) => dividerY !== undefined) : [];
   const createPreview =
-    movedKeys.size > MAXIMUM_EXACT_SHAPE_COUNT
+    movedKeys.size > MAX_EXACT_SHAPE_COUNT
       ? createCarriedPreview(diagram, movedKeys)
       : (offset: Point): Preview => ({ geometry: previewMove(offset), selection });
 

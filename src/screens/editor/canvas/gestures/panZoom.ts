@@ -27,7 +27,7 @@ export function followTouches(
   viewport: Viewport,
   previousTouches: readonly Touch[],
   touches: readonly Touch[],
-  minimumZoom: number,
+  minZoom: number,
 ): Viewport {
   'worklet';
   const starts = previousTouches.filter(({ id }) => touches.some((touch) => touch.id === id));
@@ -37,7 +37,7 @@ export function followTouches(
   const endCentroid = getCentroid(ends);
   const startSpread = getSpread(starts, startCentroid);
   const factor = startSpread > 0 ? getSpread(ends, endCentroid) / startSpread : 1;
-  const zoom = scaleZoom(viewport.zoom, factor, minimumZoom);
+  const zoom = scaleZoom(viewport.zoom, factor, minZoom);
   return alignViewport(toDiagramPoint(viewport, startCentroid), endCentroid, zoom);
 }
 

@@ -22,13 +22,13 @@ import type { PressTarget } from './pressTarget';
 import type { CanvasEffects, PointerSample, Press } from './types';
 
 /** Below this zoom, the marker's target would take up most of its shape. */
-const MINIMUM_MARKER_ZOOM = 0.6;
+const MIN_MARKER_ZOOM = 0.6;
 const MARKER_MOUSE_REACH_PT = 10;
 
 /** A finger reaches the marker only on a selected shape, so that a tap to select never leaves the diagram. */
 export function hitsLogicMarker({ document, selection }: OpenDiagram, shape: Shape, sample: PointerSample): boolean {
   const { point, zoom, isMouse } = sample;
-  if (zoom < MINIMUM_MARKER_ZOOM || findElement(document, shape.elementKey)?.logicKind === undefined) return false;
+  if (zoom < MIN_MARKER_ZOOM || findElement(document, shape.elementKey)?.logicKind === undefined) return false;
   const distance = getDistance(getCenter(getLogicMarkerBounds(shape)), point) * zoom;
   return isMouse ? distance <= MARKER_MOUSE_REACH_PT : distance <= TOUCH_TARGET_PT / 2 && selection.includes(shape.key);
 }

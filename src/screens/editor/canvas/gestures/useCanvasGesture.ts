@@ -10,14 +10,14 @@ import { setIsDragging } from '../../../../store/interactionStore';
 import { useCanvasStore } from '../canvasStore';
 import { usePreviewStore } from '../previewStore';
 import { interruptAnimation, type LiveViewport } from '../viewport/useLiveViewport';
-import { getFreeArea, getMinimumZoom, useViewportStore } from '../viewport/viewportStore';
+import { getFreeArea, getMinZoom, useViewportStore } from '../viewport/viewportStore';
 import { createCanvasGesture, createSample, NO_TRACKING } from './createCanvasGesture';
 import { getAutoScrollVelocity } from './panZoom';
 import { PointerController } from './PointerController';
 import type { CanvasEffects, PointerMode, PointerSample } from './types';
 
 /** A longer frame is a stall, which must not make the canvas leap. */
-const MAXIMUM_FRAME_DURATION_MS = 34;
+const MAX_FRAME_DURATION_MS = 34;
 
 /** Returns a listener that passes only the newest sample of each frame on, and a function that drops a waiting one. */
 function throttleToFrames(listener: (sample: PointerSample) => void): [(sample: PointerSample) => void, () => void] {
@@ -40,7 +40,7 @@ export function useCanvasGesture(live: LiveViewport, effects: CanvasEffects): Pa
   const tracking = useSharedValue(NO_TRACKING);
   const mode = useSharedValue<PointerMode>('none');
   const flingAxisCount = useSharedValue(0);
-  const minimumZoom = useSharedValue(0);
+  const minZoom = useSharedValue(0);
   const scrollArea = useSharedValue(getFreeArea(useViewportStore.getState()));
 
   const { controller, gesture, onMove } = useMemo(() => {
@@ -51,7 +51,7 @@ export function useCanvasGesture(live: LiveViewport, effects: CanvasEffects): Pa
     const controller = new PointerController(effects, setMode);
     const [onMove, dropMove] = throttleToFrames((sample) => controller.move(sample));
     const gesture = createCanvasGesture(
-      { live, tracking, mode, flingAxisCount, minimumZoom },
+      { live, tracking, mode, flingAxisCount, minZoom },
       {
         onPress(sample) {
           dropMove();
@@ -63,14 +63,14 @@ export function useCanvasGesture(live: LiveViewport, effects: CanvasEffects): Pa
         onRelease: (sample) => controller.release(sample),
         onCancel: () => controller.cancel(),
         onViewportGesture() {
-          minimumZoom.set(getMinimumZoom());
+          minZoom.set(getMinZoom());
           controller.cancel();
           interruptAnimation();
         },
       },
     );
     return { controller, gesture, onMove };
-  }, [effects, flingAxisCount, keyboard, live, minimumZoom, mode, scrollArea, tracking]);
+  }, [effects, flingAxisCount, keyboard, live, minZoom, mode, scrollArea, tracking]);
 
   const autoScroll = useFrameCallback(
     useCallback(
@@ -81,7 +81,7 @@ export function useCanvasGesture(live: LiveViewport, effects: CanvasEffects): Pa
         if (touch === undefined || owner !== 'pointer' || mode.get() !== 'drag') return;
         const velocity = getAutoScrollVelocity(pressPoint, touch, scrollArea.get());
         if (velocity.x === 0 && velocity.y === 0) return;
-        const durationMs = Math.min(timeSincePreviousFrame ?? 0, MAXIMUM_FRAME_DURATION_MS);
+        const durationMs = Math.min(timeSincePreviousFrame ?? 0, MAX_FRAME_DURATION_MS);
         live.x.set(live.x.get() + velocity.x * durationMs);
         live.y.set(live.y.get() + velocity.y * durationMs);
         scheduleOnRN(onMove, createSample(live, touch, isMouse));

@@ -12,7 +12,7 @@ import {
   type LiveViewport,
 } from '../viewport/useLiveViewport';
 import { scaleZoom, zoomViewport, type Viewport } from '../viewport/viewport';
-import { getMinimumZoom, useViewportStore } from '../viewport/viewportStore';
+import { getMinZoom, useViewportStore } from '../viewport/viewportStore';
 import { startConnectDrag } from './connectDrag';
 import { createSample } from './createCanvasGesture';
 import { getHitKey } from './hitTesting';
@@ -22,13 +22,13 @@ import type { CanvasEffects, PointerSample } from './types';
 
 const ZOOM_PER_WHEEL_POINT = 0.01;
 /** A notch of a mouse wheel reports about 100 points and a trackpad a few, so large steps are capped. */
-const MAXIMUM_ZOOM_DELTA_PT = 20;
+const MAX_ZOOM_DELTA_PT = 20;
 
 function followWheel(viewport: Viewport, movement: WheelMovement): Viewport {
   const { deltaX, deltaY, hasPrimary, hasShift } = movement;
   if (hasPrimary) {
-    const delta = Math.max(-MAXIMUM_ZOOM_DELTA_PT, Math.min(MAXIMUM_ZOOM_DELTA_PT, deltaY));
-    const zoom = scaleZoom(viewport.zoom, Math.exp(-delta * ZOOM_PER_WHEEL_POINT), getMinimumZoom());
+    const delta = Math.max(-MAX_ZOOM_DELTA_PT, Math.min(MAX_ZOOM_DELTA_PT, deltaY));
+    const zoom = scaleZoom(viewport.zoom, Math.exp(-delta * ZOOM_PER_WHEEL_POINT), getMinZoom());
     return zoomViewport(viewport, movement, zoom);
   }
   const isSideways = hasShift && deltaX === 0;

@@ -7,8 +7,8 @@ import { positionConnectHandle } from './positionConnectHandle';
 export const SELECTION_GAP_PT = 4;
 export const POINT_HANDLE_RADIUS_PT = 7;
 /** On a shape that is smaller than this on screen, the corner handles would leave nothing to drag it by. */
-const MINIMUM_RESIZABLE_WIDTH_PT = 48;
-const MINIMUM_BENDABLE_LENGTH_PT = 40;
+const MIN_RESIZABLE_WIDTH_PT = 48;
+const MIN_BENDABLE_LENGTH_PT = 40;
 
 /** 0 is the left or top side, and 1 the right or bottom side. */
 export interface Corner {
@@ -43,7 +43,7 @@ function listShapeHandles(diagram: Diagram, shape: Shape, zoom: number): Handle[
   const { x, width } = shape.bounds;
   const centerX = x + width / 2;
   const handles: Handle[] = [{ type: 'connect', shape, point: positionConnectHandle(diagram.shapes, shape, zoom) }];
-  if (width * zoom < MINIMUM_RESIZABLE_WIDTH_PT) return handles;
+  if (width * zoom < MIN_RESIZABLE_WIDTH_PT) return handles;
 
   const outline = expandBounds(shape.bounds, SELECTION_GAP_PT / zoom);
   for (const corner of CORNERS) handles.push({ type: 'resize', shape, corner, point: getCornerPoint(outline, corner) });
@@ -58,7 +58,7 @@ function listEdgeHandles(edge: Edge, zoom: number): Handle[] {
     return { type: 'edgeEnd', edge, end: waypointIndex === 0 ? 'source' : 'target', point };
   });
   const midpointHandles = listSegments(edge.waypoints).flatMap(({ start, end }, segmentIndex): Handle[] =>
-    getDistance(start, end) * zoom < MINIMUM_BENDABLE_LENGTH_PT
+    getDistance(start, end) * zoom < MIN_BENDABLE_LENGTH_PT
       ? []
       : [{ type: 'midpoint', edge, waypointIndex: segmentIndex + 1, point: interpolatePoints(start, end, 0.5) }],
   );

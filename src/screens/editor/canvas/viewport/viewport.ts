@@ -13,9 +13,9 @@ export interface Insets {
   readonly left: number;
 }
 
-const MAXIMUM_ZOOM = 4;
+const MAX_ZOOM = 4;
 /** Android takes a view's transform as singular below a scale of about 0.003. */
-const MINIMUM_FIT_ZOOM = 0.005;
+const MIN_FIT_ZOOM = 0.005;
 
 /** How far the painted scene reaches beyond each side of the view. */
 export const OVERSCAN_PT = 128;
@@ -51,10 +51,10 @@ export function alignViewport(diagramPoint: Point, viewPoint: Point, zoom: numbe
   return { x: viewPoint.x - diagramPoint.x * zoom, y: viewPoint.y - diagramPoint.y * zoom, zoom };
 }
 
-/** A `currentZoom` that is already below `minimumZoom` is kept, so that the view does not jump. */
-export function scaleZoom(currentZoom: number, factor: number, minimumZoom: number): number {
+/** A `currentZoom` that is already below `minZoom` is kept, so that the view does not jump. */
+export function scaleZoom(currentZoom: number, factor: number, minZoom: number): number {
   'worklet';
-  return Math.min(MAXIMUM_ZOOM, Math.max(currentZoom * factor, Math.min(minimumZoom, currentZoom)));
+  return Math.min(MAX_ZOOM, Math.max(currentZoom * factor, Math.min(minZoom, currentZoom)));
 }
 
 /** Changes the zoom and keeps the diagram point under `viewPoint` in position. */
@@ -62,10 +62,10 @@ export function zoomViewport(viewport: Viewport, viewPoint: Point, zoom: number)
   return alignViewport(toDiagramPoint(viewport, viewPoint), viewPoint, zoom);
 }
 
-/** Centers `content` in `area`, which is in view coordinates, at no more than `maximumZoom`. */
-export function fitViewport(content: Bounds, area: Bounds, maximumZoom: number): Viewport {
-  const zoom = Math.min(maximumZoom, area.width / content.width, area.height / content.height);
-  return alignViewport(getCenter(content), getCenter(area), Math.max(zoom, MINIMUM_FIT_ZOOM));
+/** Centers `content` in `area`, which is in view coordinates, at no more than `maxZoom`. */
+export function fitViewport(content: Bounds, area: Bounds, maxZoom: number): Viewport {
+  const zoom = Math.min(maxZoom, area.width / content.width, area.height / content.height);
+  return alignViewport(getCenter(content), getCenter(area), Math.max(zoom, MIN_FIT_ZOOM));
 }
 
 /** Returns the shortest shift that brings an interval into the area, or that centers one which is too long. */

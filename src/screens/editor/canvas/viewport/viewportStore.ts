@@ -28,12 +28,12 @@ import {
 const FIT_MARGIN_PT = 16;
 const ZOOM_STEP = 1.25;
 /** Zooming out stops here, or for a large diagram a step beyond the zoom that fits it. */
-const MINIMUM_ZOOM = 0.2;
+const MIN_ZOOM = 0.2;
 /** An element that a search or a problem leads to is shown at no less than this. */
 const READABLE_ZOOM = 0.75;
 /** Below this zoom, the name of a new element could not be read. */
 const ILLEGIBLE_ZOOM = 0.35;
-const MINIMUM_PAIR_ZOOM = 0.55;
+const MIN_PAIR_ZOOM = 0.55;
 /** Space beside a revealed element for its handles. */
 const REVEAL_MARGIN = { width: 80, height: 56 };
 
@@ -96,8 +96,8 @@ export function getFittedViewport(): Viewport {
   return fitViewport(getGeometryBounds(diagram), area, 1);
 }
 
-export function getMinimumZoom(): number {
-  return Math.min(MINIMUM_ZOOM, getFittedViewport().zoom / ZOOM_STEP);
+export function getMinZoom(): number {
+  return Math.min(MIN_ZOOM, getFittedViewport().zoom / ZOOM_STEP);
 }
 
 export function fitToView(): void {
@@ -120,7 +120,7 @@ export function zoomIn(): void {
 }
 
 export function zoomOut(): void {
-  zoomTo(scaleZoom(useViewportStore.getState().viewport.zoom, 1 / ZOOM_STEP, getMinimumZoom()));
+  zoomTo(scaleZoom(useViewportStore.getState().viewport.zoom, 1 / ZOOM_STEP, getMinZoom()));
 }
 
 export function resetZoom(): void {
@@ -191,7 +191,7 @@ export function revealBesideOrigin(key: NodeKey, originKey: NodeKey): void {
     (area.width - REVEAL_MARGIN.width) / pairBounds.width,
     (area.height - 2 * REVEAL_MARGIN.height) / pairBounds.height,
   );
-  if (zoom < Math.min(preferredZoom, MINIMUM_PAIR_ZOOM)) {
+  if (zoom < Math.min(preferredZoom, MIN_PAIR_ZOOM)) {
     revealNewShape(key);
     return;
   }
