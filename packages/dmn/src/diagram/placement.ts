@@ -4,6 +4,7 @@ import {
   findFreeBounds,
   getBoundingBox,
   getCenter,
+  intersectsBounds,
   roundPoint,
   translateBounds,
   type Bounds,
@@ -24,20 +25,28 @@ export function createRoundedBounds(center: Point, size: Size): Bounds {
   return { ...roundPoint(createCenteredBounds(center, size)), width: size.width, height: size.height };
 }
 
+function listHorizontalBorders({ bounds }: Shape): Bounds[] {
+  return [bounds.y, bounds.y + bounds.height].map((y) => ({ ...bounds, y, height: 0 }));
+}
+
+/** A border becomes an obstacle only if the result crosses it, because a group's padding is less than the gap. */
+function avoidBorders(bounds: Bounds, obstacles: readonly Bounds[], borders: readonly Bounds[]): Bounds {
+  const freeBounds = findFreeBounds(bounds, obstacles, FREE_SPACE_GAP_PT);
+  const crossedBorder = borders.find((border) => intersectsBounds(border, freeBounds));
+  return crossedBorder ? avoidBorders(freeBounds, [...obstacles, crossedBorder], borders) : freeBounds;
+}
+
 /**
- * Returns `bounds`, or the first position below it that is clear of `shapes`. Other shapes may lie inside a group, so a
- * group is an obstacle only if `isForGroup`.
+ * Returns `bounds`, or the first position below it that is clear of `shapes`. Unless `isForGroup`, it may lie inside a
+ * group, but not across its top or bottom.
  */
 export function findFreePosition(bounds: Bounds, shapes: readonly Shape[], isForGroup = false): Bounds {
   const left = bounds.x - FREE_SPACE_GAP_PT;
   const right = bounds.x + bounds.width + FREE_SPACE_GAP_PT;
-  const obstacles = shapes
-    .filter(
-      (shape) =>
-        shape.bounds.x < right && shape.bounds.x + shape.bounds.width > left && (isForGroup || shape.kind !== 'group'),
-    )
-    .map((shape) => shape.bounds);
-  const freeBounds = findFreeBounds(bounds, obstacles, FREE_SPACE_GAP_PT);
+  const columnShapes = shapes.filter((shape) => shape.bounds.x < right && shape.bounds.x + shape.bounds.width > left);
+  const obstacles = columnShapes.filter(({ kind }) => isForGroup || kind !== 'group').map((shape) => shape.bounds);
+  const borders = columnShapes.filter(({ kind }) => kind === 'group').flatMap(listHorizontalBorders);
+  const freeBounds = avoidBorders(bounds, obstacles, borders);
   return { ...bounds, y: bounds.y + Math.ceil(freeBounds.y - bounds.y) };
 }
 

@@ -52,6 +52,15 @@ it('places the copy of a group outside the original', () => {
   ]);
 });
 
+it.each([
+  ['below a group whose border it would cross', 100, 100],
+  ['inside a group that has space for it', 125, 60],
+])('places the copy %s', (_description, groupHeight, expectedY) => {
+  const document = parseBasicModel('<group id="g"/>', createShapeXml('g', [280, -20, 140, groupHeight]));
+
+  expect(findShape(duplicateElements(document, 'risk').document, 'risk 2')?.bounds.y).toBe(expectedY);
+});
+
 it('gives every copied node a new ID', () => {
   const content = createElementXml(
     'decision',

@@ -66,7 +66,7 @@ function expandService(edit: DiagramEdit, service: Shape): DmnDocument {
   const layout = layOutService(edit, service);
   const layoutKeys = new Set(layout.shapes.map(({ key }) => key));
   const layoutBounds = getBoundingBox(layout.shapes.map(({ bounds }) => bounds));
-  const obstacles = diagram.shapes.filter(({ key }) => !layoutKeys.has(key));
+  const obstacles = diagram.shapes.filter(({ key, kind }) => !layoutKeys.has(key) && kind !== 'group');
   const freeBounds = findFreePosition(createRoundedBounds(getCenter(service.bounds), layoutBounds), obstacles);
   const offset = subtractPoints(freeBounds, layoutBounds);
   const shapes = layout.shapes.map((shape) => translateShape(shape, offset));
