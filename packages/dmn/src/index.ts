@@ -7,9 +7,4 @@ export * from './diagram';
 export * from './model';
 export { isConnectionAllowed } from './rules/connectionRules';
 export * from './operations';
-export {
-  checkConnection,
-  checkReconnection,
-  type ConnectionVerdict,
-  type RefusalReason,
-} from './rules/checkConnection';
+export { checkConnection, checkReconnection, type ConnectionVerdict } from './rules/checkConnection';

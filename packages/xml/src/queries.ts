@@ -22,10 +22,10 @@ function searchPath(document: XmlDocument, key: NodeKey, descendantKeys: readonl
   // Moves in different revisions can make two keys each other's candidate parent.
   if (descendantKeys.includes(key)) return undefined;
   for (const parentKey of listParentCandidates(document.parentIndex, key)) {
-    const path = searchPath(document, parentKey, [...descendantKeys, key]);
+    const path = searchPath(document, parentKey, descendantKeys.concat(key));
     const parent = path?.[path.length - 1];
     const element = parent && findChildByKey(document.parentIndex, parent, key);
-    if (path && element) return [...path, element];
+    if (path && element) return path.concat(element);
   }
   return undefined;
 }

@@ -12,7 +12,7 @@ import {
 import type { NodeKey } from '@terrace/xml';
 
 import type { DmnDocument } from '../document/DmnDocument';
-import { appendToList } from '../model/maps';
+import { appendToList, indexByKey } from '../model/maps';
 import { listElementConnections } from '../model/queries';
 import type { ConnectionKind } from '../model/types';
 import { getEdgeEnd } from './queries';
@@ -111,10 +111,10 @@ export function addFollowingEdges(diagram: Diagram, change: GeometryChange): Geo
 
 /** Completes `change` with an edge for each connection that its new shapes make visible. */
 export function addRevealedEdges(document: DmnDocument, diagram: Diagram, change: GeometryChange): GeometryChange {
-  const changedShapes = new Map(change.shapes.map((shape) => [shape.key, shape]));
+  const changedShapes = indexByKey(change.shapes);
   const findShape = (key: NodeKey | undefined): Shape | undefined =>
     key === undefined ? undefined : (changedShapes.get(key) ?? diagram.shapesByKey.get(key));
-  const edgesByKey = new Map(change.edges.map((edge) => [edge.key, edge]));
+  const edgesByKey = indexByKey(change.edges);
   for (const { elementKey } of change.shapes) {
     for (const { key, kind, sourceKey, targetKey } of listElementConnections(document, elementKey)) {
       const source = findShape(sourceKey);

@@ -25,7 +25,7 @@ export const DEFAULT_SIZES: Readonly<Record<ElementKind, Size>> = {
 
 export const COLLAPSED_SERVICE_SIZE: Size = { width: 160, height: 80 };
 
-export const MINIMUM_SIZES: Readonly<Record<ElementKind, Size>> = {
+export const MIN_SIZES: Readonly<Record<ElementKind, Size>> = {
   decision: { width: 80, height: 40 },
   inputData: { width: 80, height: 40 },
   bkm: { width: 80, height: 40 },

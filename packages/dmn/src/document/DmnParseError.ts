@@ -8,10 +8,8 @@ export type DmnParseFailure =
   /** `version` is `1.0`, or the date in the namespace of a draft. */
   | { readonly code: 'unsupportedVersion'; readonly version: string };
 
-export type DmnParseErrorCode = DmnParseFailure['code'];
-
 export class DmnParseError extends Error {
-  readonly code: DmnParseErrorCode;
+  readonly code: DmnParseFailure['code'];
   readonly failure: DmnParseFailure;
 
   constructor(failure: DmnParseFailure, options?: ErrorOptions) {

@@ -5,6 +5,7 @@ import type { Diagram, Shape } from '../diagram/types';
 import { UpdateBatch } from '../diagram/UpdateBatch';
 import type { DmnDocument } from '../document/DmnDocument';
 import { insertInSchemaOrder } from '../document/schemaOrder';
+import { indexByKey } from '../model/maps';
 import { getModelIndex, type ModelIndex } from '../model/modelIndex';
 import type { ServiceMembers } from '../model/types';
 import { ensureReferenceableIds, getHref } from './elementIds';
@@ -39,7 +40,7 @@ function isResized(shape: Shape, previous: Shape): boolean {
  * or a moved divider, affects the decisions whose compartment changes. A service that only moves captures nothing.
  */
 function listRoleChanges(index: ModelIndex, diagram: Diagram, changedShapes: readonly Shape[]): RoleChange[] {
-  const changedShapesByKey = new Map(changedShapes.map((shape) => [shape.key, shape]));
+  const changedShapesByKey = indexByKey(changedShapes);
   return listExpandedServices(diagram.shapes).flatMap((previousService) => {
     const members = index.elementsByKey.get(previousService.elementKey)?.members;
     const service = changedShapesByKey.get(previousService.key) ?? previousService;

@@ -15,6 +15,7 @@ import type { NodeKey } from '@terrace/xml';
 
 import { COLLAPSED_SERVICE_SIZE, DEFAULT_SIZES, getOutlineKind } from '../diagram/shapeGeometry';
 import type { GeometryChange, Shape } from '../diagram/types';
+import { indexByKey } from '../model/maps';
 import type { ElementKind } from '../model/types';
 import { fitSizeToName, getTitleWidth } from './fitSizeToName';
 import { nestShapes, type Nesting } from './nestShapes';
@@ -38,7 +39,7 @@ const INITIAL_SIZES: Readonly<Record<ElementKind, Size>> = {
 export function computeDiagramLayout({ shapes, edges }: DiagramLayoutParameters): GeometryChange {
   const nesting = nestShapes(shapes);
   const nestedShapes = new Set([...nesting.values()].flat(2));
-  const edgesByKey = new Map(edges.map((edge) => [edge.key, edge]));
+  const edgesByKey = indexByKey(edges);
   const nodesByKey = createGraphNodes(shapes, nesting, listRequirementNoteKeys(edgesByKey));
   // An association with a requirement is laid out as one with the requirement's owner.
   const getNode = (key: NodeKey): GraphNode => getRequired(nodesByKey, edgesByKey.get(key)?.targetShapeKey ?? key);

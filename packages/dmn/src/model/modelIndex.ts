@@ -1,16 +1,14 @@
 import type { NodeKey, XmlElement } from '@terrace/xml';
 
-import { listDiagramNodes, readShapeNode } from '../diagram/diagramNodes';
 import type { DmnDocument } from '../document/DmnDocument';
 import { areListsEqual, reuseList } from './equality';
 import { IdIndex } from './IdIndex';
 import { indexByKey, listValues } from './maps';
-import { areRecordsEqual, readRootChild, type ConnectionRecord } from './records';
+import { areRecordsEqual, readRootChild } from './records';
 import { ReferenceResolver } from './ReferenceResolver';
-import type { Reference } from './references';
+import { addDiagramPlaceholders, resolveConnection, resolveService } from './resolveRecords';
 import { memoizeByRevision, type PreviousRevision } from './revisionCache';
-import type { Connection, DmnElement, ServiceMembers } from './types';
-import { REFERENCED_KINDS } from './vocabulary';
+import type { Connection, DmnElement } from './types';
 
 /** The elements and connections of one revision, with all references resolved. Lists are in document order. */
 export interface ModelIndex {
@@ -24,82 +22,6 @@ export interface ModelIndex {
   readonly connectionsByKey: ReadonlyMap<NodeKey, Connection>;
   /** The same object in consecutive revisions that differ only in properties, logic or geometry. */
   readonly resolver: ReferenceResolver;
-}
-
-/** A shape with a divider, or a collapsed one, shows that an imported element is a decision service. */
-function addDiagramPlaceholders(document: DmnDocument, resolver: ReferenceResolver, areServices: boolean): void {
-  if (resolver.imports.length === 0) return;
-  for (const diagramNode of listDiagramNodes(document.root)) {
-    for (const node of diagramNode.children) {
-      if (node.localName !== 'DMNShape') continue;
-      const { reference, dividerY, isCollapsed } = readShapeNode(node);
-      const target = reference.prefix === undefined ? undefined : resolver.findQualifiedTarget(reference);
-      const isService = dividerY !== undefined || isCollapsed;
-      if (target && isService === areServices)
-        resolver.addPlaceholder(target, isService ? 'decisionService' : 'decision');
-    }
-  }
-}
-
-function resolveEnd(resolver: ReferenceResolver, reference: Reference | undefined): NodeKey | undefined {
-  if (!reference) return undefined;
-  const key = resolver.resolveReference(reference);
-  if (key !== undefined) return key;
-  const target = resolver.findReferenceTarget(reference);
-  return target && resolver.addPlaceholder(target, REFERENCED_KINDS.get(reference.node.localName) ?? 'decision');
-}
-
-/** Only an association can refer to a connection. */
-function resolveSource(resolver: ReferenceResolver, { kind, source }: ConnectionRecord): NodeKey | undefined {
-  const key = resolveEnd(resolver, source);
-  const isConnection = source !== undefined && key === resolver.connectionIds.firstKeys.get(source.id);
-  return isConnection && kind !== 'association' ? undefined : key;
-}
-
-function resolveConnection(
-  record: ConnectionRecord,
-  resolver: ReferenceResolver,
-  previous: Connection | undefined,
-): Connection {
-  const { key, id, kind, source, target } = record;
-  // Nearly every reference is `#id` of an element, which needs one lookup.
-  const elementKey = source?.namespace === '' ? resolver.elementIds.firstKeys.get(source.id) : undefined;
-  const sourceKey = elementKey ?? resolveSource(resolver, record);
-  const targetKey = record.ownerKey ?? resolveEnd(resolver, target);
-  let danglingHref: string | undefined;
-  if (sourceKey === undefined) danglingHref = source?.href ?? '';
-  else if (targetKey === undefined) danglingHref = target?.href ?? '';
-  const isUnchanged =
-    previous !== undefined &&
-    previous.id === id &&
-    previous.sourceKey === sourceKey &&
-    previous.targetKey === targetKey &&
-    previous.danglingHref === danglingHref;
-  return isUnchanged ? previous : { key, id, kind, sourceKey, targetKey, danglingHref };
-}
-
-const resolvedServices = new WeakMap<DmnElement, DmnElement>();
-
-function resolveService(
-  service: DmnElement,
-  references: readonly Reference[],
-  resolver: ReferenceResolver,
-): DmnElement {
-  const listKeys = (localName: string): NodeKey[] =>
-    references.flatMap((reference) =>
-      reference.node.localName === localName ? (resolveEnd(resolver, reference) ?? []) : [],
-    );
-  const members: ServiceMembers = {
-    outputDecisionKeys: listKeys('outputDecision'),
-    encapsulatedDecisionKeys: listKeys('encapsulatedDecision'),
-    inputDecisionKeys: listKeys('inputDecision'),
-    inputDataKeys: listKeys('inputData'),
-  };
-  const previous = resolvedServices.get(service);
-  if (previous && JSON.stringify(previous.members) === JSON.stringify(members)) return previous;
-  const resolvedService = { ...service, members };
-  resolvedServices.set(service, resolvedService);
-  return resolvedService;
 }
 
 function buildModelIndex(document: DmnDocument, previous: ModelIndex | undefined): ModelIndex {

@@ -18,7 +18,7 @@ export interface ConnectionRecord {
 }
 
 /** What one child of the root contributes to the model. It depends on that subtree alone. */
-export interface RootChildRecord {
+interface RootChildRecord {
   readonly element: DmnElement | undefined;
   readonly connections: readonly ConnectionRecord[];
   /** The member and input references of a decision service. */

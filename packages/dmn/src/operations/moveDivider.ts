@@ -6,7 +6,7 @@ import type { GeometryChange } from '../diagram/types';
 import type { DmnDocument } from '../document/DmnDocument';
 import { applyGeometryChange } from '../editing/geometryChange';
 
-const MINIMUM_COMPARTMENT_HEIGHT_PT = 20;
+const MIN_COMPARTMENT_HEIGHT_PT = 20;
 
 interface MoveDividerParameters {
   readonly diagramIndex: number;
@@ -15,7 +15,7 @@ interface MoveDividerParameters {
 }
 
 export function clampDivider({ y, height }: Bounds, dividerY: number): number {
-  const margin = Math.min(MINIMUM_COMPARTMENT_HEIGHT_PT, height / 2);
+  const margin = Math.min(MIN_COMPARTMENT_HEIGHT_PT, height / 2);
   return Math.min(Math.max(dividerY, y + margin), y + height - margin);
 }
 

@@ -3,7 +3,7 @@ import type { NodeKey } from '@terrace/xml';
 
 import { addFollowingEdges } from '../diagram/edgeRouting';
 import { getDiagram, getShape } from '../diagram/queries';
-import { MINIMUM_SIZES } from '../diagram/shapeGeometry';
+import { MIN_SIZES } from '../diagram/shapeGeometry';
 import type { GeometryChange, Shape } from '../diagram/types';
 import type { DmnDocument } from '../document/DmnDocument';
 import { applyGeometryChange } from '../editing/geometryChange';
@@ -32,7 +32,7 @@ function resizeInterval(previous: Interval, requested: Interval, minimumLength: 
 }
 
 function resizeBounds({ kind, bounds: previous }: Shape, { x, y, width, height }: Bounds): Bounds {
-  const minimumSize = MINIMUM_SIZES[kind];
+  const minimumSize = MIN_SIZES[kind];
   const horizontal = resizeInterval(
     { start: previous.x, length: previous.width },
     { start: x, length: width },

@@ -7,7 +7,7 @@ import { getElement, listElementConnections } from '../model/queries';
 import type { ConnectionKind } from '../model/types';
 import { canStartConnection, findDefaultConnectionKind, isConnectionAllowed } from './connectionRules';
 
-export type RefusalReason =
+type RefusalReason =
   /** No connection of `kind` starts at the source's kind. */
   | 'forbiddenSource'
   /** No connection of `kind` leads from the source's kind to the target's. */

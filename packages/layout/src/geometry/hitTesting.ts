@@ -15,7 +15,7 @@ export function hitsBorder(outline: Outline, point: Point, tolerance: number): b
   return listOutlineSegments(outline).some((segment) => getDistanceToSegment(segment, point) <= tolerance);
 }
 
-export interface PolylineHit {
+interface PolylineHit {
   /** The segment from `polyline[segmentIndex]` to `polyline[segmentIndex + 1]`. */
   readonly segmentIndex: number;
   readonly distance: number;

@@ -16,7 +16,7 @@ interface SnapLine {
 }
 
 /** For each axis and each entry of SNAP_RATIOS, the lines in ascending order. */
-export type SnapIndex = Readonly<Record<Axis, readonly (readonly SnapLine[])[]>>;
+type SnapIndex = Readonly<Record<Axis, readonly (readonly SnapLine[])[]>>;
 
 export interface Snap {
   /** The correction to add to the dragged position. */
