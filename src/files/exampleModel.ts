@@ -91,10 +91,9 @@ export function createExampleModelXml(t: TFunction): string {
     <informationRequirement id="requestedLoan_to_affordability"><requiredInput href="#requestedLoan" /></informationRequirement>
     <knowledgeRequirement id="payment_to_affordability"><requiredKnowledge href="#payment" /></knowledgeRequirement>
     <literalExpression typeRef="boolean">
-      <text>${texts.payment}(
-  ${texts.requestedLoan})
+      <text>${texts.payment}(${texts.requestedLoan})
 + ${texts.applicant}.${fields.debts}
-&lt;= ${texts.applicant}.${fields.income} * 0.36</text>
+&lt;= 0.36 * ${texts.applicant}.${fields.income}</text>
     </literalExpression>
   </decision>
   <decision id="approval" name="${texts.approval}">

@@ -48,6 +48,15 @@ describe('text fields', () => {
     expect(useDocumentStore.getState().undoStack).toHaveLength(1);
   });
 
+  it.each([
+    ['Age of applicant', false],
+    ['この申込者のリスクはどの程度か？', true],
+  ])('chooses the number of lines by the width of the 16 characters %s', async (name, isMultiline) => {
+    await renderProperties(createModelXml(createDecisionXml('risk', name)), name);
+
+    expect(screen.getByLabelText('Name')).toHaveProp('multiline', isMultiline);
+  });
+
   it('gives typed text to the element that it was typed for', async () => {
     await renderProperties(LENDING_MODEL_XML, 'Risk');
     fireEvent.changeText(screen.getByLabelText('Name'), 'Rating');

@@ -1,4 +1,5 @@
 import type { DmnDocument } from '@terrace/dmn';
+import { measureText } from '@terrace/render';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DraftTextField } from '../../../components/DraftTextField';
@@ -12,7 +13,7 @@ interface PropertyFieldProps {
 }
 
 /** A text that a single line would cut off gets several. Approximately what the narrowest field holds. */
-const SINGLE_LINE_MAX_LENGTH = 30;
+const SINGLE_LINE_MAX_WIDTH_EM = 15;
 const DEFAULT_HEIGHT_PT = 88;
 const MAX_HEIGHT_PT = 220;
 const BORDER_HEIGHT_PT = 4;
@@ -30,7 +31,7 @@ export function PropertyField({ property, value, setValue }: PropertyFieldProps)
   }
   const isProse = property === 'description' || property === 'text';
   // A single-line input would also drop the line breaks of the value.
-  const isLong = value.length > SINGLE_LINE_MAX_LENGTH || value.includes('\n');
+  const isLong = measureText(value, 'regular') > SINGLE_LINE_MAX_WIDTH_EM || value.includes('\n');
   return (
     <DraftTextField
       label={label}
