@@ -38,7 +38,7 @@ export function FormScrollView({ contentStyle, children }: FormScrollViewProps):
 
   return (
     <>
-      {divider}{' '}
+      {divider}
       <ScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
