@@ -45,7 +45,7 @@ function createNativeProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     testMatch: ['<rootDir>/{src,services}/**/*.test.{ts,tsx}'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/nativeEnvironment.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsole.js', '<rootDir>/test/setup/nativeEnvironment.js'],
   };
 }
 

@@ -8,9 +8,15 @@ import { openDocument } from '../../src/store/documentStore';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { getOpenDocument } from './editorState';
 
+/** With real timers, the app's deferred updates would fire outside `act` whenever the machine is slow. */
+export function renderWithFakeTimers(element: ReactElement): void {
+  jest.useFakeTimers();
+  render(element);
+}
+
 /** Mounts the whole app and waits for the Start screen. */
 export async function renderApp(services = createFakeServices()): Promise<FakeServices> {
-  render(<App services={services} />);
+  renderWithFakeTimers(<App services={services} />);
   await screen.findAllByRole('heading');
   return services;
 }
@@ -27,7 +33,7 @@ export async function renderAppWithModel(modelText: string, services = createFak
 
 /** Mounts one component inside the app's providers. */
 export function renderComponent(element: ReactElement, services = createFakeServices()): FakeServices {
-  render(<AppProviders services={services}>{element}</AppProviders>);
+  renderWithFakeTimers(<AppProviders services={services}>{element}</AppProviders>);
   return services;
 }
 

@@ -12,7 +12,6 @@ import { runCommand } from '../../commands/command';
 import { printCommand } from '../../commands/reviewCommands';
 import { navigateBack } from '../../navigation/navigation';
 import { useSettingsStore } from '../../store/settingsStore';
-import { yieldToInterface } from './runTask';
 
 const CANCELED_MESSAGE = 'Canceled. Nothing was exported or printed.';
 
@@ -119,7 +118,7 @@ it('hands nothing to the system after Cancel', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
 
-  await act(yieldToInterface);
+  await act(() => jest.runOnlyPendingTimersAsync());
   expect(screen.getByText(CANCELED_MESSAGE)).toBeOnTheScreen();
   expect(services.export.pdfExports).toEqual([]);
 });
@@ -130,6 +129,6 @@ it('hands nothing to the system after the screen is left', async () => {
 
   act(navigateBack);
 
-  await act(yieldToInterface);
+  await act(() => jest.runOnlyPendingTimersAsync());
   expect(services.export.pdfExports).toEqual([]);
 });

@@ -1,8 +1,8 @@
-import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { createModelText, getOpenState, openLoanFile, renameDecision } from '../../../test/support/fileLifecycle';
 import { pressControl } from '../../../test/support/pressControl';
-import { renderApp } from '../../../test/support/renderApp';
+import { renderApp, renderWithFakeTimers } from '../../../test/support/renderApp';
 import { App } from '../../App';
 import { updateRecoveryCopy } from '../../files/documentRecovery';
 import { useRouteStore } from '../../navigation/navigation';
@@ -53,7 +53,9 @@ it('restores unsaved changes', async () => {
 });
 
 it("does not offer the open document's own copy when the app mounts again", async () => {
+  jest.useFakeTimers();
   const services = await openLoanFile();
+  await jest.runAllTimersAsync();
   renameDecision('Edited');
   await updateRecoveryCopy(services);
   await renderApp(services);
@@ -103,7 +105,7 @@ it('opens the file that launched the app', async () => {
   const services = createFakeServices();
   services.files.sendIncomingFile(services.files.putFile('mail.dmn', createModelText()));
 
-  render(<App services={services} />);
+  renderWithFakeTimers(<App services={services} />);
 
   await waitForRoute('Editor');
   expect(getOpenState().fileName).toBe('mail.dmn');
