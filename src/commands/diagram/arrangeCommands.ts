@@ -10,7 +10,7 @@ import { GRID_SIZE_PT, type Alignment, type Axis, type Point } from '@terrace/la
 import type { IconName } from '../../components/Icon';
 import { moveSelection } from '../../screens/editor/canvas/elementActions';
 import { applyLayoutEdit } from '../../screens/editor/canvas/layoutAnimation';
-import { findOpenDiagram } from '../../screens/editor/canvas/openDiagram';
+import { hasShapes } from '../../screens/editor/canvas/openDiagram';
 import { setEditorModal } from '../../screens/editor/panels/panelStore';
 import { findSoleElement, findSoleShape, getResolvedSelection } from '../../screens/editor/selection';
 import { useDocumentStore } from '../../store/documentStore';
@@ -75,7 +75,7 @@ function createMoveCommand(direction: 'left' | 'right' | 'up' | 'down', key: str
   });
 }
 
-function createServiceCommand(action: 'collapseService' | 'expandService', icon: IconName, shortcut: string): Command {
+function createCollapseCommand(action: 'collapseService' | 'expandService', icon: IconName, shortcut: string): Command {
   const isCollapsed = action === 'collapseService';
   const labelKey = `editor.commands.${action}` as const;
   return defineDiagramCommand({
@@ -123,7 +123,7 @@ export const autoLayoutCommand = defineDiagramCommand({
   group: 'arrange',
   shortcut: 'L',
   isMutation: true,
-  isEnabled: () => (findOpenDiagram()?.diagram.shapes.length ?? 0) > 0,
+  isEnabled: hasShapes,
   executeCommand() {
     const { diagramIndex } = useDocumentStore.getState();
     applyLayoutEdit('editor.commands.autoLayout', (document) => applyAutoLayout(document, { diagramIndex }), {
@@ -167,8 +167,8 @@ export const DISTRIBUTE_COMMANDS: readonly Command[] = [
 ];
 
 export const SERVICE_COMMANDS: readonly Command[] = [
-  createServiceCommand('collapseService', 'arrow-collapse', 'Shift+E'),
-  createServiceCommand('expandService', 'arrow-expand', 'E'),
+  createCollapseCommand('collapseService', 'arrow-collapse', 'Shift+E'),
+  createCollapseCommand('expandService', 'arrow-expand', 'E'),
 ];
 
 export const ARRANGE_COMMANDS: readonly Command[] = [

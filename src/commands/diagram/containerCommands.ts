@@ -1,4 +1,4 @@
-import { createDecisionService, groupShapes, listServiceCandidates } from '@terrace/dmn';
+import { createDecisionService, groupShapes, listServiceCandidates, type ResolvedSelection } from '@terrace/dmn';
 import type { Services } from '@terrace/services';
 import { shallow } from 'zustand/shallow';
 import { i18n } from '../../i18n';
@@ -13,9 +13,17 @@ import { defineDiagramCommand } from './defineDiagramCommand';
 import { getSelectedShapes, hasSelectedShapes } from './selectedShapes';
 import { describeMissingVersion, findMissingVersion } from './toolCommands';
 
+// Each frame of a drag asks again, and the answer takes a pass over the selection.
+const hasCandidatesBySelection = new WeakMap<ResolvedSelection, boolean>();
+
 function hasServiceCandidates(): boolean {
   const { document } = useDocumentStore.getState();
-  return document !== null && listServiceCandidates(document, getSelectedShapes()).length > 0;
+  const selection = getResolvedSelection();
+  const hasCandidates =
+    hasCandidatesBySelection.get(selection) ??
+    (document !== null && listServiceCandidates(document, getSelectedShapes()).length > 0);
+  hasCandidatesBySelection.set(selection, hasCandidates);
+  return hasCandidates;
 }
 
 /** Decisions that had to move take their edges across the diagram, so the user is offered auto layout. */

@@ -1,15 +1,11 @@
 import type { NodeKey } from '@terrace/dmn';
 import { SELECT_TOOL, setMultiSelecting, setTool, useCanvasStore } from '../../screens/editor/canvas/canvasStore';
-import { findOpenDiagram } from '../../screens/editor/canvas/openDiagram';
+import { findOpenDiagram, hasShapes } from '../../screens/editor/canvas/openDiagram';
 import { revealKeys } from '../../screens/editor/canvas/viewport/viewportStore';
 import { closeSheet } from '../../screens/editor/panels/panelStore';
 import { setSelection, useDocumentStore } from '../../store/documentStore';
 import type { Command } from '../command';
 import { defineDiagramCommand } from './defineDiagramCommand';
-
-function hasShapes(): boolean {
-  return (findOpenDiagram()?.diagram.shapes.length ?? 0) > 0;
-}
 
 /**
  * Returns the neighbor of the selection among the shapes and then the edges, or undefined past either end.

@@ -1,11 +1,23 @@
 import type { DmnElement } from '@terrace/dmn';
 import { i18n } from '../../i18n';
-import { abbreviateName } from './canvas/abbreviateName';
 import { ELEMENT_KIND_ORDER } from './displayOrder';
 
+const MAX_CHARACTER_COUNT = 60;
 const NUMBER_WIDTH = 8;
 
 const sortNamesByElement = new WeakMap<DmnElement, string>();
+
+/** Returns a name or an annotation's text as one short line, for use inside a sentence. */
+function abbreviateName(name: string): string {
+  const characters = Array.from(
+    name
+      .slice(0, 4 * MAX_CHARACTER_COUNT)
+      .replace(/\s+/g, ' ')
+      .trim(),
+  );
+  const shortName = characters.slice(0, MAX_CHARACTER_COUNT).join('');
+  return characters.length > MAX_CHARACTER_COUNT ? `${shortName}…` : shortName;
+}
 
 /** Returns the name of an element on one line, for lists and messages. */
 export function getElementLabel({ name }: Pick<DmnElement, 'name'>): string {

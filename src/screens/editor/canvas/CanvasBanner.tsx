@@ -6,7 +6,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { SPACING } from '../../../theme';
-import { abbreviateName } from './abbreviateName';
+import { getElementLabel } from '../elementLabels';
 import { leaveMode, setRefusal, useCanvasStore, type Refusal } from './canvasStore';
 import { usePreviewStore } from './previewStore';
 import type { Insets } from './viewport/viewport';
@@ -84,7 +84,7 @@ export function InstructionBanner({ document, diagram, insets }: InstructionBann
       return t('canvas.instructions.add', { kind: t(`common.elementKinds.${tool.elementKind}`) });
     if (source === undefined) return t('canvas.instructions.chooseSource');
     const name = findElement(document, source.elementKey)?.name ?? '';
-    return t('canvas.instructions.chooseTarget', { name: abbreviateName(name) || t('common.unnamed') });
+    return t('canvas.instructions.chooseTarget', { name: getElementLabel({ name }) });
   }
 
   const isBetweenConnections = tool.type === 'connect' && source === undefined;

@@ -16,6 +16,10 @@ export function findOpenDiagram(): OpenDiagram | undefined {
   return { document, diagramIndex, diagram: getDiagram(document, diagramIndex), selection };
 }
 
+export function hasShapes(): boolean {
+  return (findOpenDiagram()?.diagram.shapes.length ?? 0) > 0;
+}
+
 /** Returns the bounds around the shapes and edges of `keys`, or undefined if `diagram` shows none of them. */
 export function findKeyBounds(diagram: Diagram, keys: readonly NodeKey[]): Bounds | undefined {
   const parts = keys.flatMap((key) => {

@@ -5,7 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ListActivity } from '../../../components/ListActivity';
 import { createThemedStyles, SPACING } from '../../../theme';
-import { findOpenDiagram } from '../canvas/openDiagram';
+import { hasShapes } from '../canvas/openDiagram';
 import { LibraryPanel } from '../library/LibraryPanel';
 import { PropertiesHeading } from '../properties/PropertiesHeading';
 import { PropertiesPanel } from '../properties/PropertiesPanel';
@@ -21,7 +21,7 @@ function useIsPaneOpen(panel: Panel): boolean {
 
 /** The panes' contents take longer to mount than the diagram, which therefore goes first unless it is empty. */
 function useIsDiagramDrawn(): boolean {
-  return useDeferredValue(true, findOpenDiagram()?.diagram.shapes.length === 0);
+  return useDeferredValue(true, !hasShapes());
 }
 
 export function LibraryPane(): ReactNode {
