@@ -8,6 +8,7 @@ export const navigationRef = createNavigationContainerRef<RouteParameters>();
 /** Mirrors the focused route, for commands and whatever else lives outside the navigator. */
 export const useRouteStore = createStore<{ readonly routeName: RouteName }>({ routeName: 'Start' });
 
+/** Also called right after navigating: the navigator reports a change only once the new screen has rendered. */
 export function mirrorFocusedRoute(): void {
   const focusedName = navigationRef.getCurrentRoute()?.name;
   const routeName = ALL_ROUTES.find((name) => name === focusedName) ?? 'Start';
@@ -20,7 +21,6 @@ export function navigateTo<Name extends RouteName>(name: Name, parameters?: Rout
   // Navigating to the focused route would render its screen again.
   if (parameters !== undefined || navigationRef.getCurrentRoute()?.name !== name) {
     navigationRef.dispatch(CommonActions.navigate(name, parameters, { pop: true }));
-    // The navigator reports the change only after rendering, and the new screen's controls would render twice.
     mirrorFocusedRoute();
   }
 }
@@ -29,5 +29,6 @@ export function navigateBack(): void {
   commitPendingInput();
   if (navigationRef.canGoBack()) {
     navigationRef.goBack();
+    mirrorFocusedRoute();
   }
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { renameElement } from '@terrace/dmn';
 import {
   DMN_1_1_MODEL_XML,
   LENDING_MODEL_XML,
@@ -7,6 +8,7 @@ import {
 } from '../../../test/fixtures/editorModels';
 import {
   findShapeBounds,
+  getElementKey,
   getOpenDiagram,
   listElementNames,
   listSelectedNames,
@@ -14,7 +16,9 @@ import {
   setWindowSize,
 } from '../../../test/support/editorState';
 import { getOpenModelText, renderAppWithModel } from '../../../test/support/renderApp';
+import { navigateBack, navigateTo } from '../../navigation/navigation';
 import { setSelection, useDocumentStore } from '../../store/documentStore';
+import { applyEdit } from '../../store/history';
 import { useCanvasStore } from './canvas/canvasStore';
 import { useViewportStore } from './canvas/viewport/viewportStore';
 
@@ -165,6 +169,20 @@ describe('in a wide window', () => {
     unsubscribe();
 
     expect(findLibraryTool).toHaveLastReturnedWith(null);
+  });
+
+  it('follows edits only once the logic screen no longer covers it', async () => {
+    await renderAppWithModel(LENDING_MODEL_XML);
+    const elementKey = getElementKey('Risk');
+    const findRow = () => screen.queryByLabelText('Rating, Decision', { includeHiddenElements: true });
+    await act(async () => navigateTo('Logic', { elementKey }));
+
+    act(() => applyEdit('canvas.edits.rename', (document) => renameElement(document, { elementKey, name: 'Rating' })));
+    const coveredRow = findRow();
+    await act(async () => navigateBack());
+
+    expect(coveredRow).toBeNull();
+    expect(findRow()).not.toBeNull();
   });
 
   it('collapses the library', async () => {

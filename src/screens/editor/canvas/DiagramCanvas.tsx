@@ -4,8 +4,8 @@ import { useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useServices } from '../../../hooks/useServices';
-import { useDocumentStore } from '../../../store/documentStore';
 import { createThemedStyles } from '../../../theme';
+import { useEditorState } from '../useEditorState';
 import { AccessibilityLayer } from './accessibility/AccessibilityLayer';
 import { InstructionBanner, RefusalBanner } from './CanvasBanner';
 import { DiagramDrawing } from './drawing/DiagramDrawing';
@@ -59,8 +59,8 @@ function suppressClick(event: GestureResponderEvent): void {
 
 /** Returns null while the document closes. */
 function useCurrentDiagram(): { document: DmnDocument; diagram: Diagram; diagramIndex: number } | null {
-  const document = useDocumentStore((state) => state.document);
-  const diagramIndex = useDocumentStore((state) => state.diagramIndex);
+  const document = useEditorState((state) => state.document);
+  const diagramIndex = useEditorState((state) => state.diagramIndex);
   return document && { document, diagram: getDiagram(document, diagramIndex), diagramIndex };
 }
 

@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { addElementToDiagram } from '../../../commands/diagram/editCommands';
 import { ElementGlyph } from '../../../components/scene/ElementGlyph';
-import { selectIsReadOnly, useDocumentStore } from '../../../store/documentStore';
+import { selectIsReadOnly } from '../../../store/documentStore';
 import { revealElement } from '../canvas/revealElement';
 import { describeElement, getElementLabel } from '../elementLabels';
 import { ListRow } from '../panels/ListRow';
 import { closeSheet } from '../panels/panelStore';
 import { TextButton } from '../panels/TextButton';
+import { useEditorState } from '../useEditorState';
 import { useLibraryDrag } from './useLibraryDrag';
 
 interface ElementRowProps {
@@ -19,7 +20,7 @@ interface ElementRowProps {
 
 /** Goes to the element, on another diagram if necessary. */
 export function ElementRow({ element }: ElementRowProps): ReactNode {
-  const isSelected = useDocumentStore((state) => state.selection.includes(element.key));
+  const isSelected = useEditorState((state) => state.selection.includes(element.key));
   return (
     <ListRow
       label={describeElement(element)}
@@ -38,7 +39,7 @@ export function ElementRow({ element }: ElementRowProps): ReactNode {
 /** An element that has no shape on the current diagram. Its Add button is pressed, or dragged onto the canvas. */
 export function AbsentElementRow({ element }: ElementRowProps): ReactNode {
   const { t } = useTranslation();
-  const isReadOnly = useDocumentStore(selectIsReadOnly);
+  const isReadOnly = useEditorState(selectIsReadOnly);
   const { gesture, onPress } = useLibraryDrag({
     kind: element.kind,
     direction: 'horizontal',

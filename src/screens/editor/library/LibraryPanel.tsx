@@ -6,9 +6,10 @@ import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '../../../components/AppText';
 import { useScrollDivider } from '../../../hooks/useScrollDivider';
-import { selectIsReadOnly, useDocumentStore, type DocumentState } from '../../../store/documentStore';
+import { selectIsReadOnly, type DocumentState } from '../../../store/documentStore';
 import { SPACING } from '../../../theme';
 import { sortElements } from '../elementLabels';
+import { useEditorState } from '../useEditorState';
 import { AbsentElementRow, ElementRow } from './ElementRows';
 import { listLibraryItems, type LibraryItem, type LibraryVariant } from './libraryItems';
 import { LibrarySection } from './LibrarySection';
@@ -50,12 +51,10 @@ function renderItem({ item }: ListRenderItemInfo<LibraryItem>): ReactElement {
 
 /** The kinds of element and connection to add, and the model's elements to go to. A geometry edit does not render it. */
 export const LibraryPanel = memo(function LibraryPanel({ variant }: { readonly variant: LibraryVariant }): ReactNode {
-  const isReadOnly = useDocumentStore(selectIsReadOnly);
-  const ownElements = useDocumentStore(({ document }) => (document ? listElements(document) : NO_ELEMENTS));
-  const importedElements = useDocumentStore(({ document }) =>
-    document ? listImportedElements(document) : NO_ELEMENTS,
-  );
-  const absentElements = useDocumentStore(useShallow(selectAbsentElements));
+  const isReadOnly = useEditorState(selectIsReadOnly);
+  const ownElements = useEditorState(({ document }) => (document ? listElements(document) : NO_ELEMENTS));
+  const importedElements = useEditorState(({ document }) => (document ? listImportedElements(document) : NO_ELEMENTS));
+  const absentElements = useEditorState(useShallow(selectAbsentElements));
   const items = useMemo(() => {
     const elements = sortElements([...ownElements, ...importedElements]);
     return listLibraryItems({ variant, isReadOnly, elements, absentElements });

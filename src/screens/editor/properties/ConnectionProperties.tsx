@@ -5,8 +5,8 @@ import { straightenCommand } from '../../../commands/diagram/arrangeCommands';
 import { deleteCommand } from '../../../commands/diagram/editCommands';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
-import { useDocumentStore } from '../../../store/documentStore';
 import { FieldGroup } from '../panels/FieldGroup';
+import { useEditorState } from '../useEditorState';
 import { ElementLink } from './ElementLink';
 import { PanelActions } from './PanelActions';
 import { StaticField } from './StaticField';
@@ -19,7 +19,7 @@ interface ConnectionEndProps {
 
 function ConnectionEnd({ endKey, danglingHref }: ConnectionEndProps): ReactNode {
   const { t } = useTranslation();
-  const requirementKind = useDocumentStore(({ document }) =>
+  const requirementKind = useEditorState(({ document }) =>
     document && endKey !== undefined ? findConnection(document, endKey)?.kind : undefined,
   );
   if (endKey === undefined) {

@@ -3,15 +3,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { ElementGlyph } from '../../../components/scene/ElementGlyph';
-import { useDocumentStore } from '../../../store/documentStore';
 import { SPACING } from '../../../theme';
 import { revealElement } from '../canvas/revealElement';
 import { describeElement, getElementLabel } from '../elementLabels';
 import { ListRow } from '../panels/ListRow';
+import { useEditorState } from '../useEditorState';
 
 /** A related element. A press selects it. */
 export function ElementLink({ elementKey }: { readonly elementKey: NodeKey }): ReactNode {
-  const element = useDocumentStore(({ document }) => (document ? findElement(document, elementKey) : undefined));
+  const element = useEditorState(({ document }) => (document ? findElement(document, elementKey) : undefined));
   if (element === undefined) {
     return null;
   }

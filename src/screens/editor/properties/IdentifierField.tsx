@@ -11,6 +11,7 @@ import { applyEdit } from '../../../store/history';
 import { SPACING } from '../../../theme';
 import { setRejectedInput, usePanelStore } from '../panels/panelStore';
 import { TextButton } from '../panels/TextButton';
+import { useEditorState } from '../useEditorState';
 import { StaticField } from './StaticField';
 
 interface IdentifierFieldProps {
@@ -60,7 +61,7 @@ function IdentifierEditor(props: IdentifierEditorProps): ReactNode {
     applyText,
     onCommit: keepIfRejected,
   });
-  const error = useDocumentStore(({ document }) => validateText(text, document));
+  const error = useEditorState(({ document }) => validateText(text, document));
 
   function confirmText(): void {
     if (error === undefined) {
@@ -101,7 +102,7 @@ function IdentifierEditor(props: IdentifierEditorProps): ReactNode {
 export function IdentifierField(props: IdentifierFieldProps): ReactNode {
   const { fieldId, label, editLabel, value } = props;
   const { t } = useTranslation();
-  const isReadOnly = useDocumentStore(selectIsReadOnly);
+  const isReadOnly = useEditorState(selectIsReadOnly);
   const rejectedText = usePanelStore(({ rejectedInput }) =>
     rejectedInput?.fieldId === fieldId ? rejectedInput.text : undefined,
   );

@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openLogic } from '../../../commands/diagram/editCommands';
 import type { IconName } from '../../../components/Icon';
-import { selectIsReadOnly, useDocumentStore } from '../../../store/documentStore';
+import { selectIsReadOnly } from '../../../store/documentStore';
 import { ActionCard } from '../panels/ActionCard';
+import { useEditorState } from '../useEditorState';
 
 /** More than the card's two lines can show. */
 const PREVIEW_LENGTH = 120;
@@ -39,8 +40,8 @@ function summarizeLogic(expression: Expression | undefined, t: TFunction): Logic
 /** Summarizes the logic of a decision or a BKM, and opens it. */
 export function LogicCard({ elementKey }: { readonly elementKey: NodeKey }): ReactNode {
   const { t } = useTranslation();
-  const isReadOnly = useDocumentStore(selectIsReadOnly);
-  const expression = useDocumentStore(({ document }) =>
+  const isReadOnly = useEditorState(selectIsReadOnly);
+  const expression = useEditorState(({ document }) =>
     document ? getLogic(document, elementKey)?.expression : undefined,
   );
   if (expression === undefined && isReadOnly) {

@@ -8,15 +8,15 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
-import { useDocumentStore } from '../../../store/documentStore';
 import { formatVersion } from '../formatVersion';
+import { useEditorState } from '../useEditorState';
 import { IdentifierField } from './IdentifierField';
 import { PropertyField } from './PropertyField';
 import { StaticField } from './StaticField';
 
 export function ModelProperties(): ReactNode {
   const { t } = useTranslation();
-  const model = useDocumentStore(
+  const model = useEditorState(
     useShallow(({ document }) => document && { ...getModelProperties(document), version: document.version }),
   );
   if (model === null) {

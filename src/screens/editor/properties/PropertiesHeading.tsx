@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { IconBadge } from '../../../components/IconBadge';
 import { ConnectionGlyph } from '../../../components/scene/ConnectionGlyph';
 import { ElementGlyph } from '../../../components/scene/ElementGlyph';
-import { useDocumentStore } from '../../../store/documentStore';
 import { getElementLabel } from '../elementLabels';
 import { PanelHeading } from '../panels/PanelHeading';
+import { useEditorState } from '../useEditorState';
 import { useSubject } from './useSubject';
 
 const BADGE_SIZE_PT = 36;
 
 function ModelHeading(): ReactNode {
   const { t } = useTranslation();
-  const count = useDocumentStore(({ document }) => (document ? listElements(document).length : 0));
+  const count = useEditorState(({ document }) => (document ? listElements(document).length : 0));
   return (
     <PanelHeading
       glyph={<IconBadge icon="sitemap-outline" size={BADGE_SIZE_PT} />}

@@ -3,7 +3,8 @@ import { measureText } from '@terrace/render';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DraftTextField } from '../../../components/DraftTextField';
-import { selectIsReadOnly, useDocumentStore } from '../../../store/documentStore';
+import { selectIsReadOnly } from '../../../store/documentStore';
+import { useEditorState } from '../useEditorState';
 import { StaticField } from './StaticField';
 
 interface PropertyFieldProps {
@@ -21,7 +22,7 @@ const BORDER_HEIGHT_PT = 4;
 /** A text property. One edit of the field is one undo step. */
 export function PropertyField({ property, value, setValue }: PropertyFieldProps): ReactNode {
   const { t } = useTranslation();
-  const isReadOnly = useDocumentStore(selectIsReadOnly);
+  const isReadOnly = useEditorState(selectIsReadOnly);
   // A web view's text area does not grow with its text.
   const [contentHeight, setContentHeight] = useState(0);
   const height = Math.min(contentHeight + BORDER_HEIGHT_PT, MAX_HEIGHT_PT);

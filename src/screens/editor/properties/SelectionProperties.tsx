@@ -7,11 +7,12 @@ import { deleteCommand, duplicateCommand } from '../../../commands/diagram/editC
 import { AppText } from '../../../components/AppText';
 import { ConnectionGlyph } from '../../../components/scene/ConnectionGlyph';
 import { ElementGlyph } from '../../../components/scene/ElementGlyph';
-import { selectIsReadOnly, useDocumentStore, type DocumentState } from '../../../store/documentStore';
+import { selectIsReadOnly, type DocumentState } from '../../../store/documentStore';
 import { SPACING } from '../../../theme';
 import { ELEMENT_KIND_ORDER } from '../displayOrder';
 import { AlignmentTiles } from '../panels/AlignmentTiles';
 import { selectResolvedSelection } from '../selection';
+import { useEditorState } from '../useEditorState';
 import { PanelActions } from './PanelActions';
 
 /** Counts the selected elements, in the order of `ELEMENT_KIND_ORDER`. */
@@ -42,9 +43,9 @@ function CountRow({ glyph, label, count }: CountRowProps): ReactNode {
 /** What a selection of several items holds, and what can be done with all of them. */
 export function SelectionProperties(): ReactNode {
   const { t } = useTranslation();
-  const isReadOnly = useDocumentStore(selectIsReadOnly);
-  const elementCounts = useDocumentStore(useShallow(selectElementCounts));
-  const connectionCount = useDocumentStore((state) => selectResolvedSelection(state).connections.length);
+  const isReadOnly = useEditorState(selectIsReadOnly);
+  const elementCounts = useEditorState(useShallow(selectElementCounts));
+  const connectionCount = useEditorState((state) => selectResolvedSelection(state).connections.length);
   return (
     <>
       <View style={styles.counts}>

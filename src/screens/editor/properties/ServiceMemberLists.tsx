@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { selectIsReadOnly, useDocumentStore } from '../../../store/documentStore';
+import { selectIsReadOnly } from '../../../store/documentStore';
 import { FieldGroup } from '../panels/FieldGroup';
+import { useEditorState } from '../useEditorState';
 import { ElementLink } from './ElementLink';
 
 const MEMBER_ROLES = ['outputDecisionKeys', 'encapsulatedDecisionKeys', 'inputDecisionKeys', 'inputDataKeys'] as const;
@@ -39,7 +40,7 @@ function MemberList({ label, keys }: { readonly label: string; readonly keys: re
 /** The decisions and inputs of a decision service. They change on the canvas. */
 export function ServiceMemberLists({ members }: { readonly members: ServiceMembers }): ReactNode {
   const { t } = useTranslation();
-  const isReadOnly = useDocumentStore(selectIsReadOnly);
+  const isReadOnly = useEditorState(selectIsReadOnly);
   return (
     <>
       {members.outputDecisionKeys.length === 0 && !isReadOnly && (

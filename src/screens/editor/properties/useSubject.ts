@@ -1,7 +1,8 @@
 import type { Connection, DmnElement } from '@terrace/dmn';
 import { useShallow } from 'zustand/react/shallow';
-import { useDocumentStore, type DocumentState } from '../../../store/documentStore';
+import type { DocumentState } from '../../../store/documentStore';
 import { countSelectedItems, selectResolvedSelection } from '../selection';
+import { useEditorState } from '../useEditorState';
 
 /** What the properties panel describes. */
 export type Subject =
@@ -26,5 +27,5 @@ function selectSubject(state: DocumentState): Subject {
 
 /** Holds no geometry, so moving the selection does not render the panel. */
 export function useSubject(): Subject {
-  return useDocumentStore(useShallow(selectSubject));
+  return useEditorState(useShallow(selectSubject));
 }

@@ -12,15 +12,16 @@ import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
+import { canHaveLogic } from '../../../../commands/diagram/editCommands';
 import { useProblems, type ProblemReport } from '../../../../hooks/useProblems';
-import { useDocumentStore } from '../../../../store/documentStore';
 import { TOUCH_TARGET_PT } from '../../../../theme';
+import { useEditorState } from '../../useEditorState';
 import { cullGeometry } from '../drawing/cullGeometry';
 import type { CanvasEffects } from '../gestures/types';
 import { clipBounds, toDiagramBounds, toViewBounds, toViewPoint, type Viewport } from '../viewport/viewport';
 import { useViewportStore } from '../viewport/viewportStore';
 import { AccessibleItem } from './AccessibleItem';
-import { describeEdge, describeElement } from './describeItems';
+import { describeEdge, describeShape } from './describeItems';
 import type { ActionName } from './performAction';
 
 /** Nobody swipes through more than this. The library and Find lead to the rest, and the selection is always included. */
@@ -36,10 +37,10 @@ const IMPORTED_ACTIONS: readonly ActionName[] = ['activate', 'connect', ...MOVE_
 const EDIT_ACTIONS: readonly ActionName[] = ['activate', 'rename', 'connect', ...MOVE_ACTIONS, 'delete', 'showMenu'];
 const EDIT_LOGIC_ACTIONS: readonly ActionName[] = ['openLogic', ...EDIT_ACTIONS];
 
-function listActionNames({ kind, isImported }: DmnElement, isReadOnly: boolean): readonly ActionName[] {
-  const hasLogic = !isImported && (kind === 'decision' || kind === 'bkm');
+function listActionNames(element: DmnElement, isReadOnly: boolean): readonly ActionName[] {
+  const hasLogic = canHaveLogic(element);
   if (isReadOnly) return hasLogic ? READ_LOGIC_ACTIONS : READ_ACTIONS;
-  if (isImported) return IMPORTED_ACTIONS;
+  if (element.isImported) return IMPORTED_ACTIONS;
   return hasLogic ? EDIT_LOGIC_ACTIONS : EDIT_ACTIONS;
 }
 
@@ -99,7 +100,7 @@ const AccessibleItems = memo(function AccessibleItems(props: ItemsProps): ReactN
           key={shape.key}
           itemKey={shape.key}
           testID="diagram-shape"
-          label={getLabel(shape.key, () => describeElement(document, element, severityByKey.get(element.key), t))}
+          label={getLabel(shape.key, () => describeShape(document, element, severityByKey.get(element.key), t))}
           isSelected={selectedKeys.has(shape.key)}
           actionNames={listActionNames(element, document.isReadOnly)}
           getActionLabel={getActionLabel}
@@ -134,7 +135,7 @@ const AccessibleItems = memo(function AccessibleItems(props: ItemsProps): ReactN
 export function AccessibilityLayer({ document, diagram, effects }: AccessibilityLayerProps): ReactNode {
   const { t } = useTranslation();
   const { severityByKey } = useProblems();
-  const selection = useDocumentStore((state) => state.selection);
+  const selection = useEditorState((state) => state.selection);
   const viewport = useViewportStore((state) => (state.motion === 'none' ? state.viewport : null));
   const width = useViewportStore(({ frame }) => frame.width);
   const height = useViewportStore(({ frame }) => frame.height);

@@ -1,7 +1,7 @@
 import type { NodeKey } from '@terrace/dmn';
 import type { Bounds } from '@terrace/layout';
 import { memo, type ReactNode } from 'react';
-import { Platform, Pressable, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { CanvasEffects } from '../gestures/types';
 import { performAction, type ActionName } from './performAction';
 
@@ -23,8 +23,12 @@ interface AccessibleItemProps extends Bounds {
 export const AccessibleItem = memo(function AccessibleItem(props: AccessibleItemProps): ReactNode {
   const { itemKey, testID, label, isSelected, actionNames, getActionLabel, effects, x, y, width, height } = props;
   const activateItem = (): void => performAction('activate', itemKey, effects);
+  // A screen reader in a webview sends a click. React Native's types lack this prop of View.
+  const clickProps: object = { onClick: activateItem };
   return (
-    <Pressable
+    <View
+      {...clickProps}
+      accessible
       role={ITEM_ROLE}
       testID={testID}
       aria-label={label}
@@ -32,7 +36,6 @@ export const AccessibleItem = memo(function AccessibleItem(props: AccessibleItem
       tabIndex={-1}
       accessibilityActions={actionNames.map((name) => ({ name, label: getActionLabel(name) }))}
       style={[styles.item, { left: x, top: y, width, height }]}
-      onPress={activateItem}
       onAccessibilityTap={activateItem}
       onAccessibilityAction={({ nativeEvent }) => {
         const name = actionNames.find((candidate) => candidate === nativeEvent.actionName);

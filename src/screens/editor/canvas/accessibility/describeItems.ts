@@ -9,7 +9,7 @@ import {
   type ProblemSeverity,
 } from '@terrace/dmn';
 import type { TFunction } from 'i18next';
-import { abbreviateName } from '../abbreviateName';
+import { getElementLabel } from '../../elementLabels';
 
 /** Further connections are only counted, so that an input of 500 decisions is still a short announcement. */
 const MAX_LISTED_NAME_COUNT = 5;
@@ -21,7 +21,7 @@ function getSpokenName(document: DmnDocument, key: NodeKey | undefined, t: TFunc
   const requirement = key === undefined ? undefined : findConnection(document, key);
   if (requirement) return t(`common.connectionKinds.${requirement.kind}`);
   const element = key === undefined ? undefined : findElement(document, key);
-  return abbreviateName(element?.name ?? '') || t('common.unnamed');
+  return getElementLabel({ name: element?.name ?? '' });
 }
 
 function joinNames(document: DmnDocument, keys: readonly NodeKey[], t: TFunction): string {
@@ -31,8 +31,8 @@ function joinNames(document: DmnDocument, keys: readonly NodeKey[], t: TFunction
   return count > 0 ? t('canvas.accessibility.namesAndMore', { names, count }) : names;
 }
 
-/** Returns what a screen reader says for an element: its name, its kind, its connections and any problem. */
-export function describeElement(
+/** Returns what a screen reader says for the shape of an element: its name, its kind, its connections and any problem. */
+export function describeShape(
   document: DmnDocument,
   element: DmnElement,
   severity: ProblemSeverity | undefined,

@@ -3,7 +3,7 @@ import { expandBounds, getBoundingBox, type Bounds, type Point } from '@terrace/
 import { createEdgeItem, createEdgePaths } from '@terrace/render';
 import { memo, type ReactNode } from 'react';
 import { ScenePaths } from '../../../../components/scene/ScenePaths';
-import { useDocumentStore } from '../../../../store/documentStore';
+import { useEditorState } from '../../useEditorState';
 import { useCanvasStore } from '../canvasStore';
 import { getGeometryBounds } from '../openDiagram';
 import { usePreviewStore, type Preview } from '../previewStore';
@@ -46,7 +46,7 @@ export const OverlayLayer = memo(function OverlayLayer({
 }: LayerProps): ReactNode {
   const preview = usePreviewStore((state) => state.preview) ?? NO_PREVIEW;
   const hoveredKey = usePreviewStore((state) => state.hoveredKey);
-  const selection = useDocumentStore((state) => state.selection);
+  const selection = useEditorState((state) => state.selection);
   const sourceKey = useCanvasStore((state) => state.connectionSourceKey);
   const renamingKey = useCanvasStore((state) => state.renamingKey);
   const lastRefusal = useCanvasStore((state) => state.refusal);

@@ -3,8 +3,8 @@ import { getPolylineMidpoint, type Point } from '@terrace/layout';
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 import { useProblems } from '../../../../hooks/useProblems';
-import { useDocumentStore } from '../../../../store/documentStore';
 import { useTheme } from '../../../../theme';
+import { useEditorState } from '../../useEditorState';
 import { POINT_HANDLE_RADIUS_PT } from '../handles/listHandles';
 
 const MARKER_RADIUS_PT = 11;
@@ -50,7 +50,7 @@ export function ProblemMarkers({
 }): ReactNode {
   const { severityByKey } = useProblems();
   // Selecting an element without a problem must not repaint the scene.
-  const keyWithHandles = useDocumentStore(({ selection }) =>
+  const keyWithHandles = useEditorState(({ selection }) =>
     selection.length === 1 ? selection.find((key) => severityByKey.has(key)) : undefined,
   );
   const handleClearance = MARKER_RADIUS_PT + POINT_HANDLE_RADIUS_PT / zoom;

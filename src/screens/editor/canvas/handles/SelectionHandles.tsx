@@ -3,8 +3,8 @@ import { intersectsBounds, type Bounds, type Point } from '@terrace/layout';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../../components/Icon';
-import { useDocumentStore } from '../../../../store/documentStore';
 import { createThemedStyles, RADIUS } from '../../../../theme';
+import { useEditorState } from '../../useEditorState';
 import { selectIsIdle, useCanvasStore } from '../canvasStore';
 import type { OpenDiagram } from '../openDiagram';
 import { usePreviewStore } from '../previewStore';
@@ -67,7 +67,7 @@ function HandleSet(openDiagram: OpenDiagram): ReactNode {
 
 /** The handles of the selection, at a constant size. They are hidden while the view or a drag is moving. */
 export function SelectionHandles(props: Omit<OpenDiagram, 'selection'>): ReactNode {
-  const selection = useDocumentStore((state) => state.selection);
+  const selection = useEditorState((state) => state.selection);
   const isIdle = useCanvasStore(selectIsIdle);
   const hasPreview = usePreviewStore(({ preview }) => preview !== null);
   const isAtRest = useViewportStore(({ motion }) => motion === 'none');
