@@ -110,6 +110,13 @@ describe('pasteCells', () => {
     expect(result).toMatchObject({ addedRuleCount: 1, droppedColumnCount: 0, range: { ruleIndex: 1, ruleCount: 2 } });
   });
 
+  it('writes the description of an added rule', () => {
+    const fixture = createTableDocument({ version: '1.1', rules: [] });
+    const parameters = { ...firstCell, tableKey: fixture.tableKey, rows: [['a', '', 'c', 'Note']] };
+
+    expect(readSavedCells(pasteCells(fixture.document, parameters).document)).toEqual([['a', '-', 'c', 'Note']]);
+  });
+
   it('writes a dash for an empty input cell', () => {
     expect(readSavedCells(pasteCells(document, { ...firstCell, rows: [['', 'b', '']] }).document)[0]).toEqual([
       '-',

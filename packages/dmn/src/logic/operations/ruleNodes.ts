@@ -18,26 +18,28 @@ export function getBlankText(kind: CellKind): string {
   return kind === 'input' ? '-' : '';
 }
 
-export function createEntryTemplate(kind: ColumnKind): ElementTemplate {
+export function createEntryTemplate(kind: ColumnKind, text = getBlankText(kind)): ElementTemplate {
   const localName = ENTRY_NAMES[kind];
   const attributes = kind === 'annotation' ? undefined : { id: createId(localName) };
-  return { localName, attributes, children: [{ localName: 'text', text: getBlankText(kind) }] };
+  return { localName, attributes, children: [{ localName: 'text', text }] };
 }
 
-export function createRuleTemplate(columnCounts: Readonly<Record<ColumnKind, number>>): ElementTemplate {
-  const children = COLUMN_KINDS.flatMap((kind) =>
-    Array.from({ length: columnCounts[kind] }, () => createEntryTemplate(kind)),
-  );
+/** `getText` returns `undefined` for a blank entry. */
+export function createRuleTemplate(
+  columnCounts: Readonly<Record<ColumnKind, number>>,
+  getText?: (kind: ColumnKind, columnIndex: number) => string | undefined,
+): ElementTemplate {
+  const children: ElementTemplate[] = [];
+  for (const kind of COLUMN_KINDS) {
+    for (let columnIndex = 0; columnIndex < columnCounts[kind]; columnIndex++) {
+      children.push(createEntryTemplate(kind, getText?.(kind, columnIndex)));
+    }
+  }
   return { localName: 'rule', attributes: { id: createId('rule') }, children };
 }
 
-export function createBlankRules(table: DecisionTable, ruleCount: number): ElementTemplate[] {
-  const columnCounts = {
-    input: table.inputs.length,
-    output: table.outputs.length,
-    annotation: table.annotations.length,
-  };
-  return Array.from({ length: ruleCount }, () => createRuleTemplate(columnCounts));
+export function getColumnCounts({ inputs, outputs, annotations }: DecisionTable): Record<ColumnKind, number> {
+  return { input: inputs.length, output: outputs.length, annotation: annotations.length };
 }
 
 /** Appends blank entries until the rule has at least `entryCount` of `kind`. */
