@@ -1,11 +1,10 @@
 import {
   findRuleMismatch,
-  getColumnCount,
   getColumnTitle,
   getEntries,
+  listColumns,
   type CellKind,
   type ColumnAddress,
-  type ColumnKind,
   type DecisionTable,
   type FeelDialect,
   type Rule,
@@ -25,19 +24,13 @@ interface TableStructure {
 }
 
 const COLUMN_LIST_NAMES = { input: 'inputs', output: 'outputs', annotation: 'annotations' } as const;
-const COLUMN_KINDS: readonly ColumnKind[] = ['input', 'output', 'annotation'];
 
 const structuresByTable = new WeakMap<DecisionTable, TableStructure>();
 
-function listColumnsOfKind(table: DecisionTable, kind: ColumnKind, mismatchedRules: readonly Rule[]): GridColumn[] {
-  const length = mismatchedRules.reduce(
-    (count, rule) => Math.max(count, getEntries(rule, kind).length),
-    getColumnCount(table, kind),
-  );
-  return Array.from({ length }, (_, columnIndex) => {
-    const key = table[COLUMN_LIST_NAMES[kind]][columnIndex]?.key;
-    return { kind, columnIndex, id: String(key ?? `${table.key}:${kind}:${columnIndex}`), isExtra: key === undefined };
-  });
+function createGridColumn(table: DecisionTable, { kind, columnIndex }: ColumnAddress): GridColumn {
+  const key = kind === 'description' ? undefined : table[COLUMN_LIST_NAMES[kind]][columnIndex]?.key;
+  const id = String(key ?? `${table.key}:${kind}:${columnIndex}`);
+  return { kind, columnIndex, id, isExtra: key === undefined && kind !== 'description' };
 }
 
 function createStructure(table: DecisionTable): TableStructure {
@@ -49,10 +42,7 @@ function createStructure(table: DecisionTable): TableStructure {
       mismatchedRuleIndexes.push(ruleIndex);
     }
   });
-  const columns = COLUMN_KINDS.flatMap((kind) => listColumnsOfKind(table, kind, mismatchedRules));
-  if (table.hasDescriptionColumn) {
-    columns.push({ kind: 'description', columnIndex: 0, id: `${table.key}:description`, isExtra: false });
-  }
+  const columns = listColumns(table, mismatchedRules).map((column) => createGridColumn(table, column));
   return { columns, mismatchedRuleIndexes };
 }
 

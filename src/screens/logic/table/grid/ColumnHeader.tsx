@@ -7,9 +7,10 @@ import { Touchable } from '../../../../components/Touchable';
 import { useServices } from '../../../../hooks/useServices';
 import { createThemedStyles, SPACING, useTheme } from '../../../../theme';
 import { HEADER_INDEX } from '../../logicStore';
+import { CELL_PADDING_PT } from './cellMetrics';
 import { HEADER_FILLS, useCellStyles } from './cellStyles';
 import { MOUSE_RESIZE_WIDTH_PT } from './drags';
-import { CELL_PADDING_PT, type LayoutColumn } from './gridLayout';
+import type { LayoutColumn } from './gridLayout';
 import type { GridPresses } from './useGridPresses';
 
 const BAND_LABELS = {

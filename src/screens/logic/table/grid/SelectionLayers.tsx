@@ -7,9 +7,10 @@ import { createThemedStyles, RADIUS, TOUCH_TARGET_PT } from '../../../../theme';
 import { HEADER_INDEX, useLogicStore } from '../../logicStore';
 import { selectRange, useSelection, type ResolvedSelection } from '../selection';
 import { CellContent } from './CellContent';
+import { CELL_PADDING_PT } from './cellMetrics';
 import { createBoundsStyle, SELECTION_BORDER_WIDTH_PT } from './cellStyles';
 import { createRangeDrag } from './drags';
-import { CELL_PADDING_PT, getCellBounds, type GridLayout } from './gridLayout';
+import { getCellBounds, type GridLayout } from './gridLayout';
 import { useGridDrag } from './useGridDrag';
 import type { GridScroll } from './useGridScroll';
 

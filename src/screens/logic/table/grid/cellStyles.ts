@@ -2,7 +2,7 @@ import type { CellKind } from '@terrace/dmn';
 import type { Bounds } from '@terrace/layout';
 import type { ViewStyle } from 'react-native';
 import { createThemedStyles, type ColorToken } from '../../../../theme';
-import { CELL_PADDING_PT } from './gridLayout';
+import { CELL_PADDING_PT } from './cellMetrics';
 
 export const CELL_BORDER_WIDTH_PT = 1;
 export const SELECTION_BORDER_WIDTH_PT = 2;

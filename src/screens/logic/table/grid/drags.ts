@@ -4,11 +4,12 @@ import { TOUCH_TARGET_PT } from '../../../../theme';
 import { HEADER_INDEX, setColumnWidth, useLogicStore, type ReorderPreview } from '../../logicStore';
 import { canMoveColumn, moveColumnTo, moveRuleTo } from '../editTable';
 import { extendSelection, selectRange, selectRules } from '../selection';
-import { findPosition, MIN_COLUMN_WIDTH_PT, type GridLayout, type LayoutColumn } from './gridLayout';
+import { findPosition, type GridLayout, type LayoutColumn } from './gridLayout';
 import type { Drag } from './useGridDrag';
 import type { GridScroll } from './useGridScroll';
 
 export const MOUSE_RESIZE_WIDTH_PT = 10;
+const MIN_COLUMN_WIDTH_PT = 64;
 const MAX_COLUMN_WIDTH_PT = 1200;
 
 interface DragContext {

@@ -1,5 +1,6 @@
 import { createTableDocument, getFirstTable } from '../../../../../test/fixtures/logicDocuments';
-import { createLineCounter, layOutColumns } from './gridLayout';
+import { layOutColumns } from './columnLayout';
+import { createLineCounter } from './rowLayout';
 
 function layOutOutputs(texts: readonly string[], availableWidth: number) {
   const rules = texts.map((text) => [[], [text, '1']] as const);

@@ -1,6 +1,7 @@
 import type { Point } from '@terrace/layout';
-import { useEffect, useLayoutEffect, useMemo, useRef } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef, type RefObject } from 'react';
 import { Gesture, PointerType, type PanGesture } from 'react-native-gesture-handler';
+import { setIsDragging } from '../../../../store/interactionStore';
 import { requestInputFocus, useLogicStore } from '../../logicStore';
 import type { GridScroll } from './useGridScroll';
 
@@ -36,6 +37,15 @@ function ignoreFollowingPress(): void {
   });
 }
 
+/** `frameIdRef` holds the next frame of scrolling at the edges, or null if the gesture is not dragging. */
+function stopDragging(frameIdRef: RefObject<number | null>): void {
+  if (frameIdRef.current !== null) {
+    cancelAnimationFrame(frameIdRef.current);
+    frameIdRef.current = null;
+    setIsDragging(false);
+  }
+}
+
 /** Grows with the depth of `position` in an edge of the viewport, and is 0 unless the pointer has moved toward it. */
 function getScrollStep(position: number, viewportLength: number, distance: number): number {
   const depth =
@@ -49,8 +59,9 @@ export function useGridDrag(scroll: GridScroll, createDrag: DragFactory, isEnabl
   useLayoutEffect(() => {
     latestRef.current = { scroll, createDrag };
   });
-  const frameIdRef = useRef(0);
-  useEffect(() => () => cancelAnimationFrame(frameIdRef.current), []);
+  const frameIdRef = useRef<number>(null);
+  // A gesture whose view is unmounted does not end.
+  useEffect(() => () => stopDragging(frameIdRef), []);
 
   return useMemo(() => {
     const zero = { x: 0, y: 0 };
@@ -98,6 +109,7 @@ export function useGridDrag(scroll: GridScroll, createDrag: DragFactory, isEnabl
       .onStart(({ pointerType }) => {
         state.drag = latestRef.current.createDrag(state.pressedPoint, pointerType === PointerType.MOUSE);
         useLogicStore.setState({ dragOrigin: state.drag?.origin ?? null });
+        setIsDragging(true);
         scrollAtEdges();
       })
       .onUpdate(({ absoluteX, absoluteY }) => {
@@ -105,7 +117,7 @@ export function useGridDrag(scroll: GridScroll, createDrag: DragFactory, isEnabl
         reportPosition();
       })
       .onEnd((_event, isCompleted) => {
-        cancelAnimationFrame(frameIdRef.current);
+        stopDragging(frameIdRef);
         state.drag?.onEnd?.(isCompleted);
         state.drag = undefined;
         useLogicStore.setState({ dragOrigin: null });

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { useLogicStore } from '../../logicStore';
-import { createLineCounter, getGridMetrics, layOutColumns, layOutRows, type GridLayout } from './gridLayout';
+import { layOutColumns } from './columnLayout';
+import { getGridMetrics, type GridLayout } from './gridLayout';
+import { createLineCounter, layOutRows } from './rowLayout';
 
 /** `columns` keeps its identity for as long as no column changes, so that an edit renders only its own row. */
 export function useGridLayout(table: DecisionTable, gridWidth: number): GridLayout {

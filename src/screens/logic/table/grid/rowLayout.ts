@@ -1,0 +1,62 @@
+import type { Rule } from '@terrace/dmn';
+import { getDialect, getEntryText } from '../tableStructure';
+import { CELL_FRAME_WIDTH_PT, FONT_SIZE_PT, measureLine } from './cellMetrics';
+import type { GridMetrics, LayoutColumn } from './gridLayout';
+
+/** The editor shows the rest of a longer cell. */
+const MAX_LINE_COUNT = 12;
+/** Wrapping at spaces leaves part of each line unused. */
+const WRAPPED_LINE_FILL = 0.85;
+
+/** Estimates the wrapping, so that the height of a rule is known without mounting it. */
+function estimateLineCount(text: string, widthEm: number, isCode: boolean): number {
+  // No character is wider than 1 em.
+  if (text.length <= widthEm && !text.includes('\n')) {
+    return 1;
+  }
+  let lineCount = 0;
+  for (const line of text.trim().split('\n', MAX_LINE_COUNT)) {
+    const lineWidthEm = measureLine(line, isCode);
+    lineCount += lineWidthEm <= widthEm ? 1 : Math.ceil(lineWidthEm / (widthEm * WRAPPED_LINE_FILL));
+  }
+  return Math.min(lineCount, MAX_LINE_COUNT);
+}
+
+/** Returns a function that gives the number of lines of a rule's tallest cell, and remembers it. */
+export function createLineCounter(columns: readonly LayoutColumn[], fontScale: number): (rule: Rule) => number {
+  const lineCounts = new WeakMap<Rule, number>();
+  const measures = columns.map((column) => ({
+    column,
+    widthEm: (column.width - CELL_FRAME_WIDTH_PT) / (FONT_SIZE_PT * fontScale),
+    isCode: getDialect(column.kind) !== undefined,
+  }));
+  return (rule) => {
+    let lineCount = lineCounts.get(rule);
+    if (lineCount === undefined) {
+      lineCount = 1;
+      for (const { column, widthEm, isCode } of measures) {
+        lineCount = Math.max(lineCount, estimateLineCount(getEntryText(rule, column) ?? '', widthEm, isCode));
+      }
+      lineCounts.set(rule, lineCount);
+    }
+    return lineCount;
+  };
+}
+
+export function layOutRows(
+  rules: readonly Rule[],
+  metrics: GridMetrics,
+  countLines: (rule: Rule) => number,
+): Float64Array {
+  const rowOffsets = new Float64Array(rules.length + 1);
+  let offset = 0;
+  rules.forEach((rule, ruleIndex) => {
+    offset += metrics.minRowHeight + (countLines(rule) - 1) * metrics.lineHeight;
+    rowOffsets[ruleIndex + 1] = offset;
+  });
+  return rowOffsets;
+}
+
+export function getLineCount({ minRowHeight, lineHeight }: GridMetrics, rowHeight: number): number {
+  return 1 + Math.round((rowHeight - minRowHeight) / lineHeight);
+}
