@@ -43,6 +43,16 @@ function editLiteral(edit: (document: DmnDocument, literalKey: NodeKey, random: 
   };
 }
 
+function editParameter(
+  edit: (document: DmnDocument, parameterKey: NodeKey, random: Random) => DmnDocument,
+): RandomEdit {
+  return (document, random) => {
+    const parameters = dmn.listElements(document).flatMap(({ key }) => dmn.getLogic(document, key)?.parameters ?? []);
+    const parameter = random.pickItem(parameters);
+    return parameter && edit(document, parameter.key, random);
+  };
+}
+
 function pickLogicOwnerKey(document: DmnDocument, random: Random): NodeKey | undefined {
   return random.pickItem(dmn.listElements(document).filter(({ key }) => dmn.getLogic(document, key)))?.key;
 }
@@ -61,6 +71,17 @@ export const LOGIC_EDITS: RandomEdits = {
     const elementKey = pickLogicOwnerKey(document, random);
     return elementKey === undefined ? undefined : dmn.removeLogic(document, { elementKey });
   },
+  addParameter: (document, random) => {
+    const bkm = random.pickItem(dmn.listElements(document).filter(({ kind }) => kind === 'bkm'));
+    return bkm && dmn.addParameter(document, { elementKey: bkm.key, name: random.pickText() });
+  },
+  renameParameter: editParameter((document, parameterKey, random) =>
+    dmn.renameParameter(document, { parameterKey, name: random.pickText() }),
+  ),
+  setParameterType: editParameter((document, parameterKey, random) =>
+    dmn.setParameterType(document, { parameterKey, typeName: pickTypeName(document, random) }),
+  ),
+  deleteParameter: editParameter((document, parameterKey) => dmn.deleteParameter(document, { parameterKey })),
   fixProblem: (document, random) => {
     const problem = random.pickItem(dmn.checkDocument(document).filter(dmn.isFixableProblem));
     return problem && dmn.fixProblem(document, problem);

@@ -58,5 +58,13 @@ export const LOGIC_STATES: readonly AppState[] = [
   { name: 'logic-choice', reachState: (app) => openModelLogic(app, createDecisionModel()) },
   { name: 'literal', reachState: (app) => openExampleLogic(app, 'example.affordability') },
   { name: 'knowledge-model', reachState: (app) => openExampleLogic(app, 'example.payment') },
+  {
+    name: 'parameters',
+    async reachState(app) {
+      await openExampleLogic(app, 'example.payment');
+      await app.pressButton('logic.parameters.editShort');
+      await app.waitForDialog();
+    },
+  },
   { name: 'boxed', reachState: (app) => openModelLogic(app, THREE_TABLES_MODEL_XML, 'Offer') },
 ];

@@ -9,7 +9,7 @@ import {
 } from '@terrace/dmn';
 import type { IconName } from '../../components/Icon';
 import { i18n } from '../../i18n';
-import { getOpenTable, HEADER_INDEX, showTableSheet, useLogicStore } from '../../screens/logic/logicStore';
+import { getOpenTable, HEADER_INDEX, showLogicSheet, useLogicStore } from '../../screens/logic/logicStore';
 import { canMoveColumn, editTable, moveColumnTo } from '../../screens/logic/table/editTable';
 import { getSelection, selectPosition } from '../../screens/logic/table/selection';
 import { findGridIndex, getColumnName } from '../../screens/logic/table/tableStructure';
@@ -43,7 +43,7 @@ function selectColumn(column: TableColumn): void {
 function addColumn(column: TableColumn): void {
   editTable('logic.edits.addColumn', insertColumn, column);
   selectColumn(column);
-  showTableSheet({ name: 'column', ...column });
+  showLogicSheet({ name: 'column', ...column });
 }
 
 function isKindSupported(kind: ColumnKind): boolean {
@@ -97,7 +97,7 @@ function defineColumnCommand(
 
 export const editColumnCommand = defineColumnCommand(
   { id: 'table.editColumn', labelKey: 'logic.commands.editColumn', icon: 'pencil-outline', shortcut: 'Shift+F2' },
-  (column) => showTableSheet({ name: 'column', ...column }),
+  (column) => showLogicSheet({ name: 'column', ...column }),
 );
 
 export const addColumnBeforeCommand = defineColumnCommand(

@@ -1,7 +1,7 @@
 import { createLogic, removeLogic } from '@terrace/dmn';
 import { i18n } from '../../i18n';
 import { navigateBack } from '../../navigation/navigation';
-import { getOpenLogic, resetTableView, showTableSheet, useLogicStore } from '../../screens/logic/logicStore';
+import { getOpenLogic, resetTableView, showLogicSheet, useLogicStore } from '../../screens/logic/logicStore';
 import { applyEdit, offerUndo } from '../../store/history';
 import type { Command } from '../command';
 import { defineLogicCommand, defineTableCommand } from './defineTableCommand';
@@ -64,7 +64,7 @@ export const hitPolicyCommand = defineTableCommand({
   shortLabelKey: 'logic.toolbar.hitPolicy',
   icon: 'target',
   shortcut: 'Mod+Shift+H',
-  executeCommand: () => showTableSheet({ name: 'hitPolicy' }),
+  executeCommand: () => showLogicSheet({ name: 'hitPolicy' }),
 });
 
 export const leaveLogicCommand = defineLogicCommand({

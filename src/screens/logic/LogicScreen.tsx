@@ -35,7 +35,8 @@ import { BoxedView } from './boxed/BoxedView';
 import { LiteralEditor } from './LiteralEditor';
 import { LogicChoice } from './LogicChoice';
 import { getOpenTable, HEADER_INDEX, resetTableView, setTouchInput, useLogicStore } from './logicStore';
-import { ParameterList } from './ParameterList';
+import { ParameterList } from './parameters/ParameterList';
+import { ParameterSheet } from './parameters/ParameterSheet';
 import { selectPosition } from './table/selection';
 import { TableEditor } from './table/TableEditor';
 import { findGridIndex } from './table/tableStructure';
@@ -110,7 +111,9 @@ export function LogicScreen({ route, navigation }: ScreenProps<'Logic'>): ReactN
   }
   const detail = logic ? describeExpression(expression) : '';
   const model = getModelProperties(document).name;
-  const names = [findElement(document, elementKey)?.name || t('common.unnamed'), ...(nestedTable?.entryNames ?? [])];
+  const element = findElement(document, elementKey);
+  const parameters = element?.kind === 'bkm' ? logic?.parameters : undefined;
+  const names = [element?.name || t('common.unnamed'), ...(nestedTable?.entryNames ?? [])];
 
   function openNestedTable({ key }: DecisionTable): void {
     navigation.push('Logic', { elementKey, target: { tableKey: key, kind: 'input', columnIndex: 0 } });
@@ -174,7 +177,7 @@ export function LogicScreen({ route, navigation }: ScreenProps<'Logic'>): ReactN
               />
             </Banner>
           )}
-          {logic && logic.parameters.length > 0 && <ParameterList parameters={logic.parameters} />}
+          {parameters && <ParameterList parameters={parameters} isEditable={!document.isReadOnly && !isNested} />}
         </>
       )}
       <KeyboardAvoidingView
@@ -185,6 +188,7 @@ export function LogicScreen({ route, navigation }: ScreenProps<'Logic'>): ReactN
       >
         {renderContent()}
       </KeyboardAvoidingView>
+      {parameters && !isNested && <ParameterSheet parameters={parameters} />}
     </Screen>
   );
 }

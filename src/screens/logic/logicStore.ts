@@ -25,8 +25,11 @@ export interface ReorderPreview {
   readonly toIndex: number;
 }
 
-type TableSheet =
-  { readonly name: 'hitPolicy' } | { readonly name: 'column'; readonly kind: ColumnKind; readonly columnIndex: number };
+type LogicSheet =
+  | { readonly name: 'hitPolicy' }
+  | { readonly name: 'column'; readonly kind: ColumnKind; readonly columnIndex: number }
+  /** `addedKey` is the parameter that was just added, whose name takes the focus. */
+  | { readonly name: 'parameters'; readonly addedKey?: NodeKey };
 
 interface LogicState {
   readonly elementKey: NodeKey | null;
@@ -36,7 +39,7 @@ interface LogicState {
   readonly isEditing: boolean;
   /** The text of the edited cell while it differs from the document. */
   readonly draftText: string | null;
-  readonly sheet: TableSheet | null;
+  readonly sheet: LogicSheet | null;
   readonly reorderPreview: ReorderPreview | null;
   /** Where a drag started. The view there stays mounted, because the drag would end with it. */
   readonly dragOrigin: Point | null;
@@ -86,11 +89,11 @@ export function getOpenTable(): DecisionTable | undefined {
   return expression?.kind === 'decisionTable' ? expression : undefined;
 }
 
-export function showTableSheet(sheet: TableSheet): void {
+export function showLogicSheet(sheet: LogicSheet): void {
   useLogicStore.setState({ sheet, isEditing: false });
 }
 
-export function hideTableSheet(): void {
+export function hideLogicSheet(): void {
   useLogicStore.setState({ sheet: null });
 }
 

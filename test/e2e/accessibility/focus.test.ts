@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { createBkmModel } from '../../fixtures/tableModels';
 import type { AppDriver } from '../../states/AppDriver';
 import { test } from '../../states/test';
 import { DESKTOP } from '../support/devices';
@@ -95,6 +96,28 @@ test('a sheet over a table returns the focus to the active cell', async ({ app, 
   await page.keyboard.press('Escape');
 
   await expect(page.getByRole('textbox', { name: /^Rule 1,/ })).toBeFocused();
+});
+
+test('the column editor returns the focus to the table', async ({ app, page }) => {
+  await app.openExample();
+  await app.openLogic('Risk category');
+  await app.getButton('logic.toolbar.addInput').press('Enter');
+  await expect(page.getByRole('textbox', { name: 'Input expression' })).toBeFocused();
+
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByRole('textbox', { name: /^Column Input/ })).toBeFocused();
+});
+
+test('the parameter editor returns the focus to the button that opened it', async ({ app, page }) => {
+  await app.openModel(createBkmModel());
+  await app.openLogic('Risk level');
+  await app.getButton('logic.parameters.add').press('Enter');
+  await expect(page.getByRole('textbox', { name: 'Parameter 1' })).toBeFocused();
+
+  await page.keyboard.press('Escape');
+
+  await expect(app.getButton('logic.parameters.editShort')).toBeFocused();
 });
 
 test('each button of the Start screen looks different with the keyboard focus', async ({ app, page }) => {

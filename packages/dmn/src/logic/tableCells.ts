@@ -1,6 +1,6 @@
 import type { CellAddress, CellRange, ColumnAddress, ColumnKind, DecisionTable, Rule, RuleEntry } from './types';
 
-export interface RuleMismatch {
+interface RuleMismatch {
   readonly columnKind: ColumnKind;
   readonly entryCount: number;
   readonly columnCount: number;

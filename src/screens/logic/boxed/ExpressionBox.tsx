@@ -6,7 +6,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { SPACING, TEXT_STYLES } from '../../../theme';
 import { FeelText } from '../feel/FeelText';
-import { formatParameters } from '../ParameterList';
+import { formatParameters } from '../parameters/formatParameters';
 import { LabeledRow, PagedList, useBoxStyles, VariableLabel } from './Box';
 import { AvailableWidthContext, RevealTargetContext } from './boxContexts';
 import { TableBox } from './TableBox';

@@ -1,7 +1,7 @@
 import { findRuleMismatch, type DecisionTable } from '@terrace/dmn';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { repairRuleCommand } from '../../../commands/table/ruleCommands';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -10,7 +10,7 @@ import { useCommand } from '../../../hooks/useCommand';
 import { selectPosition, useSelection } from './selection';
 import { findGridIndex, getTableStructure } from './tableStructure';
 
-/** Names a rule that does not match the columns: the selected one, which can be repaired, else the first. */
+/** Names a rule that does not match the columns: the selected one, else the first. */
 export function MismatchBanner({ table }: { readonly table: DecisionTable }): ReactNode {
   const { t } = useTranslation();
   const repair = useCommand(repairRuleCommand);
@@ -24,21 +24,27 @@ export function MismatchBanner({ table }: { readonly table: DecisionTable }): Re
   }
   const { columnKind, entryCount, columnCount } = mismatch;
   const gridIndex = findGridIndex(table, { kind: columnKind, columnIndex: Math.min(entryCount, columnCount) });
-  const messageKey = entryCount < columnCount ? 'logic.mismatch.missing' : 'logic.mismatch.extra';
+  const repairMessageKey = entryCount < columnCount ? 'logic.mismatch.missing' : 'logic.mismatch.extra';
+  const showRule = (): void => selectPosition({ ruleIndex, gridIndex });
+
+  function showAndRepairRule(): void {
+    showRule();
+    repair.onPress();
+  }
+
   return (
     <Banner
       icon={SEVERITY_ICONS.error}
       tone="error"
-      message={t(messageKey, { ruleNumber: ruleIndex + 1 })}
+      message={t(table.isEditable ? repairMessageKey : 'logic.mismatch.readOnly', { ruleNumber: ruleIndex + 1 })}
       style={styles.banner}
     >
-      <Button
-        variant="text"
-        label={t(repair.isEnabled ? 'logic.mismatch.repair' : 'logic.mismatch.show')}
-        onPress={repair.isEnabled ? repair.onPress : () => selectPosition({ ruleIndex, gridIndex })}
-      />
+      <View style={styles.buttons}>
+        <Button variant="text" label={t('logic.mismatch.show')} onPress={showRule} />
+        {table.isEditable && <Button variant="text" label={t('logic.mismatch.repair')} onPress={showAndRepairRule} />}
+      </View>
     </Banner>
   );
 }
 
-const styles = StyleSheet.create({ banner: { borderRadius: 0, paddingRight: 0 } });
+const styles = StyleSheet.create({ banner: { borderRadius: 0, paddingRight: 0 }, buttons: { flexDirection: 'row' } });

@@ -8,7 +8,6 @@ import {
   type XmlElement,
 } from '@terrace/xml';
 
-import { upsertChild } from '../../document/childElements';
 import type { DmnDocument } from '../../document/DmnDocument';
 import { createId } from '../../document/ids';
 import { insertInSchemaOrder } from '../../document/schemaOrder';
@@ -18,6 +17,7 @@ import { projectVariable } from '../expression';
 import { projectLogic } from '../getLogic';
 import { canHaveLogic } from '../logicNodes';
 import type { Variable } from '../types';
+import { upsertFunction } from './functionNodes';
 import { createInputTemplate } from './insertColumn';
 import { removeLogic, type LogicParameters } from './removeLogic';
 import { createRuleTemplate } from './ruleNodes';
@@ -82,8 +82,7 @@ export function createLogic(document: DmnDocument, { elementKey, kind }: CreateL
   const template = kind === 'decisionTable' ? createTableTemplate(document, elementNode) : createLiteralTemplate();
   return updateElement(removeLogic(document, { elementKey }), elementKey, (node) => {
     if (node.localName === 'decision') return insertInSchemaOrder(document, node, [template]);
-    const functionTemplate = { localName: 'encapsulatedLogic', attributes: { id: createId('function') } };
-    return upsertChild(document, node, functionTemplate, (functionNode) => {
+    return upsertFunction(document, node, (functionNode) => {
       // The new body is FEEL, also where the function was Java or PMML.
       const feelFunction = setAttribute(functionNode, 'kind', getAttribute(functionNode, 'kind') && 'FEEL');
       return insertInSchemaOrder(document, feelFunction, [template]);

@@ -1,5 +1,5 @@
 import { commitPendingInput } from '../../../../store/documentStore';
-import { HEADER_INDEX, requestInputFocus, showTableSheet, useLogicStore, type GridPosition } from '../../logicStore';
+import { HEADER_INDEX, requestInputFocus, showLogicSheet, useLogicStore, type GridPosition } from '../../logicStore';
 import { addRuleAt } from '../editTable';
 import { clampPosition, getSelection, selectPosition } from '../selection';
 import { getTableStructure } from '../tableStructure';
@@ -12,9 +12,9 @@ export function editPosition(position: GridPosition): void {
     useLogicStore.setState({ isEditing: cell !== undefined });
     requestInputFocus();
   } else if (column === undefined) {
-    showTableSheet({ name: 'hitPolicy' });
+    showLogicSheet({ name: 'hitPolicy' });
   } else if (column.kind !== 'description' && !column.isExtra) {
-    showTableSheet({ name: 'column', kind: column.kind, columnIndex: column.columnIndex });
+    showLogicSheet({ name: 'column', kind: column.kind, columnIndex: column.columnIndex });
   }
 }
 

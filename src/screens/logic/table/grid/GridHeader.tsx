@@ -9,7 +9,7 @@ import { useServices } from '../../../../hooks/useServices';
 import { describeHitPolicy } from '../../../../i18n/describeHitPolicy';
 import { commitPendingInput } from '../../../../store/documentStore';
 import { createThemedStyles } from '../../../../theme';
-import { HEADER_INDEX, showTableSheet, useLogicStore } from '../../logicStore';
+import { HEADER_INDEX, showLogicSheet, useLogicStore } from '../../logicStore';
 import { HitPolicyBadge } from '../HitPolicyBadge';
 import { resolveSelection } from '../selection';
 import { useCellStyles } from './cellStyles';
@@ -33,7 +33,7 @@ interface GridHeaderProps {
 
 function showHitPolicies(): void {
   commitPendingInput();
-  showTableSheet({ name: 'hitPolicy' });
+  showLogicSheet({ name: 'hitPolicy' });
 }
 
 export function GridHeader({ table, layout, columns, scroll, presses }: GridHeaderProps): ReactNode {

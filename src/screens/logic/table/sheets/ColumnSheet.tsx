@@ -1,13 +1,14 @@
 import { getColumnTitle, updateColumn, type ColumnChanges, type ColumnKind, type DecisionTable } from '@terrace/dmn';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Button } from '../../../../components/Button';
 import { FormScrollView } from '../../../../components/FormScrollView';
 import { Sheet } from '../../../../components/overlays/Sheet';
 import { TextField, type TextFieldProps } from '../../../../components/TextField';
 import { TypeField } from '../../../../components/TypeField';
+import { useDialogAutoFocus } from '../../../../hooks/useDialogAutoFocus';
 import { useDraftText, type TextEdit } from '../../../../hooks/useDraftText';
 import { useServices } from '../../../../hooks/useServices';
 import { commitPendingInput } from '../../../../store/documentStore';
@@ -15,7 +16,7 @@ import { showMenu } from '../../../../store/overlayStore';
 import { SPACING } from '../../../../theme';
 import { NameChips } from '../../feel/NameChips';
 import { straightenTypedQuote } from '../../feel/straightenTypedQuote';
-import { HEADER_INDEX, hideTableSheet, useLogicStore } from '../../logicStore';
+import { HEADER_INDEX, hideLogicSheet, useLogicStore } from '../../logicStore';
 import { useEditsInCell } from '../editing/useEditsInCell';
 import { editTable } from '../editTable';
 import { clearSelection, selectPosition } from '../selection';
@@ -24,7 +25,7 @@ import { findGridIndex, isRankingPolicy } from '../tableStructure';
 
 function closeSheet(): void {
   commitPendingInput();
-  hideTableSheet();
+  hideLogicSheet();
   if (!useLogicStore.getState().editsInCell) {
     clearSelection();
   }
@@ -65,7 +66,8 @@ export function ColumnSheet({ table, kind, columnIndex }: ColumnSheetProps): Rea
   const output = kind === 'output' ? table.outputs[columnIndex] : undefined;
   const clause = input ?? output;
   const readOnly = !table.isEditable;
-  const autoFocus = !readOnly && (isUnnamed || hasKeyboard);
+  const firstInputRef = useRef<TextInput>(null);
+  const autoFocus = useDialogAutoFocus(firstInputRef, !readOnly && (isUnnamed || hasKeyboard));
 
   function changeColumn(changes: ColumnChanges): void {
     editTable('logic.commands.editColumn', updateColumn, { kind, columnIndex, changes });
@@ -92,6 +94,7 @@ export function ColumnSheet({ table, kind, columnIndex }: ColumnSheetProps): Rea
           <View style={styles.group}>
             <ColumnField
               isCode
+              ref={firstInputRef}
               autoFocus={autoFocus}
               readOnly={readOnly}
               label={t('logic.column.expression')}
@@ -104,6 +107,7 @@ export function ColumnSheet({ table, kind, columnIndex }: ColumnSheetProps): Rea
         ) : (
           <ColumnField
             isCode={output !== undefined}
+            ref={firstInputRef}
             autoFocus={autoFocus}
             readOnly={readOnly}
             label={t('logic.column.name')}

@@ -18,7 +18,7 @@ import { Sheet } from '../../../../components/overlays/Sheet';
 import { Touchable } from '../../../../components/Touchable';
 import { useScrollDivider } from '../../../../hooks/useScrollDivider';
 import { createThemedStyles, RADIUS, SPACING, TOUCH_TARGET_PT } from '../../../../theme';
-import { hideTableSheet, showTableSheet } from '../../logicStore';
+import { hideLogicSheet, showLogicSheet } from '../../logicStore';
 import { editTable } from '../editTable';
 import { HitPolicyBadge } from '../HitPolicyBadge';
 import { isRankingPolicy } from '../tableStructure';
@@ -104,7 +104,7 @@ export function HitPolicySheet({ table }: { readonly table: DecisionTable }): Re
   const scrollViewRef = useRef<ScrollView>(null);
   const isCollect = table.hitPolicy === 'COLLECT';
   return (
-    <Sheet title={t('logic.commands.hitPolicy')} subtitle={t('logic.hitPolicy.subtitle')} onClose={hideTableSheet}>
+    <Sheet title={t('logic.commands.hitPolicy')} subtitle={t('logic.hitPolicy.subtitle')} onClose={hideLogicSheet}>
       {divider}
       <ScrollView
         {...scrollProps}
@@ -123,7 +123,7 @@ export function HitPolicySheet({ table }: { readonly table: DecisionTable }): Re
             <Button
               variant="text"
               label={t('logic.hitPolicy.editRanking')}
-              onPress={() => showTableSheet({ name: 'column', kind: 'output', columnIndex: 0 })}
+              onPress={() => showLogicSheet({ name: 'column', kind: 'output', columnIndex: 0 })}
             />
           </Banner>
         )}

@@ -6,12 +6,8 @@ import { HitPolicySheet } from './HitPolicySheet';
 
 export function TableSheets({ table }: { readonly table: DecisionTable }): ReactNode {
   const sheet = useLogicStore((state) => state.sheet);
-  if (sheet === null) {
-    return null;
+  if (sheet?.name === 'column') {
+    return <ColumnSheet table={table} kind={sheet.kind} columnIndex={sheet.columnIndex} />;
   }
-  return sheet.name === 'hitPolicy' ? (
-    <HitPolicySheet table={table} />
-  ) : (
-    <ColumnSheet table={table} kind={sheet.kind} columnIndex={sheet.columnIndex} />
-  );
+  return sheet?.name === 'hitPolicy' && <HitPolicySheet table={table} />;
 }
