@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { join } from 'node:path';
 import { runProgram } from './runProgram';
 
-export interface NativeMenuEntry {
+interface NativeMenuEntry {
   readonly label: string;
   readonly isEnabled: boolean;
   readonly accelerator: string;

@@ -97,6 +97,19 @@ test('an edit that was never saved is restored after a restart', async ({ page, 
   await expect(getShape(page, 'Budget')).toHaveCount(1);
 });
 
+test('a name that is still being typed is restored after a restart', async ({ page, touch }) => {
+  await openExampleModel(page);
+  await tapShape(page, touch, 'Affordability');
+  await pressButton(page, 'Rename');
+  await page.getByRole('textbox').fill('Budget');
+  await expect.poll(() => countRecoveryCopies(page)).toBe(1);
+
+  await page.reload();
+  await pressButton(page, 'Restore');
+
+  await expect(getShape(page, 'Budget')).toHaveCount(1);
+});
+
 test('a file newer than DMN 1.5 opens read-only, and its copy is identical', async ({ page }) => {
   const model = DMN_11_MODEL.replace(/xmlns="[^"]+"/, 'xmlns="https://www.omg.org/spec/DMN/20240513/MODEL/"');
   await openModel(page, model);

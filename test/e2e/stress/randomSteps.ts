@@ -18,7 +18,7 @@ const KEYS = [
   ),
 ];
 
-export interface StepContext {
+interface StepContext {
   readonly page: Page;
   readonly random: Random;
   /** Absent on a device with a mouse. */
