@@ -35,14 +35,14 @@ it('lays a palette above the shape where it would cover the neighbor at its side
 
   const [left] = positionOnPhone({ x: 140, y: 300, width: 88, height: 44 }, [REQUESTS[0]], [neighbor]);
 
-  expect(left).toEqual({ x: 72, y: 230, width: 224, height: 48 });
+  expect(left).toEqual({ x: 4, y: 230, width: 224, height: 48 });
 });
 
 it('docks a palette at the bottom where neighbors surround the shape', () => {
   const neighbors = [
     { x: 10, y: 300, width: 88, height: 44 },
-    { x: 100, y: 60, width: 168, height: 220 },
-    { x: 100, y: 390, width: 168, height: 140 },
+    { x: 10, y: 60, width: 258, height: 220 },
+    { x: 10, y: 390, width: 258, height: 140 },
   ];
 
   const [left] = positionOnPhone({ x: 140, y: 300, width: 88, height: 44 }, [REQUESTS[0]], neighbors);

@@ -64,8 +64,10 @@ function listCandidates(shape: Bounds, area: Bounds, { side, buttonCount }: Pale
   const belowY = shape.y + shape.height + CONNECT_HANDLE_OFFSET_PT + sideOffset;
   const listRowYs = (distance: number): number[] =>
     side === 'left' ? [aboveY - distance, belowY + distance] : [belowY + distance, aboveY - distance];
+  // A lying palette still extends to its side, which tells requirements from dependents.
+  const rowX = center.x + (side === 'left' ? -1 : 1) * (length / 2 + PALETTE_GAP_PT);
   const rows = ROW_DISTANCES_PT.flatMap(listRowYs).map((y) =>
-    createCenteredBounds({ x: center.x, y }, { width: length, height: thickness }),
+    createCenteredBounds({ x: rowX, y }, { width: length, height: thickness }),
   );
   const dockedRows = (area.width < DOCKING_AREA_WIDTH_PT ? [1, 2] : []).map((rowCount) => ({
     x: side === 'left' ? area.x : area.x + area.width - length,
