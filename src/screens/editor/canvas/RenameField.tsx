@@ -24,6 +24,7 @@ import { getFreeArea, revealKeys, useViewportStore } from './viewport/viewportSt
 
 const FIELD_WIDTH_PT = { min: 176, max: 320 };
 const ANNOTATION_FIELD_WIDTH_PT = 260;
+const MAX_COVERED_HEIGHT_PT = 160;
 const BORDER_WIDTH_PT = 2;
 /** Gives a trailing line break a height in the text that sizes the field. */
 const ZERO_WIDTH_SPACE = '\u200B';
@@ -52,10 +53,16 @@ function LabelInput({ shape, element }: { readonly shape: Shape; readonly elemen
   });
 
   const area = expandBounds(getFreeArea(viewportState), -SPACING.sm);
-  const label = toViewBounds(viewportState.viewport, getLabelBounds(shape));
+  const isLeftAligned = isAnnotation || isContainerShape(shape);
+  // The field covers a shape whose name is centered, so that no part of that shows beside it.
+  const label = toViewBounds(
+    viewportState.viewport,
+    isLeftAligned ? getLabelBounds(shape) : expandBounds(shape.bounds, BORDER_WIDTH_PT),
+  );
   const minWidth = isAnnotation ? ANNOTATION_FIELD_WIDTH_PT : FIELD_WIDTH_PT.min;
   const width = Math.min(Math.max(label.width, minWidth), FIELD_WIDTH_PT.max);
-  const isLeftAligned = isAnnotation || isContainerShape(shape);
+  const maxHeight = Math.max(TOUCH_TARGET_PT, area.height);
+  const minHeight = isLeftAligned ? 0 : Math.min(label.height, MAX_COVERED_HEIGHT_PT, maxHeight);
   const centered = createCenteredBounds(getCenter(label), { width, height });
   const { x, y } = clampBounds(isLeftAligned ? { ...centered, x: label.x - SPACING.sm } : centered, area);
   const textStyle = [styles.text, isAnnotation ? styles.annotation : styles.name, !isLeftAligned && styles.centered];
@@ -63,10 +70,10 @@ function LabelInput({ shape, element }: { readonly shape: Shape; readonly elemen
   return (
     <View
       testID="rename-field"
-      style={[styles.field, { left: x, top: y, width, maxHeight: Math.max(TOUCH_TARGET_PT, area.height) }]}
+      style={[styles.field, { left: x, top: y, width, minHeight, maxHeight }]}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
-      <View style={styles.inputFrame}>
+      <View style={[styles.inputFrame, { maxHeight: maxHeight - 2 * BORDER_WIDTH_PT }]}>
         <AppText aria-hidden style={[textStyle, styles.sizer]}>
           {draft.text + ZERO_WIDTH_SPACE}
         </AppText>
@@ -115,7 +122,7 @@ const useStyles = createThemedStyles(({ colors, floatingSurface }) => ({
     borderColor: colors.selection,
     borderRadius: RADIUS.field,
   },
-  inputFrame: { flex: 1, overflow: 'hidden' },
+  inputFrame: { flex: 1, alignSelf: 'center', overflow: 'hidden' },
   // iOS gives a multiline input a top padding of its own, which only `paddingTop` replaces.
   text: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.md, paddingBottom: SPACING.md, textAlignVertical: 'top' },
   name: TEXT_STYLES.bodyStrong,
