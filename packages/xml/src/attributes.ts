@@ -25,6 +25,7 @@ function isWhitespaceAt(startTag: string, offset: number): boolean {
 
 /** Steps from one `=` outside a value to the next. A pattern for each name would have to be compiled first. */
 function findAttribute(startTag: string, name: string): AttributeRange | undefined {
+  if (!startTag.includes(name)) return undefined;
   let equalsOffset = startTag.indexOf('=');
   while (equalsOffset !== -1) {
     let nameEnd = equalsOffset;

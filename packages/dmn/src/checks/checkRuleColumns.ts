@@ -1,7 +1,7 @@
 import { memoizeByElement } from '@terrace/xml';
 
 import type { DmnDocument } from '../document/DmnDocument';
-import { listElementTables, listLogicOwners } from '../logic/getLogic';
+import { listElementTables, listTableOwners } from '../logic/getLogic';
 import { findRuleMismatch } from '../logic/tableCells';
 import { readRootChild } from '../model/records';
 import { describeSubject } from './problemSubject';
@@ -30,5 +30,5 @@ const checkElementTables = memoizeByElement((elementNode): readonly RuleColumnMi
 });
 
 export function checkRuleColumns(document: DmnDocument): RuleColumnMismatchProblem[] {
-  return listLogicOwners(document).flatMap(checkElementTables);
+  return listTableOwners(document.root).flatMap(checkElementTables);
 }

@@ -36,10 +36,6 @@ function removeId({ uniqueKeys, repeatedKeys }: IdUsage, id: string, key: NodeKe
   }
 }
 
-function findId(node: XmlElement | undefined): string | undefined {
-  return node?.startTag.includes('id') ? getId(node) : undefined;
-}
-
 function getIdUsage({ root, initialRoot }: DmnDocument): IdUsage {
   const usage = usagesByInitialRoot.get(initialRoot) ?? {
     root: undefined,
@@ -49,8 +45,9 @@ function getIdUsage({ root, initialRoot }: DmnDocument): IdUsage {
   usagesByInitialRoot.set(initialRoot, usage);
   function applyChange(previous: XmlElement | undefined, next: XmlElement | undefined): void {
     if (previous?.startTag === next?.startTag) return;
-    const previousId = findId(previous);
-    const nextId = findId(next);
+    const previousId = previous && getId(previous);
+    const nextId = next && getId(next);
+    if (previousId === nextId) return;
     if (previous && previousId !== undefined) removeId(usage, previousId, previous.key);
     if (next && nextId !== undefined) addId(usage, nextId, next.key);
   }

@@ -41,10 +41,10 @@ export const listElementTables = memoizeByElement((elementNode): readonly Locate
   return tables;
 });
 
-/** Lists the decisions and BKMs in document order. */
-export function listLogicOwners({ root }: DmnDocument): XmlElement[] {
-  return root.children.filter((child) => child.namespace === root.namespace && canHaveLogic(child));
-}
+/** Lists the decisions and BKMs of a root that have a table, in document order. */
+export const listTableOwners = memoizeByElement((root): readonly XmlElement[] =>
+  root.children.filter((child) => child.namespace === root.namespace && canHaveLogic(child) && listElementTables(child).length > 0),
+);
 
 /** Returns `undefined` unless `elementKey` is a decision or a BKM of the document. */
 export function getLogic(document: DmnDocument, elementKey: NodeKey): Logic | undefined {
@@ -54,5 +54,5 @@ export function getLogic(document: DmnDocument, elementKey: NodeKey): Logic | un
 
 /** Lists all tables in document order, those in BKMs and in boxed expressions included. */
 export function listDecisionTables(document: DmnDocument): LocatedDecisionTable[] {
-  return listLogicOwners(document).flatMap((elementNode) => listElementTables(elementNode));
+  return listTableOwners(document.root).flatMap(listElementTables);
 }

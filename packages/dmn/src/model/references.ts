@@ -19,7 +19,7 @@ export function readReference(node: XmlElement, attributeName = 'href'): Referen
 export const listSubtreeReferences = memoizeByElement((subtree): readonly Reference[] => {
   const references: Reference[] = [];
   visitElements(subtree, (node) => {
-    if (node.startTag.includes('href') && getAttribute(node, 'href') !== undefined) {
+    if (getAttribute(node, 'href') !== undefined) {
       references.push(readReference(node));
     }
     return node.localName !== 'rule' && node.localName !== 'DMNDI';
