@@ -1,4 +1,4 @@
-import { diffChildren } from './diffElements';
+import { diffLists } from './diffLists';
 import { copyElement, NO_CHILDREN, type XmlElement } from './tree';
 
 /** An element without the children that it shares with another revision of itself, its base. */
@@ -23,7 +23,7 @@ const MAX_CHANGE_COUNT = 100;
 /** Returns `element` itself where a delta would save nothing. The opened document keeps all parsed elements anyway. */
 export function createElementDelta(element: XmlElement, base: XmlElement): XmlElement | ElementDelta {
   if (element.source !== undefined || element.children === base.children) return element;
-  const changes = diffChildren(base.children, element.children);
+  const changes = diffLists(base.children, element.children);
   if (changes.length > MAX_CHANGE_COUNT) return element;
   return {
     head: copyElement(element, { children: NO_CHILDREN }),

@@ -11,6 +11,7 @@ export {
 export { cloneElement, replaceNamespaces } from './cloneElement';
 export type { ElementTemplate } from './createElement';
 export { diffDescendants } from './diffElements';
+export { diffLists, type ListChange } from './diffLists';
 export { applyElementDelta, createElementDelta, type ElementDelta } from './elementDelta';
 export { inheritNamespace } from './inheritNamespace';
 export { declareNamespace, findPrefix } from './namespaces';

@@ -9,6 +9,7 @@ import { memoizeByRevision, type PreviousRevision } from '../model/revisionCache
 import { findDiagramRoot, listDiagramNodes, listEmbeddedDiagramNodes } from './diagramNodes';
 import { hasVisibleShape, type DiagramSource } from './diagramSource';
 import { getGeneratedSource } from './generatedSource';
+import { patchDmndi } from './patchDmndi';
 import { projectEdges } from './projectEdges';
 import { projectShapes, sortInPaintingOrder } from './projectShapes';
 import { readBiodi } from './readBiodi';
@@ -29,9 +30,22 @@ interface DiagramIndex {
   readonly resolver: ModelIndex['resolver'];
 }
 
-function readStoredSources(document: DmnDocument, index: ModelIndex): DiagramSource[] {
+function readStoredSources(
+  document: DmnDocument,
+  index: ModelIndex,
+  previous: PreviousRevision<DiagramIndex>,
+): DiagramSource[] {
   if (!hasFeature(document, 'diagramInterchange')) return [readBiodi(document.root, index)];
-  return listDiagramNodes(document.root).map((node) => readDmndi(node, index, 'dmndi'));
+  const previousNodes = previous ? listDiagramNodes(previous.root) : [];
+  return listDiagramNodes(document.root).map((node, diagramIndex) => {
+    const previousNode = previousNodes[diagramIndex];
+    const source = previous?.result.storedSources[diagramIndex];
+    const patchedSource =
+      previousNode &&
+      source &&
+      patchDmndi(node, index.resolver, { node: previousNode, source, resolver: previous.result.resolver });
+    return patchedSource ?? readDmndi(node, index, 'dmndi');
+  });
 }
 
 export function readEmbeddedSources({ root }: DmnDocument, index: ModelIndex): DiagramSource[] {
@@ -72,7 +86,7 @@ function buildDiagramIndex(document: DmnDocument, previous: PreviousRevision<Dia
     hasFeature(document, 'diagramInterchange') &&
     findDiagramRoot(previous.root) === findDiagramRoot(document.root);
   if (isUnchanged) return previous.result;
-  const storedSources = readStoredSources(document, index);
+  const storedSources = readStoredSources(document, index, previous);
   const entries = selectSources(document, index, storedSources).map((source, diagramIndex) =>
     projectDiagram(source, index, previous?.result.entries[diagramIndex]),
   );

@@ -20,6 +20,8 @@ export interface EdgeSource {
 export interface DiagramSource {
   readonly format: 'dmndi' | 'biodi' | 'embedded' | 'generated';
   readonly name: string;
+  /** True for a `DMNDiagram` in which each node names, by a plain ID, something that no other node names. */
+  readonly isOneToOne?: boolean;
   readonly shapes: ReadonlyMap<NodeKey, ShapeSource>;
   readonly edges: ReadonlyMap<NodeKey, EdgeSource>;
 }

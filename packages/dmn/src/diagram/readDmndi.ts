@@ -12,14 +12,20 @@ export function readDmndi(
 ): DiagramSource {
   const shapes = new Map<NodeKey, ShapeSource>();
   const edges = new Map<NodeKey, EdgeSource>();
+  let isOneToOne = true;
 
   function addShape(node: XmlElement): void {
     const geometry = readShapeNode(node);
     const { reference } = geometry;
-    const elementKey =
-      resolver.elementIds.findUnusedKey(reference.value, shapes) ??
-      resolver.findPlaceholderKey(resolver.findQualifiedTarget(reference)) ??
-      resolver.elementIds.findUnusedKey(reference.id, shapes);
+    const { elementIds } = resolver;
+    let elementKey = elementIds.firstKeys.get(reference.value);
+    if (elementKey === undefined || shapes.has(elementKey)) {
+      isOneToOne = false;
+      elementKey =
+        elementIds.findUnusedKey(reference.value, shapes) ??
+        resolver.findPlaceholderKey(resolver.findQualifiedTarget(reference)) ??
+        elementIds.findUnusedKey(reference.id, shapes);
+    }
     if (elementKey === undefined) return;
     shapes.set(shapes.has(elementKey) ? node.key : elementKey, { elementKey, node, geometry });
   }
@@ -27,9 +33,14 @@ export function readDmndi(
   function addEdge(node: XmlElement): void {
     const geometry = readEdgeNode(node);
     const { reference } = geometry;
-    const connectionKey =
-      resolver.connectionIds.findUnusedKey(reference.value, edges) ??
-      (resolver.findQualifiedTarget(reference) ? undefined : resolver.connectionIds.findUnusedKey(reference.id, edges));
+    const { connectionIds } = resolver;
+    let connectionKey = connectionIds.firstKeys.get(reference.value);
+    if (connectionKey === undefined || edges.has(connectionKey)) {
+      isOneToOne = false;
+      connectionKey =
+        connectionIds.findUnusedKey(reference.value, edges) ??
+        (resolver.findQualifiedTarget(reference) ? undefined : connectionIds.findUnusedKey(reference.id, edges));
+    }
     if (connectionKey === undefined) return;
     edges.set(edges.has(connectionKey) ? node.key : connectionKey, { connectionKey, node, geometry });
   }
@@ -38,5 +49,5 @@ export function readDmndi(
     if (node.localName === 'DMNShape') addShape(node);
     else if (node.localName === 'DMNEdge') addEdge(node);
   }
-  return { format, name: getAttribute(diagramNode, 'name') ?? '', shapes, edges };
+  return { format, name: getAttribute(diagramNode, 'name') ?? '', isOneToOne, shapes, edges };
 }

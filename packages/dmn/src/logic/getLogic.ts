@@ -43,7 +43,9 @@ export const listElementTables = memoizeByElement((elementNode): readonly Locate
 
 /** Lists the decisions and BKMs of a root that have a table, in document order. */
 export const listTableOwners = memoizeByElement((root): readonly XmlElement[] =>
-  root.children.filter((child) => child.namespace === root.namespace && canHaveLogic(child) && listElementTables(child).length > 0),
+  root.children.filter(
+    (child) => child.namespace === root.namespace && canHaveLogic(child) && listElementTables(child).length > 0,
+  ),
 );
 
 /** Returns `undefined` unless `elementKey` is a decision or a BKM of the document. */

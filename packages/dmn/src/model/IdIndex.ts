@@ -1,4 +1,4 @@
-import type { NodeKey } from '@terrace/xml';
+import { diffLists, type NodeKey } from '@terrace/xml';
 
 import { appendToList } from './maps';
 
@@ -7,7 +7,7 @@ interface IdentifiedNode {
   readonly id: string | undefined;
 }
 
-function groupDuplicateKeys(
+function groupLaterKeys(
   nodes: readonly IdentifiedNode[],
   firstKeys: ReadonlyMap<string, NodeKey>,
 ): Map<string, NodeKey[]> {
@@ -18,11 +18,18 @@ function groupDuplicateKeys(
   return keysById;
 }
 
+function listChangedIds(previousNodes: readonly IdentifiedNode[], nodes: readonly IdentifiedNode[]): string[] {
+  return diffLists(previousNodes, nodes)
+    .flatMap(({ previous, next }) => (previous?.id === next?.id ? [] : [previous?.id, next?.id]))
+    .filter((id) => id !== undefined);
+}
+
 /** The keys that have each ID. A duplicated ID resolves to its first key. */
 export class IdIndex {
   readonly firstKeys: ReadonlyMap<string, NodeKey>;
   /** The keys after the first one of each ID. Undefined unless an ID is duplicated. */
-  private readonly duplicateKeys: ReadonlyMap<string, readonly NodeKey[]> | undefined;
+  private readonly laterKeys: ReadonlyMap<string, readonly NodeKey[]> | undefined;
+  private readonly nodes: readonly IdentifiedNode[];
 
   /** `nodes` are in document order. */
   constructor(nodes: readonly IdentifiedNode[]) {
@@ -35,17 +42,25 @@ export class IdIndex {
       firstKeys.set(node.id, node.key);
       idCount += 1;
     }
+    this.nodes = nodes;
     this.firstKeys = firstKeys;
-    this.duplicateKeys = firstKeys.size === idCount ? undefined : groupDuplicateKeys(nodes, firstKeys);
+    this.laterKeys = firstKeys.size === idCount ? undefined : groupLaterKeys(nodes, firstKeys);
+  }
+
+  /** Returns the index of another revision's `nodes`: this one if they have the same keys and IDs. */
+  update(nodes: readonly IdentifiedNode[]): IdIndex {
+    return listChangedIds(this.nodes, nodes).length === 0 ? this : new IdIndex(nodes);
+  }
+
+  /** Lists the IDs that may have other keys in `other`. */
+  diffIds(other: IdIndex): string[] {
+    return other === this ? [] : listChangedIds(this.nodes, other.nodes);
   }
 
   /** Returns the first key of `id` that `usedKeys` lacks, so that each duplicate gets its own diagram node. */
   findUnusedKey(id: string, usedKeys: ReadonlyMap<NodeKey, unknown>): NodeKey | undefined {
     const firstKey = this.firstKeys.get(id);
-    if (!this.duplicateKeys || firstKey === undefined || !usedKeys.has(firstKey)) return firstKey;
-    for (const key of this.duplicateKeys.get(id) ?? []) {
-      if (!usedKeys.has(key)) return key;
-    }
-    return firstKey;
+    if (!this.laterKeys || firstKey === undefined || !usedKeys.has(firstKey)) return firstKey;
+    return this.laterKeys.get(id)?.find((key) => !usedKeys.has(key)) ?? firstKey;
   }
 }

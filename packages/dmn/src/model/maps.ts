@@ -22,3 +22,10 @@ export function indexByKey<Item extends { readonly key: NodeKey }>(items: readon
   for (const item of items) itemsByKey.set(item.key, item);
   return itemsByKey;
 }
+
+/** On Hermes, `new Map(map)` takes several times as long. */
+export function copyMap<Key, Value>(map: ReadonlyMap<Key, Value>): Map<Key, Value> {
+  const copy = new Map<Key, Value>();
+  map.forEach((value, key) => copy.set(key, value));
+  return copy;
+}

@@ -29,7 +29,11 @@ function buildModelIndex(document: DmnDocument, previous: ModelIndex | undefined
   const records = root.children.filter(({ namespace }) => namespace === root.namespace).map(readRootChild);
   const unresolvedElements = records.map(({ element }) => element).filter((element) => element !== undefined);
   const connectionRecords = records.flatMap(({ connections }) => connections);
-  const resolver = new ReferenceResolver(document, new IdIndex(unresolvedElements), new IdIndex(connectionRecords));
+  const resolver = new ReferenceResolver(
+    document,
+    previous?.resolver.elementIds.update(unresolvedElements) ?? new IdIndex(unresolvedElements),
+    previous?.resolver.connectionIds.update(connectionRecords) ?? new IdIndex(connectionRecords),
+  );
 
   addDiagramPlaceholders(document, resolver, true);
   const services = records
