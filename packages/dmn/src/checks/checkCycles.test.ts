@@ -1,5 +1,5 @@
 import { getKeyById, parseModelBody } from '../../../../test/fixtures/logicDocuments';
-import { deleteElements, listConnections, type DmnDocument } from '..';
+import { connectShapes, deleteElements, listConnections, type DmnDocument } from '..';
 import { checkCycles } from './checkCycles';
 
 const createDecision = (id: string, requiredId: string) =>
@@ -11,6 +11,20 @@ it('follows a cycle through its deletion and the undo of that', () => {
   const deleteElement = (id: string) => deleteElements(document, { elementKeys: [getKeyById(document, id)] });
 
   expect([document, deleteElement('B'), deleteElement('C'), document].map(countCycles)).toEqual([1, 0, 1, 1]);
+});
+
+it.each([
+  ['closes a cycle', 'C', 'A', 1],
+  ['is a shortcut', 'A', 'C', 0],
+])('follows a new requirement that %s', (_description, sourceId, targetId, expectedCount) => {
+  const document = parseModelBody('<decision id="A" name="A"/>' + createDecision('B', 'A') + createDecision('C', 'B'));
+  const { document: editedDocument } = connectShapes(document, {
+    diagramIndex: 0,
+    sourceShapeKey: getKeyById(document, sourceId),
+    targetShapeKey: getKeyById(document, targetId),
+  });
+
+  expect([document, editedDocument].map(countCycles)).toEqual([0, expectedCount]);
 });
 
 it('finds the cycle that the undo of a deleted requirement brings back', () => {

@@ -1,6 +1,7 @@
-import type { NodeKey } from '@terrace/xml';
+import { diffLists, type NodeKey } from '@terrace/xml';
 
 import type { DmnDocument } from '../document/DmnDocument';
+import { getAdjacency } from '../model/adjacency';
 import { getModelIndex, type ModelIndex } from '../model/modelIndex';
 import { appendToList } from '../model/maps';
 import { listElements } from '../model/queries';
@@ -15,15 +16,26 @@ interface CycleSearch {
   readonly cycles: readonly Cycle[];
 }
 
-/** Connections keep their identity through edits that do not change them. */
+/** Returns whether `added` can close a cycle with the connections of `index`. The connect rule has cached their adjacency. */
+function canCloseCycle({ connections, elementsByKey }: ModelIndex, { sourceKey, targetKey }: Connection): boolean {
+  if (sourceKey === undefined || targetKey === undefined) return false;
+  if (!elementsByKey.has(sourceKey) || !elementsByKey.has(targetKey)) return sourceKey === targetKey;
+  const adjacency = getAdjacency(connections);
+  // A Set's iterator also visits the values that are added during the loop.
+  const dependentKeys = new Set([targetKey]);
+  for (const key of dependentKeys) {
+    if (key === sourceKey) return true;
+    for (const connection of adjacency.get(key) ?? []) dependentKeys.add(connection.targetKey ?? key);
+  }
+  return false;
+}
+
+/** Returns whether a model without a cycle still has none, after an edit that added at most one connection. */
 function isStillValid({ index, cycles }: CycleSearch, connections: readonly Connection[]): boolean {
   if (connections === index.connections) return true;
   if (cycles.length > 0) return false;
-  const [added, ...otherAdded] = connections.filter((each) => index.connectionsByKey.get(each.key) !== each);
-  if (added === undefined) return true;
-  // The only connection of a new element cannot be part of a cycle.
-  const isNewElement = (key: NodeKey | undefined): boolean => key !== undefined && !index.elementsByKey.has(key);
-  return otherAdded.length === 0 && isNewElement(added.sourceKey) !== isNewElement(added.targetKey);
+  const addedConnections = diffLists(index.connections, connections).flatMap(({ next }) => next ?? []);
+  return addedConnections.length <= 1 && !addedConnections.some((added) => canCloseCycle(index, added));
 }
 
 const searchCycles = memoizeByRevision<CycleSearch>((document, previous) => {

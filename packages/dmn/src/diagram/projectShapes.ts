@@ -69,6 +69,10 @@ export function projectShapes(
   const shapesByKey = new Map<NodeKey, Shape>();
   const furtherShapes = new Map<NodeKey, Shape[]>();
   const changedKeys = new Set<NodeKey>();
+  // Only the divider of a service depends on more than the shape's own source.
+  if (source.isOneToOne && source.shapes === previous?.source.shapes && index.services.length === 0) {
+    return { shapesByKey: previous.shapesByKey, furtherShapes, changedKeys };
+  }
   let reusedCount = 0;
 
   function updateShape(key: NodeKey, entry: ShapeSource, previousShape: Shape | undefined): Shape | undefined {

@@ -3,8 +3,8 @@ import { getAttribute, type NodeKey } from '@terrace/xml';
 import { getChildText } from '../document/childElements';
 import type { DmnDocument } from '../document/DmnDocument';
 import { hasFeature, type DmnFeature } from '../document/versions';
+import { getAdjacency } from './adjacency';
 import { getModelIndex } from './modelIndex';
-import { appendToList } from './maps';
 import type { Connection, DmnElement, ElementKind, ModelProperties } from './types';
 
 const REQUIRED_FEATURES: Readonly<Partial<Record<ElementKind, DmnFeature>>> = {
@@ -41,26 +41,9 @@ export function findConnection(document: DmnDocument, connectionKey: NodeKey): C
   return getModelIndex(document).connectionsByKey.get(connectionKey);
 }
 
-const latestAdjacencies = new WeakMap<
-  object,
-  { connections: readonly Connection[]; lists: Map<NodeKey, Connection[]> }
->();
-
 /** Lists the connections that start or end at an element, or at a requirement. */
 export function listElementConnections(document: DmnDocument, elementKey: NodeKey): readonly Connection[] {
-  const connections = listConnections(document);
-  let adjacency = latestAdjacencies.get(document.initialRoot);
-  if (adjacency?.connections !== connections) {
-    const lists = new Map<NodeKey, Connection[]>();
-    connections.forEach((connection) => {
-      const { sourceKey, targetKey } = connection;
-      if (sourceKey !== undefined) appendToList(lists, sourceKey, connection);
-      if (targetKey !== undefined && targetKey !== sourceKey) appendToList(lists, targetKey, connection);
-    });
-    adjacency = { connections, lists };
-    latestAdjacencies.set(document.initialRoot, adjacency);
-  }
-  return adjacency.lists.get(elementKey) ?? NO_CONNECTIONS;
+  return getAdjacency(listConnections(document)).get(elementKey) ?? NO_CONNECTIONS;
 }
 
 /** Lists the output decisions and then the encapsulated decisions of a decision service. */
