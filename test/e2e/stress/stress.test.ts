@@ -10,6 +10,7 @@ import { waitForCanvas } from '../support/diagram';
 import { pickFile, readDownload } from '../support/files';
 import { expect } from '../support/test';
 import { performRandomStep } from './randomSteps';
+import { trackActivity, waitUntilIdle } from './waitUntilIdle';
 
 const SEED = Number(process.env.STRESS_SEED ?? 1);
 const STEP_COUNT = Number(process.env.STRESS_STEP_COUNT ?? 150);
@@ -24,28 +25,25 @@ async function restartWithPausedClock(app: AppDriver): Promise<void> {
   await page.addInitScript(() => {
     window.print = () => window.dispatchEvent(new Event('afterprint'));
   });
+  await trackActivity(page);
   await page.reload();
   await app.openModel(EXAMPLE_MODEL_XML);
   await page.evaluate(() => navigator.clipboard.writeText(''));
   await page.clock.pauseAt('2025-01-01T10:00:00Z');
 }
 
-/** A ResizeObserver reports in the next real frame, whereas `requestAnimationFrame` follows the paused clock. */
-function waitForLayout(page: Page): Promise<void> {
-  return page.evaluate(
-    () =>
-      new Promise<void>((resolve) => {
-        const observer = new ResizeObserver(() => resolve(observer.disconnect()));
-        observer.observe(document.body);
-      }),
-  );
+/** Outside the canvas, a pinch would zoom the whole page by a timing-dependent amount. A phone app has no such zoom. */
+function disablePageZoom(page: Page): Promise<void> {
+  return page
+    .locator('meta[name="viewport"]')
+    .evaluate((meta) => meta.setAttribute('content', 'width=device-width, initial-scale=1, user-scalable=no'));
 }
 
 /** Lets the app finish reacting to a step, and returns the visible text. */
 async function advanceClock(page: Page): Promise<string> {
-  await waitForLayout(page);
+  await waitUntilIdle(page);
   await page.clock.runFor(STEP_INTERVAL_MS);
-  await waitForLayout(page);
+  await waitUntilIdle(page);
   return page.locator('body').innerText();
 }
 
@@ -81,6 +79,7 @@ for (const [deviceName, device] of Object.entries({ phone: PHONE, desktop: DESKT
       const context = { page, random: createRandom(SEED), touch: device.hasTouch ? touch : undefined };
       const steps: string[] = [];
       await restartWithPausedClock(app);
+      await disablePageZoom(page);
 
       while (steps.length < STEP_COUNT) {
         steps.push(await performRandomStep(context));
