@@ -17,7 +17,7 @@ const CHARACTER_REFERENCES: Readonly<Record<string, string>> = {
  */
 const PAIR_OR_ILLEGAL_PATTERN = /[\ud800-\udbff][\udc00-\udfff]|[^\t\n\r\u0020-\ud7ff\ue000-\ufffd]/g;
 
-/** Most attribute values are IDs and numbers, which have nothing to escape. */
+/** Most values are IDs, numbers or the `-` of an empty cell, which have nothing to escape. */
 const NON_WORD_PATTERN = /[^\w.#-]/;
 
 /** Replaces control characters and lone surrogates, which XML cannot hold even as references, with U+FFFD. */
@@ -37,6 +37,7 @@ export function escapeAttributeValue(value: string, quote: string): string {
 }
 
 export function escapeText(text: string, lineEnding: string): string {
+  if (!NON_WORD_PATTERN.test(text)) return text;
   return replaceIllegalCharacters(text)
     .replace(/[&<>\r]/g, getCharacterReference)
     .replace(/\n/g, lineEnding);

@@ -3,7 +3,10 @@ import type { NodeKey, XmlDocument, XmlElement } from './tree';
 
 /** Returns the first child named `localName` in `namespace`, which defaults to the parent's. */
 export function findChild(parent: XmlElement, localName: string, namespace = parent.namespace): XmlElement | undefined {
-  return parent.children.find((child) => child.localName === localName && child.namespace === namespace);
+  for (const child of parent.children) {
+    if (child.localName === localName && child.namespace === namespace) return child;
+  }
+  return undefined;
 }
 
 /** Lists the children named `localName` in `namespace`, which defaults to the parent's. */

@@ -14,6 +14,7 @@ import { areListsEqual } from '../model/equality';
 import type { ModelIndex } from '../model/modelIndex';
 import { getId } from '../model/references';
 import type { Connection } from '../model/types';
+import { listCandidateConnections } from './candidateConnections';
 import type { EdgeGeometry } from './diagramNodes';
 import type { DiagramSource } from './diagramSource';
 import type { ProjectedShapes } from './projectShapes';
@@ -138,7 +139,7 @@ export function projectEdges(
 
   // Associations come second, because they can end on the edge of a requirement.
   const associations: Connection[] = [];
-  for (const connection of index.connections) {
+  for (const connection of listCandidateConnections(index, source)) {
     if (connection.kind === 'association') associations.push(connection);
     else addFirstEdge(connection);
   }

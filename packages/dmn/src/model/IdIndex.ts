@@ -30,6 +30,8 @@ export class IdIndex {
   /** The keys after the first one of each ID. Undefined unless an ID is duplicated. */
   private readonly laterKeys: ReadonlyMap<string, readonly NodeKey[]> | undefined;
   private readonly nodes: readonly IdentifiedNode[];
+  /** Each diagram of a model asks for the same difference. */
+  private readonly changedIdLists = new WeakMap<IdIndex, readonly string[]>();
 
   /** `nodes` are in document order. */
   constructor(nodes: readonly IdentifiedNode[]) {
@@ -53,8 +55,10 @@ export class IdIndex {
   }
 
   /** Lists the IDs that may have other keys in `other`. */
-  diffIds(other: IdIndex): string[] {
-    return other === this ? [] : listChangedIds(this.nodes, other.nodes);
+  diffIds(other: IdIndex): readonly string[] {
+    const changedIds = this.changedIdLists.get(other) ?? listChangedIds(this.nodes, other.nodes);
+    this.changedIdLists.set(other, changedIds);
+    return changedIds;
   }
 
   /** Returns the first key of `id` that `usedKeys` lacks, so that each duplicate gets its own diagram node. */
