@@ -42,11 +42,12 @@ export function Sheet({ title, subtitle, isFullHeight, children, onClose }: Shee
     <ModalLayer label={title} onClose={onClose}>
       {isWide ? (
         <CenteredCard maxWidth={DIALOG_WIDTH_PT} height={isFullHeight ? FULL_DIALOG_HEIGHT_PT : undefined}>
-          <View style={styles.dialogHeader}>
-            {header}
+          <View style={styles.dialogHeader}>{header}</View>
+          {children}
+          {/* Comes last, because a dialog gives the keyboard focus to its first control. */}
+          <View style={styles.closeButton}>
             <IconButton icon="close" color="textSecondary" label={t('common.close')} onPress={onClose} />
           </View>
-          {children}
         </CenteredCard>
       ) : (
         <BottomSheet header={header} isFullHeight={isFullHeight} onClose={onClose}>
@@ -67,10 +68,10 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   dialogHeader: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    padding: SPACING.md,
-    paddingLeft: 20,
+    paddingTop: SPACING.md,
+    paddingRight: SPACING.md + TOUCH_TARGET_PT,
     paddingBottom: SPACING.sm,
+    paddingLeft: 20,
   },
+  closeButton: { position: 'absolute', top: SPACING.md, right: SPACING.md },
 });

@@ -141,3 +141,12 @@ test('the arrow keys move the focus through a menu', async ({ app, page }) => {
 
   await expect(page.getByRole('menuitem', { name: 'Save as' })).toBeFocused();
 });
+
+test('a menu in a dialog opens with the focus on its first item', async ({ app, page }) => {
+  await app.openExample();
+  await app.selectShape('Risk category');
+
+  await app.showDialog('q');
+
+  await expect(page.getByRole('menuitem', { name: 'Input data' })).toBeFocused();
+});
