@@ -165,6 +165,15 @@ test('resizes a column by dragging its border, which is no edit', async ({ page 
   await expect(getButton(page, 'Undo')).toBeDisabled();
 });
 
+test('shows the resize cursor at the border of a column', async ({ page }) => {
+  await openTable(page, createTableModel());
+  const { x = 0, y = 0, width = 0 } = (await getHeader(page, 'Age').boundingBox()) ?? {};
+
+  await page.mouse.move(x + width, y + 50, { steps: 4 });
+
+  await expect(page.locator(':hover').last()).toHaveCSS('cursor', 'col-resize');
+});
+
 test('scrolls while a rule is dragged at the edge of the table', async ({ page }) => {
   await openTable(page, createLargeTableModel(40));
   const origin = await getCenter(getRuleNumber(page, 1));

@@ -17,6 +17,7 @@ import { TableGrid } from './grid/TableGrid';
 import { MismatchBanner } from './MismatchBanner';
 import { useSelection } from './selection';
 import { TableSheets } from './sheets/TableSheets';
+import { getTableStructure } from './tableStructure';
 import { TableToolbar, TOOLBAR_CLEARANCE_PT } from './TableToolbar';
 
 interface TableEditorProps {
@@ -49,11 +50,12 @@ export function TableEditor({ table, isCompact }: TableEditorProps): ReactNode {
   const isWide = useIsWideLayout();
   const { bottom } = useSafeAreaInsets();
   const showsInputBar = useSyncExternalStore(subscribeToStores, () => !editsInCell && isEditingCell());
+  const hasMismatch = getTableStructure(table).mismatchedRuleIndexes.length > 0;
   const clearance = showsInputBar ? 0 : bottom + TOOLBAR_CLEARANCE_PT;
   return (
     <View style={styles.editor}>
       <TableInputHandlers editsInCell={editsInCell} />
-      {!isCompact && <MismatchBanner table={table} />}
+      {!isCompact && hasMismatch && <MismatchBanner table={table} />}
       <TableGrid
         table={table}
         editsInCell={editsInCell}

@@ -1,15 +1,13 @@
 import type { TFunction } from 'i18next';
-import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Icon } from '../../../../components/Icon';
 import { Touchable } from '../../../../components/Touchable';
-import { useServices } from '../../../../hooks/useServices';
 import { createThemedStyles, SPACING, useTheme } from '../../../../theme';
 import { HEADER_INDEX } from '../../logicStore';
 import { CELL_PADDING_PT } from './cellMetrics';
 import { HEADER_FILLS, useCellStyles } from './cellStyles';
-import { MOUSE_RESIZE_WIDTH_PT } from './drags';
 import type { LayoutColumn } from './gridLayout';
 import type { GridPresses } from './useGridPresses';
 
@@ -37,21 +35,6 @@ export function ColumnTitle({ column }: { readonly column: LayoutColumn }): Reac
     </>
   );
 }
-
-/** Only shows the cursor: the header's own gesture does the resizing. */
-export const ResizeZone = memo(function ResizeZone({ column }: { readonly column: LayoutColumn }): ReactNode {
-  const { mouse } = useServices();
-  const styles = useStyles();
-  const viewRef = useRef<View>(null);
-  useEffect(() => {
-    if (viewRef.current) {
-      mouse?.setCursor(viewRef.current, 'col-resize');
-    }
-  }, [mouse]);
-  return (
-    <View ref={viewRef} style={[styles.resizeZone, { left: column.x + column.width - MOUSE_RESIZE_WIDTH_PT / 2 }]} />
-  );
-});
 
 interface ColumnHeaderProps {
   readonly bandHeight: number;
@@ -108,5 +91,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   bandLabel: { flex: 1, textTransform: 'uppercase', letterSpacing: 0.3 },
   title: { flex: 1 },
-  resizeZone: { position: 'absolute', top: 0, bottom: 0, width: MOUSE_RESIZE_WIDTH_PT },
 }));

@@ -1,5 +1,5 @@
 import { getHitPolicyBadge, type DecisionTable } from '@terrace/dmn';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -13,9 +13,10 @@ import { HEADER_INDEX, showLogicSheet, useLogicStore } from '../../logicStore';
 import { HitPolicyBadge } from '../HitPolicyBadge';
 import { resolveSelection } from '../selection';
 import { useCellStyles } from './cellStyles';
-import { ColumnHeader, ResizeZone } from './ColumnHeader';
+import { ColumnHeader } from './ColumnHeader';
 import { createHeaderDrag } from './drags';
 import type { GridLayout, LayoutColumn } from './gridLayout';
+import { ResizeZone } from './ResizeZone';
 import { useGridDrag } from './useGridDrag';
 import type { GridPresses } from './useGridPresses';
 import type { GridScroll } from './useGridScroll';
@@ -40,7 +41,8 @@ export function GridHeader({ table, layout, columns, scroll, presses }: GridHead
   const { t } = useTranslation();
   const styles = useStyles();
   const cellStyles = useCellStyles();
-  const { haptics, mouse } = useServices();
+  const { haptics } = useServices();
+  const [wasHovered, setWasHovered] = useState(false);
   const selectedGridIndex = useLogicStore(({ selection }) => {
     const active = selection && resolveSelection(table, selection).active;
     return active?.ruleIndex === HEADER_INDEX ? active.gridIndex : undefined;
@@ -66,7 +68,12 @@ export function GridHeader({ table, layout, columns, scroll, presses }: GridHead
         </View>
       </View>
       <GestureDetector gesture={gesture}>
-        <View role="row" collapsable={false} style={styles.viewport}>
+        <View
+          role="row"
+          collapsable={false}
+          onPointerEnter={({ nativeEvent }) => nativeEvent.pointerType === 'mouse' && setWasHovered(true)}
+          style={styles.viewport}
+        >
           <Animated.View style={[styles.content, { width: layout.width }, scrollStyle]}>
             {columns.map((column) => (
               <ColumnHeader
@@ -78,7 +85,7 @@ export function GridHeader({ table, layout, columns, scroll, presses }: GridHead
                 t={t}
               />
             ))}
-            {mouse && columns.map((column) => <ResizeZone key={column.id} column={column} />)}
+            {wasHovered && columns.map((column) => <ResizeZone key={column.id} column={column} />)}
           </Animated.View>
         </View>
       </GestureDetector>

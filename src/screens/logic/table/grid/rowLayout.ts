@@ -10,8 +10,8 @@ const WRAPPED_LINE_FILL = 0.85;
 
 /** Estimates the wrapping, so that the height of a rule is known without mounting it. */
 function estimateLineCount(text: string, widthEm: number, isCode: boolean): number {
-  // No character is wider than 1 em.
-  if (text.length <= widthEm && !text.includes('\n')) {
+  // No character is wider than 1 em, so short text needs no measuring.
+  if (!text.includes('\n') && (text.length <= widthEm || measureLine(text, isCode) <= widthEm)) {
     return 1;
   }
   let lineCount = 0;
