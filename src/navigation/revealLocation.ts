@@ -1,6 +1,6 @@
 import type { CellAddress, ColumnAddress, NodeKey } from '@terrace/dmn';
 import { revealElement } from '../screens/editor/canvas/revealElement';
-import { navigateTo } from './navigation';
+import { showLogic } from '../screens/logic/showLogic';
 
 /** Where a problem or a search match is. */
 interface ModelLocation {
@@ -15,6 +15,6 @@ export function revealLocation(elementKey: NodeKey, { tableKey, cell, column }: 
   if (tableKey === undefined || address === undefined) {
     revealElement(elementKey);
   } else {
-    navigateTo('Logic', { elementKey, target: { tableKey, ...address } });
+    showLogic({ elementKey, target: { tableKey, ...address } });
   }
 }

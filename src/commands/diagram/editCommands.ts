@@ -10,7 +10,7 @@ import {
 } from '@terrace/dmn';
 import type { Point } from '@terrace/layout';
 import { i18n, type TranslationKey } from '../../i18n';
-import { navigateTo } from '../../navigation/navigation';
+import { showLogic } from '../../screens/logic/showLogic';
 import { startRenaming } from '../../screens/editor/canvas/canvasStore';
 import { getViewCenter, revealKeys } from '../../screens/editor/canvas/viewport/viewportStore';
 import { getElementLabel } from '../../screens/editor/elementLabels';
@@ -32,7 +32,7 @@ export function canHaveLogic({ kind, isImported }: DmnElement): boolean {
 }
 
 export function openLogic(elementKey: NodeKey): void {
-  navigateTo('Logic', { elementKey });
+  showLogic({ elementKey });
 }
 
 /** Deletes the elements and connections of `selection` from the model and from every diagram. */

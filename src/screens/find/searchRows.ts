@@ -9,7 +9,7 @@ import {
 } from '@terrace/dmn';
 import type { TFunction } from 'i18next';
 import type { ListGroup } from '../../components/GroupedList';
-import { navigateTo } from '../../navigation/navigation';
+import { showLogic } from '../logic/showLogic';
 import { revealLocation } from '../../navigation/revealLocation';
 
 /** A group starts with its element, which shows a match in its name. Every other match has a row of its own. */
@@ -45,7 +45,7 @@ export function listSearchGroups(document: DmnDocument, result: SearchResult, t:
 
 export function revealMatch({ key: elementKey }: DmnElement, match: SearchMatch | undefined): void {
   if (match?.field === 'expression') {
-    navigateTo('Logic', { elementKey, expressionKey: match.expressionKey });
+    showLogic({ elementKey, expressionKey: match.expressionKey });
   } else {
     revealLocation(elementKey, match ?? {});
   }

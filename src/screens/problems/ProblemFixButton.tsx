@@ -16,7 +16,7 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, View, ViewStyle } from 'react-native';
 import { Button } from '../../components/Button';
 import { showMenuAtView } from '../../components/showMenuAtView';
-import { navigateTo } from '../../navigation/navigation';
+import { showLogic } from '../logic/showLogic';
 import { useDocumentStore } from '../../store/documentStore';
 import { applyEdit, offerUndo } from '../../store/history';
 import type { MenuItem } from '../../store/overlayStore';
@@ -70,7 +70,7 @@ export function ProblemFixButton({ problem, style }: ProblemFixButtonProps): Rea
   }
   const { elementKey } = problem;
   if (problem.code === 'decisionWithoutLogic' && elementKey !== undefined) {
-    const openLogic = (): void => navigateTo('Logic', { elementKey });
+    const openLogic = (): void => showLogic({ elementKey });
     return <Button {...buttonProps} icon="table-plus" label={t('logic.edits.addLogic')} onPress={openLogic} />;
   }
   if (problem.code !== 'cycle') return null;

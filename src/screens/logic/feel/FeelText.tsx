@@ -40,16 +40,33 @@ export function FeelSpans({ text, dialect }: FeelSpansProps): ReactNode {
   return renderSpans(listTokens(text, dialect), useStyles());
 }
 
-/** The text of a cell or a boxed expression. */
-export function FeelText({ text, dialect, style, ...textProps }: FeelSpansProps & TextProps): ReactNode {
+interface HighlightedText {
+  readonly style: TextProps['style'];
+  readonly children: ReactNode;
+}
+
+/** Returns the function behind `FeelText`, for a caller with so many texts that a component for each would count. */
+export function useFeelHighlighter(): (text: string, dialect: FeelDialect | undefined) => HighlightedText {
   const styles = useStyles();
   const tokenStyles: TokenStyles = styles;
-  const tokens = listTokens(text, dialect);
-  // A single token, as in most cells, needs no span.
-  const onlyKind = text === '-' ? 'comment' : tokens.length === 1 && tokens[0]?.kind;
+  return (text, dialect) => {
+    const tokens = listTokens(text, dialect);
+    const fontStyle = dialect ? styles.code : styles.prose;
+    // A single token, as in most cells, needs no span.
+    const onlyKind = text === '-' ? 'comment' : tokens.length === 1 && tokens[0]?.kind;
+    return onlyKind
+      ? { style: [fontStyle, tokenStyles[onlyKind]], children: text }
+      : { style: fontStyle, children: renderSpans(tokens, tokenStyles) };
+  };
+}
+
+/** The text of a cell or a boxed expression. */
+export function FeelText({ text, dialect, style, ...textProps }: FeelSpansProps & TextProps): ReactNode {
+  const highlightText = useFeelHighlighter();
+  const highlighted = highlightText(text, dialect);
   return (
-    <Text {...textProps} style={[dialect ? styles.code : styles.prose, onlyKind && tokenStyles[onlyKind], style]}>
-      {onlyKind ? text : renderSpans(tokens, tokenStyles)}
+    <Text {...textProps} style={[highlighted.style, style]}>
+      {highlighted.children}
     </Text>
   );
 }

@@ -1,8 +1,8 @@
 import type { Rule } from '@terrace/dmn';
 import type { TFunction } from 'i18next';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { FeelText } from '../../feel/FeelText';
+import { Text, View } from 'react-native';
+import { useFeelHighlighter } from '../../feel/FeelText';
 import { describeCell } from '../tableLabels';
 import { getDialect, getEntryText } from '../tableStructure';
 import { CellContent, getDisplayedText } from './CellContent';
@@ -29,36 +29,41 @@ interface RuleRowProps {
 export const RuleRow = memo(function RuleRow(props: RuleRowProps): ReactNode {
   const { rule, ruleIndex, columns, top, height, lineCount, lineHeight, presses, t } = props;
   const styles = useCellStyles();
+  const highlightText = useFeelHighlighter();
   const ruleLabel = t('logic.grid.rule', { ruleNumber: ruleIndex + 1 });
 
   function renderCell(column: LayoutColumn): ReactNode {
     const { id, gridIndex, kind, width, isExtra } = column;
     const text = getEntryText(rule, column);
-    const cellProps = {
-      role: 'cell',
-      accessible: true,
-      'aria-label': describeCell(ruleLabel, column.name, isExtra ? (text ?? '') : text),
-      accessibilityActions: ACTIVATE_ACTIONS,
-      onAccessibilityAction: () => presses.onPress({ ruleIndex, gridIndex }),
-    } as const;
+    const label = describeCell(ruleLabel, column.name, isExtra ? (text ?? '') : text);
+    const activateCell = (): void => presses.onPress({ ruleIndex, gridIndex });
     // A cell of one line, as most are, is centered by its padding and needs no view around its text.
     if (lineCount === 1 && text !== undefined && !isExtra) {
+      const { style, children } = highlightText(getDisplayedText(text), getDialect(kind));
       return (
-        <FeelText
+        <Text
           key={id}
-          {...cellProps}
-          text={getDisplayedText(text)}
-          dialect={getDialect(kind)}
+          role="cell"
+          accessible
+          aria-label={label}
+          accessibilityActions={ACTIVATE_ACTIONS}
+          onAccessibilityAction={activateCell}
           numberOfLines={1}
-          style={[styles.cell, { width, paddingTop: (height - CELL_BORDER_WIDTH_PT - lineHeight) / 2 }]}
-        />
+          style={[style, styles.cell, { width, paddingTop: (height - CELL_BORDER_WIDTH_PT - lineHeight) / 2 }]}
+        >
+          {children}
+        </Text>
       );
     }
     const isInvalid = isExtra === (text !== undefined);
     return (
       <View
         key={id}
-        {...cellProps}
+        role="cell"
+        accessible
+        aria-label={label}
+        accessibilityActions={ACTIVATE_ACTIONS}
+        onAccessibilityAction={activateCell}
         style={[styles.cell, styles.centered, isExtra && styles.unavailable, isInvalid && styles.invalid, { width }]}
       >
         <CellContent text={text} column={column} numberOfLines={lineCount} />
