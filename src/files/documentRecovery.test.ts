@@ -184,7 +184,7 @@ describe('the recovery copy', () => {
   });
 
   it('waits for a pause in typing, across several fields', async () => {
-    for (const name of ['First', 'Second', 'Third']) {
+    for (const name of ['First', 'Second']) {
       typeDecisionName(name);
       await jest.advanceTimersByTimeAsync(1900);
       commitPendingInput();
@@ -193,6 +193,16 @@ describe('the recovery copy', () => {
     expect(services.privateFiles.contents.size).toBe(0);
 
     await jest.advanceTimersByTimeAsync(100);
+
+    expect(services.privateFiles.contents.size).toBe(1);
+  });
+
+  it('is written between two fields once typing has postponed it for 5 s', async () => {
+    for (const name of ['A', 'B', 'C', 'D', 'E', 'F']) {
+      typeDecisionName(name);
+      await jest.advanceTimersByTimeAsync(1000);
+      commitPendingInput();
+    }
 
     expect(services.privateFiles.contents.size).toBe(1);
   });

@@ -8,8 +8,10 @@ import { updateRecoveryCopy } from './documentRecovery';
 
 const DELAY_AFTER_EDIT_MS = 1000;
 const DELAY_AFTER_KEYSTROKE_MS = 2000;
-/** Lets the result of a drop paint first. */
-const DELAY_AFTER_DRAG_MS = 50;
+/** Once typing has postponed the copy for this long, it is written after the next commit. */
+const MAX_POSTPONEMENT_MS = 5000;
+/** Lets the result of a drop or a commit paint first. */
+const PAINT_DELAY_MS = 50;
 
 /**
  * Updates the recovery copy shortly after each edit and in each pause of typing, but not during typing or a drag.
@@ -17,6 +19,8 @@ const DELAY_AFTER_DRAG_MS = 50;
  */
 export function scheduleRecoveryCopies(services: Services): Unsubscribe {
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let postponedSinceMs: number | undefined;
+  let canPostpone = true;
   let isWaitingForDrop = false;
   let hasReportedFailure = false;
 
@@ -32,10 +36,12 @@ export function scheduleRecoveryCopies(services: Services): Unsubscribe {
     }
   }
 
-  /** Does nothing while the timer runs, so that a steady stream of edits cannot postpone the copy. */
+  /** Does nothing while the timer runs, so that a steady stream of drops or commands cannot postpone the copy. */
   function startTimer(delayMs: number): void {
     timer ??= setTimeout(() => {
       timer = undefined;
+      postponedSinceMs = undefined;
+      canPostpone = true;
       isWaitingForDrop = useInteractionStore.getState().isDragging;
       if (!isWaitingForDrop) {
         void updateCopy();
@@ -48,15 +54,29 @@ export function scheduleRecoveryCopies(services: Services): Unsubscribe {
     timer = undefined;
   }
 
+  /** A commit postpones the copy as a keystroke does, because the keystrokes for the next cell often follow at once. */
+  function postponeCopy(hasInputEnded: boolean): void {
+    if (!canPostpone) {
+      return;
+    }
+    postponedSinceMs ??= Date.now();
+    stopTimer();
+    if (hasInputEnded && Date.now() - postponedSinceMs >= MAX_POSTPONEMENT_MS) {
+      canPostpone = false;
+      startTimer(PAINT_DELAY_MS);
+    } else {
+      startTimer(hasInputEnded ? DELAY_AFTER_EDIT_MS : DELAY_AFTER_KEYSTROKE_MS);
+    }
+  }
+
   function flushCopy(): void {
     commitPendingInput();
-    stopTimer();
     void updateCopy();
   }
 
   const unsubscribeFromInteraction = useInteractionStore.subscribe(({ isDragging }) => {
     if (isWaitingForDrop && !isDragging) {
-      startTimer(DELAY_AFTER_DRAG_MS);
+      startTimer(PAINT_DELAY_MS);
     }
   });
   const unsubscribeFromDocument = useDocumentStore.subscribe((state, previousState) => {
@@ -64,9 +84,7 @@ export function scheduleRecoveryCopies(services: Services): Unsubscribe {
       return;
     }
     if (state.pendingInput !== previousState.pendingInput) {
-      // A commit postpones the copy too, because the keystrokes for the next cell often follow at once.
-      stopTimer();
-      startTimer(state.pendingInput === null ? DELAY_AFTER_EDIT_MS : DELAY_AFTER_KEYSTROKE_MS);
+      postponeCopy(state.pendingInput === null);
     } else if (state.document !== previousState.document) {
       startTimer(DELAY_AFTER_EDIT_MS);
     }
@@ -82,6 +100,7 @@ export function scheduleRecoveryCopies(services: Services): Unsubscribe {
     unsubscribeFromInteraction();
     unsubscribeFromDocument();
     appStateSubscription.remove();
+    stopTimer();
     flushCopy();
   };
 }
