@@ -15,5 +15,5 @@ export { COLUMN_WIDTH_EM, listSourceRows, type SourceRow } from './source/source
 export { createXmlHighlighter, type XmlHighlighter } from './source/xmlHighlighter';
 export { PRINT_PAGE } from './print/pageMetrics';
 export { renderPrintHtml } from './print/renderPrintHtml';
-export { getTableTitle, listPrintContents } from './print/printContents';
+export { listPrintContents } from './print/printContents';
 export type { PrintLabels, PrintOptions, ProgressTask } from './print/types';

@@ -1,5 +1,5 @@
 import type { DmnDocument, NodeKey } from '@terrace/dmn';
-import { getTableTitle, listPrintContents } from '@terrace/render';
+import { listPrintContents } from '@terrace/render';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -53,12 +53,11 @@ export const ExportContents = memo(function ExportContents({
   readonly document: DmnDocument;
 }): ReactNode {
   const { t } = useTranslation();
-  const unnamedLabel = t('common.unnamed');
-  const { tables, literals, omittedLogic } = listPrintContents(document, unnamedLabel);
-  const tableRows = tables.map((table): ContentRow => ({
+  const { tables, literals, omittedLogic } = listPrintContents(document, t('common.unnamed'));
+  const tableRows = tables.map(({ title, expression: table }): ContentRow => ({
     key: table.key,
     icon: 'table',
-    title: getTableTitle(table, unnamedLabel),
+    title,
     getDetail: () => t('export.document.ruleCount', { count: table.rules.length }),
   }));
   const createRows = (logicList: typeof omittedLogic, icon: IconName): ContentRow[] =>

@@ -173,7 +173,7 @@ describe('renderPrintHtml', () => {
   });
 });
 
-describe('the printed logic other than tables', () => {
+describe('the printed logic', () => {
   const listBoxTexts = (html: string): string[] => listTexts(html, '<div class="box [^>]*>');
   const printLiteral = (text: string): string =>
     printModel(createModelXml(createDecisionXml('A', 'Fee', createLiteralXml(text))));
@@ -206,8 +206,11 @@ describe('the printed logic other than tables', () => {
     expect(listBoxTexts(html).join('\n')).toBe(text);
   });
 
-  it('has the parameters of a knowledge model in the title', () => {
-    const logicXml = `<formalParameter name="amount"/><formalParameter name="rate"/>${createLiteralXml('1')}`;
+  it.each([
+    ['an expression', createLiteralXml('1')],
+    ['a table', createTableXml(['Age'], [])],
+  ])('has the parameters of a knowledge model in the title of %s', (_kind, bodyXml) => {
+    const logicXml = `<formalParameter name="amount"/><formalParameter name="rate"/>${bodyXml}`;
     const elementXml = `<businessKnowledgeModel name="Fee"><encapsulatedLogic>${logicXml}</encapsulatedLogic></businessKnowledgeModel>`;
 
     expect(listTexts(printModel(createModelXml(elementXml)), '<h2>')).toContain('Fee(amount, rate)');

@@ -82,7 +82,7 @@ export function* renderPrintHtml(document: DmnDocument, options: PrintOptions): 
   // A shape, a rule and a literal expression count as one unit of work each.
   const totalWork =
     diagrams.reduce((sum, { shapes }) => sum + shapes.length, 1) +
-    tables.reduce((sum, { rules }) => sum + rules.length, 0) +
+    tables.reduce((sum, { expression }) => sum + expression.rules.length, 0) +
     literals.length;
   let finishedWork = 0;
 
@@ -96,11 +96,12 @@ export function* renderPrintHtml(document: DmnDocument, options: PrintOptions): 
     yield finishedWork / totalWork;
   }
   for (const table of tables) {
+    const ruleCount = table.expression.rules.length;
     const task = createTableBlocks(table, labels);
     let step = task.next();
-    for (; !step.done; step = task.next()) yield (finishedWork + step.value * table.rules.length) / totalWork;
+    for (; !step.done; step = task.next()) yield (finishedWork + step.value * ruleCount) / totalWork;
     for (const block of step.value) blocks.push(block);
-    finishedWork += table.rules.length;
+    finishedWork += ruleCount;
   }
   for (const literal of literals) {
     for (const block of createLiteralBlocks(literal, labels)) blocks.push(block);

@@ -2,7 +2,7 @@ import { getHitPolicyBadge, listColumns, type LocatedDecisionTable } from '@terr
 import { createColumnBands, type ColumnBands } from './columnBands';
 import { CAPTION_LINE_HEIGHT_PX, CONTENT_HEIGHT_PX } from './pageMetrics';
 import { createPrintColumn, type PrintColumn } from './printColumns';
-import { getTableTitle } from './printContents';
+import type { TitledLogic } from './printContents';
 import { createHeading, renderCaption } from './printText';
 import { createTableHeader, getRowHeightPx } from './tableHeader';
 import { createRowRenderer, type PrintRow } from './tableRows';
@@ -24,7 +24,10 @@ function formatRules(rows: readonly PrintRow[], total: number, labels: PrintLabe
  * Splits a table into blocks that each fit on a page, with the title and the header repeated. The bands of a wide table
  * follow each other for the same rules. Yields the share of the table that is done.
  */
-export function* createTableBlocks(table: LocatedDecisionTable, labels: PrintLabels): ProgressTask<PrintBlock[]> {
+export function* createTableBlocks(
+  { title, expression: table }: TitledLogic<LocatedDecisionTable>,
+  labels: PrintLabels,
+): ProgressTask<PrintBlock[]> {
   const columns: PrintColumn[] = [];
   for (const address of listColumns(table, table.rules)) {
     columns.push(createPrintColumn(table, address, labels));
@@ -33,7 +36,7 @@ export function* createTableBlocks(table: LocatedDecisionTable, labels: PrintLab
   const columnBands = createColumnBands(columns);
   const { bands, typography } = columnBands;
   const columnRanges = listColumnRanges(columnBands);
-  const heading = createHeading(getTableTitle(table, labels.unnamed));
+  const heading = createHeading(title);
   const hitPolicyBadge = getHitPolicyBadge(table);
   const headers = bands.map((band) => createTableHeader(band, { hitPolicyBadge, typography, labels }));
   const headerHeightPx = headers.reduce((heightPx, header) => Math.max(heightPx, header.heightPx), 0);

@@ -1,3 +1,4 @@
+import type { LiteralExpression } from '@terrace/dmn';
 import type { FontRole } from '../text/measureText';
 import {
   BORDER_WIDTH_PX,
@@ -7,7 +8,7 @@ import {
   REGULAR_TYPOGRAPHY,
   TEXT_BOX_PADDING_PX,
 } from './pageMetrics';
-import type { TitledLiteral, TitledLogic } from './printContents';
+import type { TitledLogic } from './printContents';
 import { createHeading, renderCaption, renderLines, wrapPrintText } from './printText';
 import type { PrintBlock, PrintLabels } from './types';
 
@@ -41,7 +42,10 @@ function createTextBlocks({ title, captionParts, text, font }: TextBlockParamete
   });
 }
 
-export function createLiteralBlocks({ title, expression }: TitledLiteral, labels: PrintLabels): PrintBlock[] {
+export function createLiteralBlocks(
+  { title, expression }: TitledLogic<LiteralExpression>,
+  labels: PrintLabels,
+): PrintBlock[] {
   const captionParts = [labels.formatExpressionKind('literal'), ...(expression.typeRef ? [expression.typeRef] : [])];
   return createTextBlocks({ title, captionParts, text: expression.text, font: 'monospace' }, labels);
 }
