@@ -1,5 +1,5 @@
 /** Bounds the time on unusual graphs. The ranks are valid after every round, only not yet optimal. */
-const MAX_ROUND_COUNT = 200;
+const MAX_ROUND_COUNT = 500;
 
 export interface FlowNode {
   readonly inEdges: FlowEdge[];
@@ -18,10 +18,11 @@ interface FlowEdge {
   flow: number;
 }
 
-/** A node in the search forest, reached from `parent` along or against `edge`. */
+/** A node in the search forest, reached from `parent` along or against `edge`. A sender has neither. */
 interface SearchStep {
   readonly node: FlowNode;
-  readonly arrival?: { readonly parent: SearchStep; readonly edge: FlowEdge };
+  readonly parent: SearchStep | undefined;
+  readonly edge: FlowEdge | undefined;
   /** The flow that the node and its descendants can take. */
   demand: number;
 }
@@ -66,34 +67,34 @@ export function minimizeEdgeLengths(sortedNodes: readonly FlowNode[]): void {
 /** Searches breadth-first along edges without slack, and against edges that carry flow. */
 function searchResidualGraph(senders: readonly FlowNode[], round: number): SearchStep[] {
   const steps: SearchStep[] = [];
-  const visitNode = (node: FlowNode, arrival: SearchStep['arrival']): void => {
+  const visitNode = (node: FlowNode, parent?: SearchStep, edge?: FlowEdge): void => {
     node.searchRound = round;
-    steps.push({ node, arrival, demand: Math.max(0, -node.excess) });
+    steps.push({ node, parent, edge, demand: Math.max(0, -node.excess) });
   };
-  for (const node of senders) visitNode(node, undefined);
+  for (const node of senders) visitNode(node);
   for (const parent of steps) {
     for (const edge of parent.node.outEdges) {
-      if (edge.target.searchRound !== round && getSlack(edge) === 0) visitNode(edge.target, { parent, edge });
+      if (edge.target.searchRound !== round && getSlack(edge) === 0) visitNode(edge.target, parent, edge);
     }
     for (const edge of parent.node.inEdges) {
-      if (edge.source.searchRound !== round && edge.flow > 0) visitNode(edge.source, { parent, edge });
+      if (edge.source.searchRound !== round && edge.flow > 0) visitNode(edge.source, parent, edge);
     }
   }
   return steps;
 }
 
 function sendFlow(steps: readonly SearchStep[]): void {
-  for (const step of [...steps].reverse()) {
-    if (!step.arrival) continue;
-    const { parent, edge } = step.arrival;
-    if (edge.source === step.node) step.demand = Math.min(step.demand, edge.flow);
+  for (const step of steps.slice().reverse()) {
+    const { node, parent, edge, demand } = step;
+    if (!parent || !edge || demand === 0) continue;
+    if (edge.source === node) step.demand = Math.min(demand, edge.flow);
     parent.demand += step.demand;
   }
-  for (const { node, arrival, demand } of steps) {
-    if (!arrival) continue;
-    const amount = Math.min(demand, Math.max(0, arrival.parent.node.excess));
-    arrival.edge.flow += arrival.edge.target === node ? amount : -amount;
-    arrival.parent.node.excess -= amount;
+  for (const { node, parent, edge, demand } of steps) {
+    if (!parent || !edge || demand === 0) continue;
+    const amount = Math.min(demand, Math.max(0, parent.node.excess));
+    edge.flow += edge.target === node ? amount : -amount;
+    parent.node.excess -= amount;
     node.excess += amount;
   }
 }
