@@ -69,7 +69,7 @@ export const ColumnHeader = memo(function ColumnHeader(props: ColumnHeaderProps)
         )}
         {column.isMovable && <Icon name="drag-horizontal" size={16} color="outline" />}
       </View>
-      <View style={[cellStyles.cell, cellStyles.centered, styles.title]}>
+      <View style={[cellStyles.cell, styles.title]}>
         <ColumnTitle column={column} />
       </View>
       {column.hasDoubleBorder && <View style={cellStyles.doubleBorder} />}

@@ -52,7 +52,6 @@ export function MountedRows({ columns, presses, ...source }: MountedRowsProps): 
           top={top}
           height={height}
           lineCount={getLineCount(layout, height)}
-          lineHeight={layout.lineHeight}
           presses={presses}
           t={t}
         />

@@ -6,7 +6,7 @@ import { useFeelHighlighter } from '../../feel/FeelText';
 import { describeCell } from '../tableLabels';
 import { getDialect, getEntryText } from '../tableStructure';
 import { CellContent, getDisplayedText } from './CellContent';
-import { CELL_BORDER_WIDTH_PT, useCellStyles } from './cellStyles';
+import { useCellStyles } from './cellStyles';
 import type { LayoutColumn } from './gridLayout';
 import { ACTIVATE_ACTIONS } from './PressArea';
 import type { GridPresses } from './useGridPresses';
@@ -19,7 +19,6 @@ interface RuleRowProps {
   readonly top: number;
   readonly height: number;
   readonly lineCount: number;
-  readonly lineHeight: number;
   readonly presses: GridPresses;
   /** A prop, because `useTranslation` takes as long to mount as several cells. */
   readonly t: TFunction;
@@ -27,46 +26,41 @@ interface RuleRowProps {
 
 /** The cells of one rule. The selection and the typed text are drawn over it, so they never render it again. */
 export const RuleRow = memo(function RuleRow(props: RuleRowProps): ReactNode {
-  const { rule, ruleIndex, columns, top, height, lineCount, lineHeight, presses, t } = props;
+  const { rule, ruleIndex, columns, top, height, lineCount, presses, t } = props;
   const styles = useCellStyles();
   const highlightText = useFeelHighlighter();
   const ruleLabel = t('logic.grid.rule', { ruleNumber: ruleIndex + 1 });
 
-  function renderCell(column: LayoutColumn): ReactNode {
-    const { id, gridIndex, kind, width, isExtra } = column;
-    const text = getEntryText(rule, column);
-    const label = describeCell(ruleLabel, column.name, isExtra ? (text ?? '') : text);
-    const activateCell = (): void => presses.onPress({ ruleIndex, gridIndex });
-    // A cell of one line, as most are, is centered by its padding and needs no view around its text.
-    if (lineCount === 1 && text !== undefined && !isExtra) {
-      const { style, children } = highlightText(getDisplayedText(text), getDialect(kind));
-      return (
-        <Text
-          key={id}
-          role="cell"
-          accessible
-          aria-label={label}
-          accessibilityActions={ACTIVATE_ACTIONS}
-          onAccessibilityAction={activateCell}
-          numberOfLines={1}
-          style={[style, styles.cell, { width, paddingTop: (height - CELL_BORDER_WIDTH_PT - lineHeight) / 2 }]}
-        >
-          {children}
-        </Text>
-      );
+  function renderContent(text: string | undefined, column: LayoutColumn): ReactNode {
+    if (text === undefined) {
+      return <CellContent text={text} column={column} />;
     }
+    const { style, children } = highlightText(getDisplayedText(text), getDialect(column.kind));
+    return (
+      <Text numberOfLines={lineCount} style={style}>
+        {children}
+      </Text>
+    );
+  }
+
+  // The cell is a view, because iOS keeps the name and position of an accessible text until its string changes.
+  function renderCell(column: LayoutColumn): ReactNode {
+    const { id, gridIndex, width, isExtra } = column;
+    const text = getEntryText(rule, column);
     const isInvalid = isExtra === (text !== undefined);
+    const activateCell = (): void => presses.onPress({ ruleIndex, gridIndex });
     return (
       <View
         key={id}
         role="cell"
         accessible
-        aria-label={label}
+        aria-label={describeCell(ruleLabel, column.name, isExtra ? (text ?? '') : text)}
         accessibilityActions={ACTIVATE_ACTIONS}
         onAccessibilityAction={activateCell}
-        style={[styles.cell, styles.centered, isExtra && styles.unavailable, isInvalid && styles.invalid, { width }]}
+        onAccessibilityTap={activateCell}
+        style={[styles.cell, isExtra && styles.unavailable, isInvalid && styles.invalid, { width }]}
       >
-        <CellContent text={text} column={column} numberOfLines={lineCount} />
+        {renderContent(text, column)}
       </View>
     );
   }

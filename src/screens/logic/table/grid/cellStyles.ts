@@ -4,7 +4,7 @@ import type { ViewStyle } from 'react-native';
 import { createThemedStyles, type ColorToken } from '../../../../theme';
 import { CELL_PADDING_PT } from './cellMetrics';
 
-export const CELL_BORDER_WIDTH_PT = 1;
+const CELL_BORDER_WIDTH_PT = 1;
 export const SELECTION_BORDER_WIDTH_PT = 2;
 
 export const HEADER_FILLS: Record<CellKind, ColorToken> = {
@@ -27,8 +27,7 @@ export const useCellStyles = createThemedStyles(({ colors }) => {
   return {
     row: { position: 'absolute', flexDirection: 'row' },
     borders,
-    cell: { ...borders, paddingHorizontal: CELL_PADDING_PT },
-    centered: { justifyContent: 'center' },
+    cell: { ...borders, justifyContent: 'center', paddingHorizontal: CELL_PADDING_PT },
     invalid: { backgroundColor: colors.errorContainer },
     unavailable: { backgroundColor: colors.surfaceVariant },
     selectionBorder: { borderWidth: SELECTION_BORDER_WIDTH_PT, borderColor: colors.selection },
