@@ -6,7 +6,10 @@ function layOutOutputs(texts: readonly string[], availableWidth: number) {
   const rules = texts.map((text) => [[], [text, '1']] as const);
   const table = getFirstTable(createTableDocument({ columns: '<output name="A"/><output name="B"/>', rules }).document);
   const columns = layOutColumns(table, { fontScale: 1, availableWidth, userWidths: {} });
-  return { widths: columns.map(({ width }) => width), lineCounts: table.rules.map(createLineCounter(columns, 1)) };
+  return {
+    widths: columns.map(({ width }) => width),
+    lineCounts: table.rules.map(createLineCounter(columns, 1).countLines),
+  };
 }
 
 it('fits a column to its widest cell', () => {
@@ -29,4 +32,16 @@ it('fits to the first 100 rules only, and wraps a wider cell after them', () => 
   const { widths, lineCounts } = layOutOutputs([...Array<string>(100).fill('1'), 'x'.repeat(12)], 200);
 
   expect([widths, lineCounts[100]]).toEqual([[100, 100], 2]);
+});
+
+it('wraps a rule of one line when its column becomes narrower', () => {
+  const rules = [[[], ['x'.repeat(20)]]] as const;
+  const table = getFirstTable(createTableDocument({ columns: '<output name="A"/>', rules }).document);
+  const layOutAt = (availableWidth: number) => layOutColumns(table, { fontScale: 1, availableWidth, userWidths: {} });
+  const wideCounter = createLineCounter(layOutAt(400), 1);
+  const wideLineCounts = table.rules.map(wideCounter.countLines);
+
+  const narrowCounter = createLineCounter(layOutAt(150), 1, wideCounter);
+
+  expect([wideLineCounts, table.rules.map(narrowCounter.countLines)]).toEqual([[1], [2]]);
 });

@@ -22,25 +22,56 @@ function estimateLineCount(text: string, widthEm: number, isCode: boolean): numb
   return Math.min(lineCount, MAX_LINE_COUNT);
 }
 
-/** Returns a function that gives the number of lines of a rule's tallest cell, and remembers it. */
-export function createLineCounter(columns: readonly LayoutColumn[], fontScale: number): (rule: Rule) => number {
-  const lineCounts = new WeakMap<Rule, number>();
+interface ColumnMeasure {
+  readonly column: LayoutColumn;
+  readonly widthEm: number;
+  readonly isCode: boolean;
+}
+
+export interface LineCounter {
+  readonly measures: readonly ColumnMeasure[];
+  readonly lineCounts: WeakMap<Rule, number>;
+  /** Returns the number of lines of the rule's tallest cell, and remembers it. */
+  countLines(rule: Rule): number;
+}
+
+/** A rule that had one line for `previousCounter` is measured again only in the columns that have become narrower. */
+export function createLineCounter(
+  columns: readonly LayoutColumn[],
+  fontScale: number,
+  previousCounter?: LineCounter,
+): LineCounter {
   const measures = columns.map((column) => ({
     column,
     widthEm: (column.width - CELL_FRAME_WIDTH_PT) / (FONT_SIZE_PT * fontScale),
     isCode: getDialect(column.kind) !== undefined,
   }));
-  return (rule) => {
+  const narrowedMeasures = measures.filter(({ column, widthEm }, gridIndex) => {
+    const previous = previousCounter?.measures[gridIndex];
+    return previous?.column.id !== column.id || previous.widthEm > widthEm;
+  });
+  return createCachingCounter(measures, narrowedMeasures, previousCounter?.lineCounts);
+}
+
+/** Apart from `createLineCounter`, so that no closure keeps the chain of previous counters alive. */
+function createCachingCounter(
+  measures: readonly ColumnMeasure[],
+  narrowedMeasures: readonly ColumnMeasure[],
+  previousLineCounts: WeakMap<Rule, number> | undefined,
+): LineCounter {
+  const lineCounts = new WeakMap<Rule, number>();
+  function countLines(rule: Rule): number {
     let lineCount = lineCounts.get(rule);
     if (lineCount === undefined) {
       lineCount = 1;
-      for (const { column, widthEm, isCode } of measures) {
+      for (const { column, widthEm, isCode } of previousLineCounts?.get(rule) === 1 ? narrowedMeasures : measures) {
         lineCount = Math.max(lineCount, estimateLineCount(getEntryText(rule, column) ?? '', widthEm, isCode));
       }
       lineCounts.set(rule, lineCount);
     }
     return lineCount;
-  };
+  }
+  return { measures, lineCounts, countLines };
 }
 
 export function layOutRows(

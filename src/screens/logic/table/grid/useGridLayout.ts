@@ -21,16 +21,28 @@ export function useGridLayout(table: DecisionTable, gridWidth: number): GridLayo
     userWidths,
   });
 
-  const [storedColumns, setStoredColumns] = useState(currentColumns);
+  const [stored, setStored] = useState(() => ({
+    columns: currentColumns,
+    fontScale,
+    lineCounter: createLineCounter(currentColumns, fontScale),
+  }));
   const isUnchanged =
-    storedColumns.length === currentColumns.length &&
-    storedColumns.every((column, gridIndex) => shallow(column, currentColumns[gridIndex]));
+    stored.fontScale === fontScale &&
+    stored.columns.length === currentColumns.length &&
+    stored.columns.every((column, gridIndex) => shallow(column, currentColumns[gridIndex]));
+  const current = isUnchanged
+    ? stored
+    : {
+        columns: currentColumns,
+        fontScale,
+        lineCounter: createLineCounter(currentColumns, fontScale, stored.lineCounter),
+      };
   if (!isUnchanged) {
-    setStoredColumns(currentColumns);
+    setStored(current);
   }
-  const columns = isUnchanged ? storedColumns : currentColumns;
+  const { columns } = current;
+  const { countLines } = current.lineCounter;
 
-  const countLines = useMemo(() => createLineCounter(columns, fontScale), [columns, fontScale]);
   return useMemo(() => {
     const rowOffsets = layOutRows(rules, metrics, countLines);
     const width = columns.reduce((sum, column) => sum + column.width, 0);
