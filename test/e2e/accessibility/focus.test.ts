@@ -106,7 +106,7 @@ test('the column editor returns the focus to the table', async ({ app, page }) =
 
   await page.keyboard.press('Escape');
 
-  await expect(page.getByRole('textbox', { name: /^Column Input/ })).toBeFocused();
+  await expect(page.getByRole('textbox', { name: /^Rule 1, Input/ })).toBeFocused();
 });
 
 test('the parameter editor returns the focus to the button that opened it', async ({ app, page }) => {

@@ -27,6 +27,20 @@ it('gives an added parameter a name that no other has, and the focus', async () 
   expect(screen.getByDisplayValue('parameter3')).toHaveProp('autoFocus', true);
 });
 
+it.each([
+  ['parameter2', 'This name is taken.'],
+  ['', 'Enter a name.'],
+])('shows an error for the name %j', async (name, expectedError) => {
+  await renderLogicScreen(createBkmModel(FUNCTION_XML));
+  await pressLabel('Edit');
+  await pressLabel('Add parameter');
+
+  typeInto('Parameter 2', name);
+  await pressLabel('Add parameter');
+
+  expect(screen.getByText(expectedError)).toBeOnTheScreen();
+});
+
 it('deletes a parameter', async () => {
   await renderLogicScreen(createBkmModel(FUNCTION_XML));
   await pressLabel('Edit');

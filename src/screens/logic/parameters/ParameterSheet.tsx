@@ -26,13 +26,16 @@ function closeSheet(): void {
 interface ParameterRowProps {
   readonly parameter: Variable;
   readonly parameterNumber: number;
+  readonly isDuplicate: boolean;
   /** Only for the parameter that was just added. */
   readonly nameProps?: Pick<TextFieldProps, 'ref' | 'autoFocus' | 'selectTextOnFocus'>;
 }
 
-function ParameterRow({ parameter, parameterNumber, nameProps }: ParameterRowProps): ReactNode {
+function ParameterRow({ parameter, parameterNumber, isDuplicate, nameProps }: ParameterRowProps): ReactNode {
   const { t } = useTranslation();
   const { key: parameterKey, name, typeRef } = parameter;
+  const duplicateKey = isDuplicate ? 'logic.parameters.duplicateName' : undefined;
+  const errorKey = name.trim() === '' ? 'logic.parameters.emptyName' : duplicateKey;
 
   function changeType(typeName: string | undefined): void {
     applyEdit('logic.parameters.edit', (document) => setParameterType(document, { parameterKey, typeName }));
@@ -52,6 +55,7 @@ function ParameterRow({ parameter, parameterNumber, nameProps }: ParameterRowPro
           enterKeyHint="done"
           label={t('logic.parameters.name', { parameterNumber })}
           value={name}
+          error={errorKey && t(errorKey)}
           edit={{
             labelKey: 'logic.parameters.edit',
             applyText: (document, text) => renameParameter(document, { parameterKey, name: text }),
@@ -66,6 +70,7 @@ function ParameterRow({ parameter, parameterNumber, nameProps }: ParameterRowPro
         color="textSecondary"
         label={t('logic.parameters.deleteNumbered', { parameterNumber })}
         onPress={deleteRow}
+        style={styles.deleteButton}
       />
     </View>
   );
@@ -96,6 +101,7 @@ function OpenParameterSheet({
             key={parameter.key}
             parameter={parameter}
             parameterNumber={index + 1}
+            isDuplicate={parameters.findIndex(({ name }) => name === parameter.name) < index}
             nameProps={parameter.key === addedKey ? addedNameProps : undefined}
           />
         ))}
@@ -114,6 +120,8 @@ export function ParameterSheet({ parameters }: ParameterSheetProps): ReactNode {
 
 const styles = StyleSheet.create({
   form: { padding: 20, paddingTop: SPACING.xs, gap: SPACING.md },
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  // Level with the fields, below their labels.
+  deleteButton: { marginTop: SPACING.xl },
   field: { flex: 1 },
 });

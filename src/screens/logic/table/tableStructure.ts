@@ -89,14 +89,17 @@ export function getColumnName(table: DecisionTable, column: GridColumn): string 
   return getColumnTitle(table, column) || i18n.t(`logic.grid.${column.kind}Name`, { number: column.columnIndex + 1 });
 }
 
-/** Returns the lines beneath a header's title: the input expression or output name, and the type. */
+/** Returns the lines beneath a header's title: the input expression or output name if it differs, and the type. */
 export function listColumnDetails(table: DecisionTable, { kind, columnIndex }: ColumnAddress): string[] {
   const input = kind === 'input' ? table.inputs[columnIndex] : undefined;
   const output = kind === 'output' ? table.outputs[columnIndex] : undefined;
-  const source = input?.label ? input.expressionText : output?.label && output.label !== output.name && output.name;
-  return [(source || '').trim().replaceAll(/\s+/g, ' '), (input ?? output)?.typeRef ?? ''].filter(
-    (line) => line !== '',
-  );
+  const label = (input ?? output)?.label;
+  const source = input?.expressionText ?? output?.name ?? '';
+  // Without a label, the source is the title.
+  return [
+    (label && label !== source ? source : '').trim().replaceAll(/\s+/g, ' '),
+    (input ?? output)?.typeRef ?? '',
+  ].filter((line) => line !== '');
 }
 
 /** These hit policies rank results by the order of an output's allowed values. */
