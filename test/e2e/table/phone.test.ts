@@ -97,6 +97,20 @@ test('keeps the text of an edited cell that is scrolled out of view, in a table 
   await expect(getCell(page, 1, 'In 1')).toHaveText('107');
 });
 
+test('stays where it was scrolled to when the viewport shrinks while a cell is edited', async ({ page }) => {
+  await openLogic(page, createLargeTableModel(100));
+  await getCell(page, 1, 'In 1').tap();
+  await expect(page.getByRole('textbox')).toBeFocused();
+  await scrollRules(page, 49 * 44);
+  await expect(getCell(page, 50, 'In 1')).toBeInViewport();
+
+  await page.setViewportSize({ width: 390, height: 500 });
+
+  await expect(getCell(page, 72, 'In 1')).toHaveCount(0);
+  await getCell(page, 50, 'In 2').tap();
+  await expect(page.getByRole('textbox')).toHaveValue('501');
+});
+
 test('keeps the rule numbers in view and the headers over their cells after a sideways swipe', async ({
   page,
   touch,

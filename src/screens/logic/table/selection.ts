@@ -88,14 +88,6 @@ export function revealPosition(position: GridPosition): void {
   useLogicStore.setState({ revealRequest: { ...position } });
 }
 
-/** Scrolls to the latest revealed position again, which a change of the viewport may have hidden. */
-export function repeatRevealRequest(): void {
-  const { revealRequest } = useLogicStore.getState();
-  if (revealRequest) {
-    revealPosition(revealRequest);
-  }
-}
-
 export function selectPosition(position: GridPosition): void {
   selectRange(position, position);
   revealPosition(position);

@@ -9,7 +9,7 @@ import { useServices } from '../../../../hooks/useServices';
 import { createThemedStyles, RADIUS, SPACING } from '../../../../theme';
 import { HEADER_INDEX } from '../../logicStore';
 import { InCellEditor } from '../editing/InCellEditor';
-import { repeatRevealRequest, useSelection } from '../selection';
+import { useSelection } from '../selection';
 import { GridBody } from './GridBody';
 import { GridHeader } from './GridHeader';
 import { findPosition, type GridLayout } from './gridLayout';
@@ -18,7 +18,7 @@ import { useGridLayout } from './useGridLayout';
 import { useGridPresses } from './useGridPresses';
 import { useGridScroll, type GridScroll } from './useGridScroll';
 import { useMountedColumns } from './useMountedColumns';
-import { useRevealRequests } from './useRevealRequests';
+import { setViewportHeight, useRevealRequests } from './useRevealRequests';
 
 const CARD_BORDER_WIDTH_PT = 1;
 /** The screen's header and the margins of the card. */
@@ -76,8 +76,7 @@ export function TableGrid({ table, editsInCell, showsHeader, bottomMargin, foote
 
   function updateViewportHeight(height: number): void {
     if (height > 0) {
-      scroll.viewportHeight.set(height);
-      repeatRevealRequest();
+      setViewportHeight(layout, scroll, height);
     }
   }
 
